@@ -1,0 +1,37 @@
+const ES_MODULE_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "uuid",
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    modulePathIgnorePatterns: ["<rootDir>/server/", "<rootDir>/dev/preview/package.json"],
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
+    // Jest has no XMLHttpRequest, so real HTTP needs the Node build of axios.
+    moduleNameMapper: { "^axios$": require.resolve("axios") },
+    setupFilesAfterEnv: ["<rootDir>/tests/support/setupEnvironment.js"],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject("ios", ["<rootDir>/{src,dev,tests}/**/*.test.js"]),
+    // Pure unit tests do not depend on the platform. Android repeats only the flows, the device
+    // adapters and the components, whose file names start with a capital letter.
+    createProject("android", [
+      "<rootDir>/tests/{acceptance,flows}/**/*.test.js",
+      "<rootDir>/src/services/**/*.test.js",
+      "<rootDir>/src/**/[A-Z]*.test.js",
+    ]),
+  ],
+};

@@ -1,0 +1,23 @@
+import { configure } from "@testing-library/react-native";
+import WebSocket from "ws";
+
+// React Native provides this global; Node 20 does not.
+global.WebSocket = WebSocket;
+
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList renders no rows until it has measured a viewport, and Jest has no layout engine.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 72 }),
+  };
+});
