@@ -1,0 +1,31 @@
+const SAMPLE_PNG_BASE64 =
+  "iVBORw0KGgoAAAANSUhEUgAAAAgAAAAGCAIAAABxZ0isAAAAFUlEQVR42mM0LylmwAaYGHAAekgAAKk2ASpRG7u1AAAAAElFTkSuQmCC";
+
+function decodeDataUri(uri) {
+  const [header, base64] = uri.split(",");
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return new Blob([bytes], { type: header.slice("data:".length, header.indexOf(";")) });
+}
+
+/** Photos are data URIs. Set `status` to "denied" or "cancelled" to change the next result. */
+export function createFakePhotos() {
+  let photoCount = 0;
+
+  async function pickPhoto() {
+    if (photos.status !== "picked") return { status: photos.status, photos: [] };
+    photoCount += 1;
+    // The name parameter makes each URI unique, as file URIs are.
+    const uri = `data:image/png;name=photo-${photoCount};base64,${SAMPLE_PNG_BASE64}`;
+    return { status: "picked", photos: [{ uri }] };
+  }
+
+  const photos = {
+    status: "picked",
+    deletedUris: [],
+    pickFromLibrary: pickPhoto,
+    takeWithCamera: pickPhoto,
+    createUploadPart: async (uri) => decodeDataUri(uri),
+    deleteFile: async (uri) => void photos.deletedUris.push(uri),
+  };
+  return photos;
+}

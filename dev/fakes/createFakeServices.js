@@ -1,0 +1,58 @@
+import { createFakeNetwork } from "./createFakeNetwork";
+import { createFakePhotos } from "./createFakePhotos";
+import { createFakeStorage } from "./createFakeStorage";
+import FakeDatePicker from "./FakeDatePicker";
+
+function createFakeContacts() {
+  const contacts = {
+    result: {
+      status: "picked",
+      contact: { name: "Valeria Ortiz", phones: ["11 5555-0142"], email: "valeria@example.com" },
+    },
+    pickContact: async () => contacts.result,
+  };
+  return contacts;
+}
+
+/**
+ * Builds the counterpart of `createDeviceServices` for Jest and the browser preview.
+ *
+ * A method that only has a side effect appends its argument to `calls.<method name>`, for example
+ * `calls.openUrl`.
+ */
+export function createFakeServices({ apiUrl, ...overrides } = {}) {
+  const calls = {};
+
+  function recordCalls(methodName, result) {
+    calls[methodName] = [];
+    return async (argument) => {
+      calls[methodName].push(argument);
+      return result;
+    };
+  }
+
+  return {
+    calls,
+    apiUrl,
+    storage: createFakeStorage(),
+    secureStorage: createFakeStorage(),
+    network: createFakeNetwork(),
+    photos: createFakePhotos(),
+    contacts: createFakeContacts(),
+    links: { openUrl: recordCalls("openUrl"), openSettings: recordCalls("openSettings") },
+    clipboard: { copyText: recordCalls("copyText") },
+    sharing: { shareText: recordCalls("shareText"), shareFile: recordCalls("shareFile") },
+    printing: {
+      printHtml: recordCalls("printHtml"),
+      sharePdf: recordCalls("sharePdf"),
+      createPdf: recordCalls("createPdf", "file:///cache/document.pdf"),
+    },
+    haptics: {
+      notifySuccess: recordCalls("notifySuccess"),
+      notifyError: recordCalls("notifyError"),
+      notifySelection: recordCalls("notifySelection"),
+    },
+    datePicker: { Picker: FakeDatePicker },
+    ...overrides,
+  };
+}
