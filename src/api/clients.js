@@ -1,0 +1,93 @@
+import { insertRecord, mergeRecords, removeRecords } from "../offline/effects";
+import { matchesSearchQuery } from "../utils/matchesSearchQuery";
+import { matchesEqualFilters } from "./core/listOverlay";
+import { useListQuery } from "./core/useListQuery";
+import { useRecordQuery } from "./core/useRecordQuery";
+import { useQueuedWrite } from "./core/useWrite";
+import { buildCreate, buildCreateBody, buildDelete, buildUpdate } from "./core/writes";
+import { INTEREST_DEFAULTS } from "./interests";
+import { COMPACT_CLIENTS } from "./prefetchedLists";
+
+const resource = "clients";
+
+const CLIENT_DEFAULTS = { phones: [], roles: [], stage: "new", interests: [], propertyCount: 0 };
+
+export function matchesClientSearch({ name, email, phones }, query) {
+  return matchesSearchQuery([name, email, ...phones], query);
+}
+
+function matchesFilters(client, { q, role, operation, type, ...filters }) {
+  const matchesInterest = (interest) =>
+    interest.active &&
+    (!operation || interest.operation === operation) &&
+    (!type || interest.types.length === 0 || interest.types.includes(type));
+  return (
+    matchesEqualFilters(client, filters) &&
+    matchesClientSearch(client, q) &&
+    (!role || client.roles.includes(role)) &&
+    (!(operation || type) || client.interests.some(matchesInterest))
+  );
+}
+
+/** @returns {import("./types").ListQuery<"Client">} */
+export function useClients(filters, { enabled } = {}) {
+  return useListQuery({ resource, url: "/clients", filters, enabled, matchesFilters });
+}
+
+export function useCompactClients({ enabled } = {}) {
+  return useListQuery({ ...COMPACT_CLIENTS, enabled });
+}
+
+/** @returns {import("./types").RecordQuery<"Client">} */
+export function useClient(id) {
+  return useRecordQuery({ resource, id, listDefaults: CLIENT_DEFAULTS });
+}
+
+/** Other clients with one of these phones or this e-mail address. */
+export function useDuplicateClients({ phones = [], email, excludeId }) {
+  const phone = phones.filter(Boolean);
+  return useListQuery({
+    resource: "duplicateClients",
+    url: "/clients/duplicates",
+    filters: { phone, email, excludeId },
+    enabled: phone.length > 0 || Boolean(email),
+    persist: false,
+  });
+}
+
+export function useCreateClient() {
+  return useQueuedWrite(({ interests: interestValues = [], ...values }) => {
+    const { id } = buildCreateBody(values);
+    const interests = interestValues.map(buildCreateBody);
+    const previews = interests.map((item) => ({ ...INTEREST_DEFAULTS, ...item, clientId: id }));
+    return buildCreate({
+      resource,
+      values: { ...values, id, interests },
+      label: values.name,
+      preview: CLIENT_DEFAULTS,
+      effects: [
+        mergeRecords(resource, { id }, { interests: previews }),
+        ...previews.map((interest) => insertRecord("interests", interest)),
+        mergeRecords("today", {}, { hasClients: true }),
+      ],
+    });
+  });
+}
+
+/** `client` is the record as it was when the form opened. */
+export function useUpdateClient() {
+  return useQueuedWrite((client, values) =>
+    buildUpdate({ resource, record: client, values, label: client.name }),
+  );
+}
+
+export function useDeleteClient() {
+  return useQueuedWrite((client) =>
+    buildDelete({
+      resource,
+      record: client,
+      label: client.name,
+      effects: [removeRecords("matches", { clientId: client.id })],
+    }),
+  );
+}

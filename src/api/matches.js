@@ -1,0 +1,39 @@
+import { mergeRecords, removeRecords } from "../offline/effects";
+import { useListQuery } from "./core/useListQuery";
+import { useQueuedWrite } from "./core/useWrite";
+import { buildUpdate, getChangedValues } from "./core/writes";
+
+const resource = "matches";
+
+/** @returns {import("./types").ListQuery<"Match">} */
+export function useMatches(filters, { enabled } = {}) {
+  return useListQuery({ resource, url: "/matches", filters, enabled });
+}
+
+export function useDismissMatch() {
+  return useQueuedWrite((match) =>
+    buildUpdate({
+      resource,
+      record: match,
+      values: { dismissed: true },
+      label: `${match.client.name} · ${match.property.address}`,
+      effects: [removeRecords(resource, { id: match.id })],
+    }),
+  );
+}
+
+/** Takes `{ propertyId }`, `{ clientId }`, or nothing for all matches. */
+export function useMarkMatchesSeen() {
+  return useQueuedWrite((scope = {}) => {
+    const body = getChangedValues({}, scope);
+    return {
+      type: "matches.seen",
+      recordId: "matches/seen",
+      method: "POST",
+      url: "/matches/seen",
+      body,
+      effects: [mergeRecords(resource, body, { seen: true })],
+      isSilent: true,
+    };
+  });
+}

@@ -1,0 +1,6 @@
+import { useRecordQuery } from "./core/useRecordQuery";
+
+/** @returns {import("./types").RecordQuery<"Today">} */
+export function useToday() {
+  return useRecordQuery({ resource: "today", url: "/today" });
+}

@@ -1,0 +1,34 @@
+/**
+ * JSDoc types for editors. `Name` is a schema of the server's OpenAPI file, such as "Property".
+ *
+ * @typedef {import("./schema").components["schemas"]} Schemas
+ */
+
+/**
+ * @template {keyof Schemas} Name
+ * @typedef {Schemas[Name] & { isPending?: boolean, isRejected?: boolean }} OverlaidRecord
+ */
+
+/**
+ * @template {keyof Schemas} Name
+ * @typedef {object} ListQuery
+ * @property {OverlaidRecord<Name>[]} items
+ * @property {number} totalCount
+ * @property {boolean} isLoading
+ * @property {import("./ApiError").ApiError | null} error Set only when there is nothing to show.
+ * @property {boolean} isRefreshing
+ * @property {() => Promise<void>} refresh
+ * @property {() => void} loadMore
+ * @property {boolean} isLoadingMore
+ */
+
+/**
+ * @template {keyof Schemas} Name
+ * @typedef {object} RecordQuery
+ * @property {OverlaidRecord<Name> | undefined} data
+ * @property {boolean} isLoading
+ * @property {import("./ApiError").ApiError | null} error Set only when there is nothing to show.
+ * @property {() => Promise<void>} refresh
+ */
+
+export {};
