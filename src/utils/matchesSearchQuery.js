@@ -1,9 +1,4 @@
-function foldText(text) {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
+import { foldText } from "./text";
 
 /** Whether every word of `query` occurs in `texts`, ignoring case, accents and phone formatting. */
 export function matchesSearchQuery(texts, query = "") {

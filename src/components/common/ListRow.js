@@ -1,0 +1,75 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../styles/theme";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import PendingMark from "./PendingMark";
+import TintedIcon from "./TintedIcon";
+import Touchable from "./Touchable";
+
+/**
+ * `right` is part of the row's touch target. `action` is a control beside it, which screen
+ * readers reach separately. `children` go below the subtitle.
+ */
+export default function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = "secondaryText",
+  icon,
+  tone,
+  left,
+  value,
+  right,
+  action,
+  isPending,
+  hasChevron,
+  onPress,
+  style,
+  children,
+  ...touchableProps
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Container onPress={onPress} style={[styles.content, style]} {...touchableProps}>
+        {icon ? <TintedIcon name={icon} tone={tone} /> : left}
+        <View style={styles.texts}>
+          <AppText variant="row" color={titleColor} numberOfLines={2}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {value != null && (
+          <AppText bold tabular style={styles.value}>
+            {value}
+          </AppText>
+        )}
+        {isPending ? <PendingMark /> : right}
+        {hasChevron && <Icon name="chevron-forward" size={20} color="secondaryText" />}
+      </Container>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: "55%", textAlign: "right" },
+  action: { flexDirection: "row", marginLeft: -spacing.sm, paddingRight: spacing.md },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../styles/theme";
+import AppText from "./AppText";
+import TintedIcon from "./TintedIcon";
+import Touchable from "./Touchable";
+
+/** `actions` is a list of `{icon, label, onPress, disabled?}`; falsy entries are skipped. */
+export default function QuickActions({ actions }) {
+  return (
+    <View style={styles.row}>
+      {actions.filter(Boolean).map(({ icon, label, onPress, disabled }) => (
+        <Touchable
+          key={label}
+          accessibilityLabel={label}
+          disabled={disabled}
+          onPress={onPress}
+          style={[styles.action, disabled && styles.disabled]}
+        >
+          <TintedIcon name={icon} />
+          <AppText variant="caption" centered maxFontSizeMultiplier={1.2}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  action: { flex: 1, alignItems: "center", gap: spacing.xs },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,44 @@
+import { useContext } from "react";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+
+import { colors, spacing } from "../../styles/theme";
+import { ContentInsetContext } from "./ContentInsetContext";
+import HeaderOverlap from "./HeaderOverlap";
+
+/** The scrolling body of a Screen. With `overlap`, the first child must be a card. */
+export default function ScrollContent({
+  overlap = false,
+  onRefresh,
+  isRefreshing = false,
+  contentStyle,
+  children,
+  ...scrollViewProps
+}) {
+  const paddingBottom = useContext(ContentInsetContext);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, { paddingBottom }]}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        )
+      }
+      {...scrollViewProps}
+    >
+      {overlap && <HeaderOverlap />}
+      <View style={[styles.content, !overlap && styles.topPadding, contentStyle]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.lg },
+  topPadding: { paddingTop: spacing.lg },
+});

@@ -1,0 +1,5 @@
+import { useLocale } from "./LocaleContext";
+
+export default function useFormatters() {
+  return useLocale().formatters;
+}

@@ -1,0 +1,21 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+
+/** Returns the international digits that WhatsApp expects, or null for an incomplete `phone`. */
+export function toWhatsAppNumber(phone, country) {
+  const parsedPhone = parsePhoneNumberFromString(phone, country);
+  if (!parsedPhone?.isPossible()) return null;
+  const { countryCallingCode, nationalNumber } = parsedPhone;
+  // Argentine mobiles need a 9 after the country code, and are often typed without their 15.
+  const needsMobilePrefix = countryCallingCode === "54" && !nationalNumber.startsWith("9");
+  return `${countryCallingCode}${needsMobilePrefix ? "9" : ""}${nationalNumber}`;
+}
+
+export function buildWhatsAppUrl(phone, country, message) {
+  const number = toWhatsAppNumber(phone, country);
+  if (!number) return null;
+  return `https://wa.me/${number}${message ? `?text=${encodeURIComponent(message)}` : ""}`;
+}
+
+export function buildCallUrl(phone) {
+  return `tel:${phone.replace(/[^\d+]/g, "")}`;
+}
