@@ -1,6 +1,7 @@
 import { insertRecord, mergeRecords, removeRecords } from "../offline/effects";
 import { matchesSearchQuery } from "../utils/matchesSearchQuery";
 import { matchesEqualFilters } from "./core/listOverlay";
+import { useCompactRecord } from "./core/useCompactRecord";
 import { useListQuery } from "./core/useListQuery";
 import { useRecordQuery } from "./core/useRecordQuery";
 import { useQueuedWrite } from "./core/useWrite";
@@ -34,8 +35,13 @@ export function useClients(filters, { enabled } = {}) {
   return useListQuery({ resource, url: "/clients", filters, enabled, matchesFilters });
 }
 
-export function useCompactClients({ enabled } = {}) {
-  return useListQuery({ ...COMPACT_CLIENTS, enabled });
+export function useCompactClients() {
+  return useListQuery(COMPACT_CLIENTS);
+}
+
+/** The name and contact data of a referenced client, also offline; undefined while unknown. */
+export function useCompactClient(id) {
+  return useCompactRecord(COMPACT_CLIENTS, id);
 }
 
 /** @returns {import("./types").RecordQuery<"Client">} */

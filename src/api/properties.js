@@ -2,8 +2,9 @@ import { useMemo } from "react";
 
 import { mergeRecords, removeRecords } from "../offline/effects";
 import { matchesSearchQuery } from "../utils/matchesSearchQuery";
-import { useCompactClients } from "./clients";
+import { useCompactClient } from "./clients";
 import { matchesEqualFilters } from "./core/listOverlay";
+import { useCompactRecord } from "./core/useCompactRecord";
 import { useListQuery } from "./core/useListQuery";
 import { useRecordQuery } from "./core/useRecordQuery";
 import { useQueuedWrite } from "./core/useWrite";
@@ -46,8 +47,13 @@ export function useProperties(filters, { enabled } = {}) {
   return useListQuery({ resource, url, filters, enabled, matchesFilters, deriveFields });
 }
 
-export function useCompactProperties({ enabled } = {}) {
-  return useListQuery({ ...COMPACT_PROPERTIES, enabled });
+export function useCompactProperties() {
+  return useListQuery(COMPACT_PROPERTIES);
+}
+
+/** The address and price of a referenced property, also offline; undefined while unknown. */
+export function useCompactProperty(id) {
+  return useCompactRecord(COMPACT_PROPERTIES, id);
 }
 
 /** @returns {import("./types").RecordQuery<"PropertyDetail">} */
@@ -57,11 +63,11 @@ export function useProperty(id) {
   // A queued write changes `ownerClientId`, but not the embedded owner.
   const hasStaleOwner =
     Boolean(property) && property.ownerClientId !== (property.owner?.id ?? null);
-  const { items: clients } = useCompactClients({ enabled: hasStaleOwner });
-  const data = useMemo(() => {
-    if (!hasStaleOwner) return property;
-    return { ...property, owner: clients.find(({ id }) => id === property.ownerClientId) ?? null };
-  }, [hasStaleOwner, property, clients]);
+  const owner = useCompactClient(hasStaleOwner ? property.ownerClientId : undefined) ?? null;
+  const data = useMemo(
+    () => (hasStaleOwner ? { ...property, owner } : property),
+    [hasStaleOwner, property, owner],
+  );
   return { ...query, data };
 }
 

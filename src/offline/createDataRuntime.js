@@ -3,12 +3,8 @@ import { createStore } from "zustand";
 
 import { createApiClient } from "../api/core/createApiClient";
 import { SIGNED_OUT_STATE, createSessionStore } from "../stores/session";
-import { createSessionStorage } from "../stores/sessionStorage";
+import { createSessionStorage, parseSession } from "../stores/sessionStorage";
 import { createMemberSync } from "./createMemberSync";
-
-function parseSession({ accessToken, refreshToken, member, agency }) {
-  return { member, agency, credentials: { memberId: member.id, accessToken, refreshToken } };
-}
 
 /** Owns the session, and starts and stops the signed-in member's synchronization with it. */
 export function createDataRuntime(services) {

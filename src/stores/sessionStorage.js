@@ -1,6 +1,11 @@
 const CREDENTIALS_KEY = "credentials";
 const PROFILE_KEY = "profile";
 
+/** Converts the response of /auth/login, /auth/register or /auth/refresh. */
+export function parseSession({ accessToken, refreshToken, member, agency }) {
+  return { member, agency, credentials: { memberId: member.id, accessToken, refreshToken } };
+}
+
 /** Tokens go to the keychain. The profile does not, because the keychain limits value sizes. */
 export function createSessionStorage({ storage, secureStorage }) {
   async function load() {

@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import WebSocket from "ws";
 
@@ -5,6 +6,14 @@ import WebSocket from "ws";
 global.WebSocket = WebSocket;
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The query cache's garbage collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock(
   "react-native-safe-area-context",

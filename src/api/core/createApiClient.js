@@ -3,6 +3,7 @@ import { create as createAxios, isCancel } from "axios";
 import { ApiError, convertAxiosError } from "../ApiError";
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /**
  * Requests are axios configurations, resolve with the response body and throw ApiError.
@@ -26,7 +27,8 @@ export function createApiClient({ apiUrl, credentials, connectivity }) {
       connectivity.setState({ isReachable: true });
       return response.data;
     } catch (error) {
-      if (!isCancel(error)) connectivity.setState({ isReachable: Boolean(error.response) });
+      const isReachable = Boolean(error.response) && !GATEWAY_STATUSES.includes(error.status);
+      if (!isCancel(error)) connectivity.setState({ isReachable });
       throw convertAxiosError(error);
     }
   }

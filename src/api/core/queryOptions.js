@@ -26,12 +26,14 @@ export function getRecordQueryOptions(api, { resource, url, filters, persist = t
   };
 }
 
-export function getListQueryOptions(api, { resource, url, filters, persist = true, isPinned }) {
+export function getListQueryOptions(api, list) {
+  const { resource, url, filters, persist = true, isPinned, staleTime } = list;
   const params = removeEmptyFilters(filters);
   return {
     queryKey: ["list", resource, url, params],
     queryFn: ({ pageParam }) =>
       fetchSnapshot(api, { url, params: { ...params, cursor: pageParam } }),
+    ...(staleTime && { staleTime }),
     initialPageParam: null,
     getNextPageParam: (page) => page.body.nextCursor,
     // Each keystroke of a search is a query, and would evict data that is needed offline.

@@ -17,6 +17,12 @@ function normalizeValue(value) {
   return value === "" || value === undefined ? null : value;
 }
 
+export function normalizeValues(values) {
+  return Object.fromEntries(
+    Object.entries(values).map(([field, value]) => [field, normalizeValue(value)]),
+  );
+}
+
 export function getChangedValues(record, values) {
   const serializeValue = (value) => JSON.stringify(normalizeValue(value));
   return Object.fromEntries(

@@ -1,0 +1,39 @@
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+
+const PRESSABLE_ROLE = /^(button|tab|link|radio|checkbox|switch|menuitem|combobox)$/;
+
+// A sheet or dialog renders after the screen that it covers, so the last match is the top one.
+function findTopmost(getElements) {
+  return waitFor(() => getElements().at(-1));
+}
+
+/** Presses the enabled control with this accessible name or text, once it appears. */
+export async function press(name) {
+  const control = await findTopmost(() =>
+    screen.getAllByRole(PRESSABLE_ROLE, { name, disabled: false }),
+  );
+  await fireEventAsync.press(control);
+}
+
+/** Replaces the text of the input with this label, once it appears. */
+export async function typeInto(label, text) {
+  const input = await findTopmost(() => {
+    const inputs = screen.getAllByLabelText(label).filter(({ type }) => type === "TextInput");
+    if (inputs.length === 0) throw new Error(`No TextInput has the label ${label}`);
+    return inputs;
+  });
+  await fireEventAsync.changeText(input, text);
+}
+
+/** Types each value of `textsByLabel` into the input that its key labels. */
+export async function fillForm(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) await typeInto(label, text);
+}
+
+export function waitForText(text) {
+  return findTopmost(() => screen.getAllByText(text));
+}
+
+export function waitForNoText(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}

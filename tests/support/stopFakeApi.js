@@ -1,0 +1,3 @@
+module.exports = async function stopFakeApi() {
+  globalThis.fakeApiProcess.kill();
+};
