@@ -14,11 +14,13 @@ function mapStrings(node, transform) {
 
 /** Markers are resolved before interpolation, so brackets in a user's text stay unchanged. */
 export function buildTranslations(language, country) {
-  const translations = { errors: {} };
+  const translations = { errors: {}, writeTypes: {}, writeFields: {} };
   for (const [areaName, files] of Object.entries(areas)) {
-    const { errors, ...strings } = files[language];
+    const { errors, writeTypes, writeFields, ...strings } = files[language];
     translations[areaName] = strings;
     Object.assign(translations.errors, errors);
+    Object.assign(translations.writeTypes, writeTypes);
+    Object.assign(translations.writeFields, writeFields);
   }
   return mapStrings(translations, (template) => localizeTemplate(template, country));
 }

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 
 import { colors, sizes, spacing } from "../../styles/theme";
+import OfflineBanner from "../records/OfflineBanner";
 import { ContentInsetContext } from "./ContentInsetContext";
 import ScreenHeader from "./ScreenHeader";
 import useBottomInset from "./useBottomInset";
@@ -19,6 +20,7 @@ export default function Screen({ header, actionBar, floatingButton, children, ..
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+      <OfflineBanner />
       <View style={styles.body}>
         <ContentInsetContext.Provider value={contentInset}>{children}</ContentInsetContext.Provider>
         {floatingButton}

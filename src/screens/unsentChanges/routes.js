@@ -1,0 +1,3 @@
+import UnsentChangesScreen from "./UnsentChangesScreen";
+
+export default [{ name: "UnsentChanges", component: UnsentChangesScreen }];
