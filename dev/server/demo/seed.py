@@ -1,0 +1,26 @@
+"""A fictional Buenos Aires agency, with dates relative to today."""
+
+from fastapi.testclient import TestClient
+from sqlalchemy import Engine
+
+from dev.server.demo import clients, properties, staff
+from dev.server.demo.client import DemoAgency, DemoClock
+from ochava.app import create_app
+from ochava.settings import Settings
+
+# A step may use what the earlier ones created.
+STEPS = (
+    staff.seed_staff,
+    clients.seed_owners,
+    properties.seed_properties,
+    clients.seed_seekers,
+    properties.seed_latest_listings,
+)
+
+
+def seed_demo(settings: Settings, engine: Engine) -> None:
+    clock = DemoClock()
+    with TestClient(create_app(settings, engine, clock=clock)) as http:
+        demo = DemoAgency(http, clock)
+        for step in STEPS:
+            step(demo)

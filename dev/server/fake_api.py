@@ -1,0 +1,43 @@
+"""The real server on an in-memory database, on loopback, for the preview and the app's tests."""
+
+import socket
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import typer
+import uvicorn
+from starlette.middleware.cors import CORSMiddleware
+
+from dev.server.demo.seed import seed_demo
+from dev.server.faults import FaultMiddleware
+from ochava.app import create_app
+from ochava.core.engine import create_database_engine
+from ochava.migrations.runner import migrate_database
+from ochava.settings import Settings
+
+HOST = "127.0.0.1"
+
+
+def run_fake_api(port: int = 8001, empty: bool = False) -> None:
+    with TemporaryDirectory(prefix="ochava-") as data_directory:
+        settings = Settings(
+            data_dir=Path(data_directory), bcrypt_rounds=4, hourly_registration_limit=100_000
+        )
+        engine = create_database_engine("file:/ochava?vfs=memdb")
+        migrate_database(engine)
+        if not empty:
+            seed_demo(settings, engine)
+        app = CORSMiddleware(
+            FaultMiddleware(create_app(settings, engine)),
+            allow_origins=["*"],
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+        listener = socket.create_server((HOST, port))
+        print(f"Listening on http://{HOST}:{listener.getsockname()[1]}", flush=True)
+        config = uvicorn.Config(app, log_level="warning", timeout_keep_alive=120)
+        uvicorn.Server(config).run(sockets=[listener])
+
+
+if __name__ == "__main__":
+    typer.run(run_fake_api)

@@ -1,0 +1,53 @@
+from functools import partial
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from sqlalchemy import Engine
+
+from ochava.accounts.sessions import authenticate_member
+from ochava.accounts.tokens import load_signing_key
+from ochava.core.body_limit import BodyLimitMiddleware
+from ochava.core.clock import Clock, get_current_time
+from ochava.core.database import Database
+from ochava.core.error_handlers import ErrorResponse, register_error_handlers
+from ochava.core.runtime import Runtime
+from ochava.jobs import schedule_jobs
+from ochava.routers import ROUTERS
+from ochava.settings import Settings
+
+
+async def get_health() -> dict[str, str]:
+    return {"status": "ok"}
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a runtime, which is enough to describe them."""
+    app = FastAPI(
+        title="Ochava",
+        version=version("ochava"),
+        # The interactive pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        lifespan=lambda app: schedule_jobs(app.state.runtime),
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    app.add_api_route("/health", get_health)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, engine: Engine, *, clock: Clock = get_current_time) -> FastAPI:
+    signing_key = load_signing_key(settings.signing_key_path)
+    app = create_api()
+    app.state.runtime = Runtime(
+        settings=settings,
+        database=Database(engine),
+        clock=clock,
+        signing_key=signing_key,
+        authenticate=partial(authenticate_member, signing_key=signing_key, clock=clock),
+    )
+    return app

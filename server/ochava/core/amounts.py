@@ -1,0 +1,74 @@
+"""Reads amounts as people type them. The app's parser shares test-vectors/amounts.json."""
+
+import re
+from dataclasses import dataclass
+from decimal import Decimal
+
+from ochava.core.money import Currency
+from ochava.core.text import fold_text
+
+CURRENCIES_BY_MARKER = {
+    marker: currency
+    for currency, markers in {
+        Currency.USD: ("usd", "u$s", "us$", "u$d", "u$", "uss", "dolares", "dolar", "dls"),
+        Currency.ARS: ("ars", "ar$"),
+        Currency.UYU: ("uyu", "$u", "uy$"),
+        Currency.CLP: ("clp", "cl$"),
+        Currency.PYG: ("pyg", "gs", "₲", "guaranies"),
+        Currency.CLF: ("clf", "uf"),
+        Currency.UYI: ("uyi", "ui"),
+    }.items()
+    for marker in markers
+}
+LOCAL_CURRENCY_MARKERS = ("$", "pesos")
+MULTIPLIERS = {
+    **dict.fromkeys(("k", "mil", "luca", "lucas"), 1_000),
+    **dict.fromkeys(("m", "mm", "millon", "millones", "palo", "palos"), 1_000_000),
+}
+NO_PRICE_TEXTS = {"", "-", "n/a", "na", "s/d", "consultar", "a consultar", "consultar precio"}
+
+AMOUNT_PATTERN = re.compile(r"(?P<prefix>\D*?)(?P<number>[0-9](?:[0-9., ]*[0-9])?)(?P<suffix>\D*)")
+GROUPED_INTEGER_PATTERN = re.compile(r"[1-9][0-9]{0,2}([., ])[0-9]{3}(?:\1[0-9]{3})*")
+DECIMAL_PATTERN = re.compile(r"(?P<integer>.+)(?P<separator>[.,])(?P<fraction>[0-9]+)")
+
+
+@dataclass(frozen=True)
+class ParsedAmount:
+    amount: Decimal
+    currency: Currency | None
+
+
+def parse_number(text: str) -> Decimal:
+    """Read digits with thousands and decimal separators. Raise ValueError if they are malformed."""
+    if text.isdecimal() or GROUPED_INTEGER_PATTERN.fullmatch(text):
+        return Decimal(re.sub(r"[., ]", "", text))
+    match = DECIMAL_PATTERN.fullmatch(text)
+    if match and match["separator"] not in match["integer"]:
+        integer = match["integer"]
+        if integer.isdecimal() or GROUPED_INTEGER_PATTERN.fullmatch(integer):
+            return Decimal(f"{re.sub(r'[., ]', '', integer)}.{match['fraction']}")
+    raise ValueError(f"{text!r} is not a number.")
+
+
+def parse_amount(text: str, local_currency: Currency) -> ParsedAmount | None:
+    """Return None for a text that means "no price". Raise ValueError for an unreadable one."""
+    folded = fold_text(text)
+    if folded in NO_PRICE_TEXTS:
+        return None
+    match = AMOUNT_PATTERN.fullmatch(folded)
+    if match is None:
+        raise ValueError(f"{text!r} is not an amount.")
+
+    amount = parse_number(match["number"])
+    # Prices are often written with a closing ".-".
+    suffix_words = match["suffix"].removesuffix("-").replace(".", " ").split()
+    while suffix_words and suffix_words[0] in MULTIPLIERS:
+        amount *= MULTIPLIERS[suffix_words.pop(0)]
+    markers = {*match["prefix"].replace(".", " ").split(), *suffix_words} - {"de"}
+    foreign_markers = markers.difference(LOCAL_CURRENCY_MARKERS)
+    currencies = {CURRENCIES_BY_MARKER.get(marker) for marker in foreign_markers}
+    if None in currencies or len(currencies) > 1:
+        raise ValueError(f"{text!r} has an unknown or ambiguous currency.")
+    if currencies:
+        return ParsedAmount(amount, currencies.pop())
+    return ParsedAmount(amount, local_currency if markers else None)

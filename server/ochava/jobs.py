@@ -1,0 +1,40 @@
+"""Recurring work. Every job is idempotent, and runs at startup and hourly."""
+
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from ochava.accounts.sessions import delete_expired_sessions
+from ochava.core.idempotency import delete_expired_responses
+from ochava.core.runtime import Runtime
+
+HOURLY_JOBS: tuple[Callable[[Runtime], Awaitable[None]], ...] = (
+    delete_expired_responses,
+    delete_expired_sessions,
+)
+
+logger = logging.getLogger(__name__)
+
+
+async def run_hourly_jobs(runtime: Runtime) -> None:
+    for job in HOURLY_JOBS:
+        try:
+            await job(runtime)
+        except Exception:
+            logger.exception("Job %s failed; it runs again within an hour.", job.__name__)
+
+
+@asynccontextmanager
+async def schedule_jobs(runtime: Runtime) -> AsyncIterator[None]:
+    await run_hourly_jobs(runtime)
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    # On the hour, because every agency's day starts on one.
+    scheduler.add_job(run_hourly_jobs, "cron", minute=0, args=[runtime])
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()

@@ -1,0 +1,848 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "agencies",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "country",
+            sa.Enum("AR", "UY", "CL", "PY", name="country", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column(
+            "default_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "default_sale_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "default_rent_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("enabled_currencies", sa.JSON(), nullable=False),
+        sa.Column("last_reference_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agencies")),
+        sa.UniqueConstraint("code", name=op.f("uq_agencies_code")),
+    )
+    op.create_table(
+        "invites",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "agent", "rentals", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_invites_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+        sa.UniqueConstraint("id", name=op.f("uq_invites_id")),
+    )
+    op.create_index(op.f("ix_invites_agency_id"), "invites", ["agency_id"], unique=False)
+    op.create_table(
+        "members",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "agent", "rentals", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("news_read_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_members_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_members")),
+        sa.UniqueConstraint("email", name=op.f("uq_members_email")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_members_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_members_id")),
+    )
+    op.create_index(op.f("ix_members_agency_id"), "members", ["agency_id"], unique=False)
+    op.create_table(
+        "news_entries",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "newProperty",
+                "priceChange",
+                "newMatch",
+                name="newskind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "ref_type",
+            sa.Enum("property", "client", name="newsreftype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.String(), nullable=False),
+        sa.Column(
+            "permission",
+            sa.Enum(
+                "records",
+                "deleteProperty",
+                "sales",
+                "rentals",
+                "administration",
+                name="permission",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_news_entries_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_news_entries")),
+        sa.UniqueConstraint("id", name=op.f("uq_news_entries_id")),
+    )
+    op.create_index(
+        op.f("ix_news_entries_agency_id_created_at"),
+        "news_entries",
+        ["agency_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_news_entries_agency_id_ref_id"),
+        "news_entries",
+        ["agency_id", "ref_id"],
+        unique=False,
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_auth_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "clients",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("phones", sa.JSON(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("roles", sa.JSON(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "new",
+                "contacted",
+                "visiting",
+                "negotiating",
+                "closed",
+                "lost",
+                name="clientstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.Column(
+            "lead_source",
+            sa.Enum(
+                "website",
+                "portal",
+                "signboard",
+                "referral",
+                "social",
+                "walkIn",
+                "phone",
+                "other",
+                name="leadsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("tax_id", sa.String(), nullable=True),
+        sa.Column("agent_id", sa.String(), nullable=True),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("property_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "agent_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_clients_agency_id_agent_id"),
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_clients_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_clients")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_clients_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_clients_id")),
+    )
+    op.create_index(op.f("ix_clients_agency_id"), "clients", ["agency_id"], unique=False)
+    op.create_index(
+        op.f("ix_clients_agency_id_agent_id"), "clients", ["agency_id", "agent_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_clients_agency_id_stage"), "clients", ["agency_id", "stage"], unique=False
+    )
+    op.create_table(
+        "stored_responses",
+        sa.Column("member_id", sa.String(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_stored_responses_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "key", name=op.f("pk_stored_responses")),
+    )
+    op.create_index(
+        op.f("ix_stored_responses_created_at"), "stored_responses", ["created_at"], unique=False
+    )
+    op.create_table(
+        "client_stage_changes",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=False),
+        sa.Column(
+            "previous_stage",
+            sa.Enum(
+                "new",
+                "contacted",
+                "visiting",
+                "negotiating",
+                "closed",
+                "lost",
+                name="clientstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "new",
+                "contacted",
+                "visiting",
+                "negotiating",
+                "closed",
+                "lost",
+                name="clientstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_client_stage_changes_agency_id_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_client_stage_changes_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_client_stage_changes_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_client_stage_changes")),
+        sa.UniqueConstraint("id", name=op.f("uq_client_stage_changes_id")),
+    )
+    op.create_index(
+        op.f("ix_client_stage_changes_agency_id_client_id"),
+        "client_stage_changes",
+        ["agency_id", "client_id"],
+        unique=False,
+    )
+    op.create_table(
+        "interests",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=False),
+        sa.Column(
+            "operation",
+            sa.Enum("sale", "rent", name="operation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("types", sa.JSON(), nullable=False),
+        sa.Column("min_price", sa.Integer(), nullable=True),
+        sa.Column("max_price", sa.Integer(), nullable=True),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("min_rooms", sa.Integer(), nullable=True),
+        sa.Column("min_bedrooms", sa.Integer(), nullable=True),
+        sa.Column("min_covered_m2", sa.Double(), nullable=True),
+        sa.Column("zones", sa.JSON(), nullable=False),
+        sa.Column("zone_keys", sa.JSON(), nullable=False),
+        sa.Column("center_lat", sa.Double(), nullable=True),
+        sa.Column("center_lng", sa.Double(), nullable=True),
+        sa.Column("radius_km", sa.Double(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_interests_agency_id_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_interests_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_interests")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_interests_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_interests_id")),
+    )
+    op.create_index(op.f("ix_interests_agency_id"), "interests", ["agency_id"], unique=False)
+    op.create_index(
+        op.f("ix_interests_agency_id_client_id"),
+        "interests",
+        ["agency_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_interests_agency_id_operation_currency_min_price_max_price"),
+        "interests",
+        ["agency_id", "operation", "currency", "min_price", "max_price"],
+        unique=False,
+    )
+    op.create_table(
+        "properties",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("reference_number", sa.Integer(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("unit_number", sa.String(), nullable=True),
+        sa.Column("zone", sa.String(), nullable=True),
+        sa.Column("zone_key", sa.String(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "location_precision",
+            sa.Enum(
+                "exact",
+                "street",
+                "locality",
+                name="locationprecision",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "house",
+                "apartment",
+                "land",
+                "commercial",
+                "office",
+                "garage",
+                "other",
+                name="propertytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "operation",
+            sa.Enum("sale", "rent", name="operation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "appraisal",
+                "available",
+                "reserved",
+                "sold",
+                "rented",
+                "withdrawn",
+                name="propertystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rooms", sa.Integer(), nullable=True),
+        sa.Column("bedroom_count", sa.Integer(), nullable=True),
+        sa.Column("bathroom_count", sa.Integer(), nullable=True),
+        sa.Column("covered_m2", sa.Double(), nullable=True),
+        sa.Column("total_m2", sa.Double(), nullable=True),
+        sa.Column("price", sa.Integer(), nullable=True),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("building_fee", sa.Integer(), nullable=True),
+        sa.Column(
+            "building_fee_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("publish_web", sa.Boolean(), nullable=False),
+        sa.Column("shared", sa.Boolean(), nullable=False),
+        sa.Column("owner_client_id", sa.String(), nullable=True),
+        sa.Column("agent_id", sa.String(), nullable=True),
+        sa.Column("cover_photo_id", sa.String(), nullable=True),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "agent_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_properties_agency_id_agent_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "owner_client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_properties_agency_id_owner_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_properties_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_properties")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_properties_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_properties_id")),
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_owner_client_id_reference_number"),
+        "properties",
+        ["agency_id", "owner_client_id", "reference_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_reference_number"),
+        "properties",
+        ["agency_id", "reference_number"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_reference_number_operation_type_status_currency_price"),
+        "properties",
+        ["agency_id", "reference_number", "operation", "type", "status", "currency", "price"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_status_reference_number"),
+        "properties",
+        ["agency_id", "status", "reference_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_zone_key_zone"),
+        "properties",
+        ["agency_id", "zone_key", "zone"],
+        unique=False,
+    )
+    op.create_table(
+        "matches",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("interest_id", sa.String(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=False),
+        sa.Column("seen", sa.Boolean(), nullable=False),
+        sa.Column("dismissed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_matches_agency_id_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "interest_id"],
+            ["interests.agency_id", "interests.id"],
+            name=op.f("fk_matches_agency_id_interest_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_matches_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_matches_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("id", name=op.f("uq_matches_id")),
+    )
+    op.create_index(
+        op.f("ix_matches_agency_id_client_id_dismissed"),
+        "matches",
+        ["agency_id", "client_id", "dismissed"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_matches_agency_id_interest_id_property_id"),
+        "matches",
+        ["agency_id", "interest_id", "property_id"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_matches_agency_id_property_id_dismissed"),
+        "matches",
+        ["agency_id", "property_id", "dismissed"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_matches_agency_id_seen"), "matches", ["agency_id", "seen"], unique=False
+    )
+    op.create_table(
+        "photos",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("file_key", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_photos_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_photos_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_photos")),
+        sa.UniqueConstraint("id", name=op.f("uq_photos_id")),
+    )
+    op.create_index(
+        op.f("ix_photos_agency_id_property_id_position"),
+        "photos",
+        ["agency_id", "property_id", "position"],
+        unique=False,
+    )
+    op.create_table(
+        "property_price_changes",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("previous_price", sa.Integer(), nullable=True),
+        sa.Column(
+            "previous_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("price", sa.Integer(), nullable=True),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_property_price_changes_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_property_price_changes_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_property_price_changes_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_property_price_changes")),
+        sa.UniqueConstraint("id", name=op.f("uq_property_price_changes_id")),
+    )
+    op.create_index(
+        op.f("ix_property_price_changes_agency_id_property_id"),
+        "property_price_changes",
+        ["agency_id", "property_id"],
+        unique=False,
+    )
+    op.create_table(
+        "property_status_changes",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "appraisal",
+                "available",
+                "reserved",
+                "sold",
+                "rented",
+                "withdrawn",
+                name="propertystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "appraisal",
+                "available",
+                "reserved",
+                "sold",
+                "rented",
+                "withdrawn",
+                name="propertystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_property_status_changes_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_property_status_changes_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_property_status_changes_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_property_status_changes")),
+        sa.UniqueConstraint("id", name=op.f("uq_property_status_changes_id")),
+    )
+    op.create_index(
+        op.f("ix_property_status_changes_agency_id_property_id"),
+        "property_status_changes",
+        ["agency_id", "property_id"],
+        unique=False,
+    )
+    op.create_table(
+        "timeline_events",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "note",
+                "clientCreated",
+                "stageChange",
+                "propertyCreated",
+                "statusChange",
+                "priceChange",
+                name="timelinekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.Column("property_id", sa.String(), nullable=True),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.Column("ref_id", sa.String(), nullable=True),
+        sa.Column(
+            "permission",
+            sa.Enum(
+                "records",
+                "deleteProperty",
+                "sales",
+                "rentals",
+                "administration",
+                name="permission",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_timeline_events_agency_id_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_timeline_events_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_timeline_events_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_timeline_events_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_timeline_events")),
+        sa.UniqueConstraint("id", name=op.f("uq_timeline_events_id")),
+    )
+    op.create_index(
+        op.f("ix_timeline_events_agency_id_client_id_at"),
+        "timeline_events",
+        ["agency_id", "client_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timeline_events_agency_id_property_id_at"),
+        "timeline_events",
+        ["agency_id", "property_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timeline_events_agency_id_ref_id"),
+        "timeline_events",
+        ["agency_id", "ref_id"],
+        unique=False,
+    )

@@ -1,0 +1,30 @@
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy.orm import Mapped
+
+from ochava.core.models import TenantRecord, tenant_index
+from ochava.core.permissions import Permission
+
+
+class NewsKind(StrEnum):
+    NEW_PROPERTY = "newProperty"
+    PRICE_CHANGE = "priceChange"
+    NEW_MATCH = "newMatch"
+
+
+class NewsRefType(StrEnum):
+    PROPERTY = "property"
+    CLIENT = "client"
+
+
+class NewsEntry(TenantRecord):
+    __tablename__ = "news_entries"
+    __table_args__ = (tenant_index("created_at"), tenant_index("ref_id"))
+
+    kind: Mapped[NewsKind]
+    ref_type: Mapped[NewsRefType]
+    ref_id: Mapped[str]
+    # Only members with this permission see the entry.
+    permission: Mapped[Permission]
+    details: Mapped[dict[str, Any]]

@@ -1,0 +1,18 @@
+"""Deletes a property: what blocks it and what it unlinks. The database cascades the rest."""
+
+from pathlib import Path
+
+from ochava.core.context import AgencyContext
+from ochava.core.database import run_after_commit
+from ochava.news.service import delete_news
+from ochava.properties.models import Property
+from ochava.properties.photos import get_photo_files
+from ochava.timeline.service import unlink_property_events
+
+
+def delete_property(context: AgencyContext, record: Property, photo_directory: Path) -> None:
+    for photo in record.photos:
+        run_after_commit(context.session, get_photo_files(photo_directory, photo).delete)
+    unlink_property_events(context, record.id)
+    delete_news(context, record.id)
+    context.delete(record)

@@ -1,0 +1,76 @@
+"""Records status and price changes for reports, the timeline and the news."""
+
+from datetime import datetime
+from decimal import Decimal
+
+from ochava.core.context import AgencyContext
+from ochava.core.money import Currency
+from ochava.news.models import NewsKind, NewsRefType
+from ochava.news.service import publish_news
+from ochava.properties.enums import PropertyStatus
+from ochava.properties.models import Property, PropertyPriceChange, PropertyStatusChange
+from ochava.timeline.models import TimelineKind
+from ochava.timeline.service import record_event
+
+
+def record_status(
+    context: AgencyContext, record: Property, previous_status: PropertyStatus | None, at: datetime
+) -> None:
+    context.add(
+        PropertyStatusChange(
+            property_id=record.id,
+            previous_status=previous_status,
+            status=record.status,
+            at=at,
+            member_id=context.member_id,
+        )
+    )
+    record_event(
+        context,
+        TimelineKind.STATUS_CHANGE if previous_status else TimelineKind.PROPERTY_CREATED,
+        property_id=record.id,
+        at=at,
+        details={"previousStatus": previous_status, "status": record.status},
+    )
+
+
+def record_creation(context: AgencyContext, record: Property) -> None:
+    record_status(context, record, None, record.created_at)
+    details = {
+        "address": record.address,
+        "type": record.type,
+        "operation": record.operation,
+        "price": record.price,
+        "currency": record.currency,
+    }
+    publish_news(context, NewsKind.NEW_PROPERTY, NewsRefType.PROPERTY, record.id, details)
+
+
+def record_price_change(
+    context: AgencyContext,
+    record: Property,
+    *,
+    previous_price: Decimal | None,
+    previous_currency: Currency | None,
+    at: datetime,
+) -> None:
+    context.add(
+        PropertyPriceChange(
+            property_id=record.id,
+            previous_price=previous_price,
+            previous_currency=previous_currency,
+            price=record.price,
+            currency=record.currency,
+            at=at,
+            member_id=context.member_id,
+        )
+    )
+    details = {
+        "address": record.address,
+        "previousPrice": previous_price,
+        "previousCurrency": previous_currency,
+        "price": record.price,
+        "currency": record.currency,
+    }
+    record_event(context, TimelineKind.PRICE_CHANGE, property_id=record.id, at=at, details=details)
+    publish_news(context, NewsKind.PRICE_CHANGE, NewsRefType.PROPERTY, record.id, details)

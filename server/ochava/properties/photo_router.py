@@ -1,0 +1,90 @@
+from contextlib import ExitStack
+from pathlib import Path
+from typing import Annotated
+
+from anyio.to_thread import run_sync
+from fastapi import APIRouter, Form, Request, Response, UploadFile
+from fastapi.responses import FileResponse, JSONResponse
+
+from ochava.core.context import MemberContext
+from ochava.core.database import run_after_commit
+from ochava.core.dependencies import Context, RuntimeDependency
+from ochava.core.errors import NotFoundError
+from ochava.core.images import IMAGE_WORKER_LIMITER
+from ochava.core.models import generate_id
+from ochava.core.permissions import Permission
+from ochava.core.routing import authorize_request, create_tenant_router, execute_write
+from ochava.core.schemas import Id
+from ochava.properties import photos
+from ochava.properties.models import Photo, Property
+from ochava.properties.photo_files import PhotoFiles
+from ochava.properties.schemas import PhotoOrder, PhotoResponse, PropertyDetail
+
+router = create_tenant_router(Permission.RECORDS, tag="photos")
+# An upload enters the write path itself, after the image has been processed.
+upload_router = APIRouter(tags=["photos"])
+
+
+def build_photo_response(path: Path) -> FileResponse:
+    headers = {"Cache-Control": "private, max-age=31536000, immutable", "Vary": "Authorization"}
+    return FileResponse(path, media_type="image/jpeg", headers=headers)
+
+
+@upload_router.post(
+    "/properties/{property_id}/photos", status_code=201, response_model=PhotoResponse
+)
+async def upload_photo(
+    request: Request,
+    runtime: RuntimeDependency,
+    property_id: str,
+    file: UploadFile,
+    photo_id: Annotated[Id | None, Form(alias="id")] = None,
+) -> Response:
+    caller = await authorize_request(request, Permission.RECORDS)
+    content = await file.read()
+    files = PhotoFiles(runtime.settings.photo_directory, caller.agency_id, generate_id())
+
+    with ExitStack() as cleanup:
+        # The files stay only if their row commits; a replay or a refusal leaves none behind.
+        cleanup.callback(files.delete)
+
+        def insert_photo(context: MemberContext) -> Response:
+            record = context.get(Property, property_id)
+            photo = photos.add_photo(context, record, file_key=files.file_key, photo_id=photo_id)
+            run_after_commit(context.session, cleanup.pop_all)
+            return JSONResponse(PhotoResponse.model_validate(photo).model_dump(), 201)
+
+        await run_sync(files.write, content, limiter=IMAGE_WORKER_LIMITER)
+        return await execute_write(
+            request, lambda context: run_sync(insert_photo, context), content=content
+        )
+
+
+@router.put("/properties/{property_id}/photo-order")
+def reorder_photos(context: Context, property_id: str, body: PhotoOrder) -> PropertyDetail:
+    record = context.get(Property, property_id)
+    photos.reorder_photos(context, record, body.photo_ids)
+    return PropertyDetail.model_validate(record)
+
+
+@router.delete("/properties/{property_id}/photos/{photo_id}", status_code=204)
+def delete_photo(
+    context: Context, runtime: RuntimeDependency, property_id: str, photo_id: str
+) -> None:
+    record = context.get(Property, property_id)
+    photo = context.get(Photo, photo_id)
+    if photo.property_id != record.id:
+        raise NotFoundError(code="not_found", message="Photo does not exist.")
+    photos.delete_photo(context, record, photo, runtime.settings.photo_directory)
+
+
+@router.get("/photos/{photo_id}")
+def get_photo(context: Context, runtime: RuntimeDependency, photo_id: str) -> FileResponse:
+    files = photos.get_photo_files(runtime.settings.photo_directory, context.get(Photo, photo_id))
+    return build_photo_response(files.full_path)
+
+
+@router.get("/photos/{photo_id}/thumbnail")
+def get_thumbnail(context: Context, runtime: RuntimeDependency, photo_id: str) -> FileResponse:
+    files = photos.get_photo_files(runtime.settings.photo_directory, context.get(Photo, photo_id))
+    return build_photo_response(files.thumbnail_path)

@@ -1,0 +1,28 @@
+"""Every router of the API. Importing this module also registers every model."""
+
+import ochava.accounts.auth_router
+import ochava.accounts.router
+import ochava.clients.router
+import ochava.events
+import ochava.interests.router
+import ochava.matching.router
+import ochava.news.router
+import ochava.properties.photo_router
+import ochava.properties.router
+import ochava.timeline.router
+import ochava.today.router
+
+ROUTERS = (
+    ochava.accounts.auth_router.router,
+    ochava.accounts.router.router,
+    ochava.clients.router.router,
+    ochava.events.router,
+    ochava.interests.router.router,
+    ochava.matching.router.router,
+    ochava.news.router.router,
+    ochava.properties.photo_router.router,
+    ochava.properties.photo_router.upload_router,
+    ochava.properties.router.router,
+    ochava.timeline.router.router,
+    ochava.today.router.router,
+)

@@ -1,0 +1,28 @@
+from ochava.accounts.models import Member
+from ochava.clients.models import Client
+from ochava.core.dependencies import Context
+from ochava.core.permissions import Permission
+from ochava.core.routing import create_tenant_router
+from ochava.matching.review import count_new_matches
+from ochava.news.schemas import NewsQuery
+from ochava.news.service import count_unread_news, list_news
+from ochava.properties.models import Property
+from ochava.today.schemas import TodayResponse
+
+NEWS_COUNT = 8
+MAX_BADGE_COUNT = 100
+
+router = create_tenant_router(Permission.RECORDS, tag="today")
+
+
+@router.get("/today")
+def get_today(context: Context) -> TodayResponse:
+    return TodayResponse(
+        date=context.today,
+        has_properties=context.exists(context.select(Property)),
+        has_clients=context.exists(context.select(Client)),
+        has_colleagues=context.exists(context.select(Member).where(Member.id != context.member_id)),
+        new_match_count=count_new_matches(context, limit=MAX_BADGE_COUNT),
+        unread_news_count=count_unread_news(context, limit=MAX_BADGE_COUNT),
+        news=list_news(context, NewsQuery(limit=NEWS_COUNT)).items,
+    )
