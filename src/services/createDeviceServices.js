@@ -1,0 +1,36 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+
+import { resolveApiUrl } from "./apiUrl";
+import { clipboard } from "./clipboard";
+import { contacts } from "./contacts";
+import DatePicker from "./DatePicker";
+import { haptics } from "./haptics";
+import { links } from "./links";
+import { network } from "./network";
+import { photos } from "./photos";
+import { printing } from "./printing";
+import { secureStorage } from "./secureStorage";
+import { sharing } from "./sharing";
+
+/** Builds the device capabilities of `useServices()`. Each has a counterpart in dev/fakes. */
+export function createDeviceServices() {
+  return {
+    apiUrl: resolveApiUrl({
+      configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+      expoHostUri: Constants.expoConfig?.hostUri,
+      developmentPort: process.env.EXPO_PUBLIC_API_PORT,
+    }),
+    storage: AsyncStorage,
+    secureStorage,
+    network,
+    photos,
+    contacts,
+    links,
+    clipboard,
+    sharing,
+    printing,
+    haptics,
+    datePicker: { Picker: DatePicker },
+  };
+}

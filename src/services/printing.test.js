@@ -1,0 +1,46 @@
+import * as Print from "expo-print";
+import * as Sharing from "expo-sharing";
+
+import { fileContents } from "../../tests/support/fileSystemMock";
+import { printing } from "./printing";
+
+jest.mock("expo-file-system", () => require("../../tests/support/fileSystemMock"));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+beforeEach(() => {
+  fileContents.clear();
+  Print.printToFileAsync.mockImplementation(async ({ html }) => {
+    fileContents.set("file:///cache/Print/1.pdf", html);
+    return { uri: "file:///cache/Print/1.pdf" };
+  });
+});
+
+test("shares a PDF under the given name", async () => {
+  await printing.sharePdf({ html: "<p>Recibo</p>", name: "Recibo 12" });
+
+  expect(Sharing.shareAsync).toHaveBeenCalledWith(
+    "file:///cache/Recibo 12.pdf",
+    expect.objectContaining({ mimeType: "application/pdf" }),
+  );
+});
+
+test("replaces an earlier PDF of the same name", async () => {
+  fileContents.set("file:///cache/Ficha.pdf", "previous");
+
+  const uri = await printing.createPdf({ html: "current", name: "Ficha.pdf" });
+
+  expect(fileContents.get(uri)).toBe("current");
+});
+
+test("resolves when the user closes the iOS print dialog", async () => {
+  Print.printAsync.mockRejectedValue({ code: "ERR_PRINT_INCOMPLETE" });
+
+  await expect(printing.printHtml("<p></p>")).resolves.toBeUndefined();
+});
+
+test("rejects on any other print error", async () => {
+  Print.printAsync.mockRejectedValue(new Error("Printing failed"));
+
+  await expect(printing.printHtml("<p></p>")).rejects.toThrow("Printing failed");
+});
