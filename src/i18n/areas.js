@@ -1,5 +1,11 @@
 /** Each area's translations are available under its name: `t("common.save")`. */
 export const areas = {
+  clients: { es: require("./es/clients.json"), en: require("./en/clients.json") },
+  more: { es: require("./es/more.json"), en: require("./en/more.json") },
+  navigation: { es: require("./es/navigation.json"), en: require("./en/navigation.json") },
+  news: { es: require("./es/news.json"), en: require("./en/news.json") },
+  timeline: { es: require("./es/timeline.json"), en: require("./en/timeline.json") },
+  today: { es: require("./es/today.json"), en: require("./en/today.json") },
   common: { es: require("./es/common.json"), en: require("./en/common.json") },
   auth: { es: require("./es/auth.json"), en: require("./en/auth.json") },
   offline: { es: require("./es/offline.json"), en: require("./en/offline.json") },

@@ -1,0 +1,41 @@
+import { describePriceChange } from "./describePriceChange";
+
+/**
+ * Each function takes a timeline entry and `{t, ...formatters}`, and returns
+ * `{icon, title, detail?, recordType?}`. With `recordType`, the row opens the record `refId`.
+ */
+const TIMELINE_KINDS = {
+  note: ({ details }) => ({ icon: "document-text-outline", title: details.text }),
+
+  clientCreated: (entry, { t }) => ({
+    icon: "person-add-outline",
+    title: t("timeline.clientCreated"),
+  }),
+
+  stageChange: ({ details }, { t }) => ({
+    icon: "flag-outline",
+    title: t("timeline.stageChange", { stage: t(`clients.stages.${details.stage}`) }),
+    detail: t("timeline.previousValue", { value: t(`clients.stages.${details.previousStage}`) }),
+  }),
+
+  propertyCreated: (entry, { t }) => ({
+    icon: "home-outline",
+    title: t("timeline.propertyCreated"),
+  }),
+
+  statusChange: ({ details }, { t }) => ({
+    icon: "swap-horizontal-outline",
+    title: t("timeline.statusChange", { status: t(`common.propertyStatuses.${details.status}`) }),
+    detail: t("timeline.previousValue", {
+      value: t(`common.propertyStatuses.${details.previousStatus}`),
+    }),
+  }),
+
+  priceChange: ({ details }, context) => describePriceChange(details, context),
+};
+
+export function describeTimelineEntry(entry, context) {
+  // A newer server may send a kind that this version of the app does not know.
+  const description = TIMELINE_KINDS[entry.kind]?.(entry, context);
+  return description ?? { icon: "time-outline", title: context.t("timeline.unknownKind") };
+}

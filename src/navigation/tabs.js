@@ -1,0 +1,11 @@
+import MoreScreen from "../screens/more/MoreScreen";
+import TodayScreen from "../screens/today/TodayScreen";
+
+/**
+ * A tab is `{name, component, icon, permission?}`. `icon` names a filled Ionicons glyph that has
+ * an outline variant, and the label is the translation `navigation.tabs.<name>`.
+ */
+export const tabs = [
+  { name: "Today", component: TodayScreen, icon: "today" },
+  { name: "More", component: MoreScreen, icon: "grid" },
+];

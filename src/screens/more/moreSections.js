@@ -1,0 +1,35 @@
+import InviteSheet from "./InviteSheet";
+import LanguageSheet from "./LanguageSheet";
+
+/** The groups of More. EntryList documents the shape of an entry. */
+export const moreSections = [
+  {
+    titleKey: "more.sections.work",
+    entries: [
+      { textPrefix: "more.entries.matches", icon: "sparkles-outline", route: "Matches" },
+      { textPrefix: "more.entries.news", icon: "notifications-outline", route: "News" },
+    ],
+  },
+  {
+    titleKey: "more.sections.agency",
+    entries: [
+      {
+        textPrefix: "more.entries.invite",
+        icon: "people-outline",
+        Sheet: InviteSheet,
+        permission: "administration",
+      },
+    ],
+  },
+  {
+    titleKey: "more.sections.device",
+    entries: [
+      {
+        textPrefix: "more.entries.unsentChanges",
+        icon: "cloud-upload-outline",
+        route: "UnsentChanges",
+      },
+      { textPrefix: "more.entries.language", icon: "language-outline", Sheet: LanguageSheet },
+    ],
+  },
+];

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import ListRow from "../../components/common/ListRow";
+import useFormatters from "../../i18n/useFormatters";
+import { canOpenRecord, useOpenRecord } from "../../navigation/useOpenRecord";
+import { colors, radii } from "../../styles/theme";
+import { joinParts } from "../../utils/text";
+import { describeNewsEntry } from "./newsKinds";
+
+/** Under a heading that names the day, `showsClockTime` replaces the relative time. */
+export default function NewsRow({ entry, showsClockTime = false }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const openRecord = useOpenRecord();
+  const { icon, tone, title, detail } = describeNewsEntry(entry, { t, ...formatters });
+  const formatTime = showsClockTime ? formatters.formatTime : formatters.formatRelativeTime;
+  // Non-breaking spaces keep "hace 20 min" on one line.
+  const subtitle = joinParts([detail, formatTime(entry.date).replaceAll(" ", "\u00a0")]);
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={title}
+      subtitle={subtitle}
+      right={entry.unread && <View style={styles.unreadDot} />}
+      accessibilityLabel={joinParts([title, subtitle, entry.unread && t("news.unread")], ", ")}
+      onPress={
+        canOpenRecord(entry.refType) ? () => openRecord(entry.refType, entry.refId) : undefined
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unreadDot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.attention },
+});

@@ -1,0 +1,36 @@
+import { describePriceChange } from "../../components/records/describePriceChange";
+import { joinParts } from "../../utils/text";
+
+/**
+ * Each function takes a news entry and `{t, ...formatters}`, and returns
+ * `{icon, tone?, title, detail}`. The row opens the record of `refType` and `refId`.
+ */
+const NEWS_KINDS = {
+  newProperty: ({ details }, { t, formatMoney }) => ({
+    icon: "home-outline",
+    title: t(`news.newProperty.${details.operation}`, {
+      type: t(`common.propertyTypes.${details.type}`),
+    }),
+    detail: joinParts([
+      details.address,
+      details.price != null && formatMoney(details.price, details.currency),
+    ]),
+  }),
+
+  priceChange({ details }, context) {
+    const description = describePriceChange(details, context);
+    return { ...description, detail: joinParts([details.address, description.detail]) };
+  },
+
+  newMatch: ({ refType, details }, { t }) => ({
+    icon: "sparkles-outline",
+    title: t(`news.newMatch.${refType}`, { count: details.matchCount }),
+    detail: details.address ?? details.clientName,
+  }),
+};
+
+export function describeNewsEntry(entry, context) {
+  // A newer server may send a kind that this version of the app does not know.
+  const description = NEWS_KINDS[entry.kind]?.(entry, context);
+  return description ?? { icon: "notifications-outline", title: context.t("news.unknownKind") };
+}

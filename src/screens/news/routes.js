@@ -1,0 +1,3 @@
+import NewsScreen from "./NewsScreen";
+
+export default [{ name: "News", component: NewsScreen }];

@@ -1,0 +1,41 @@
+import { useState } from "react";
+
+import { useToday } from "../../api/today";
+import QueryState from "../../components/common/QueryState";
+import Screen from "../../components/common/Screen";
+import ScrollContent from "../../components/common/ScrollContent";
+import FirstRunPrompt from "./FirstRunPrompt";
+import FirstStepsSection from "./FirstStepsSection";
+import NewsSection from "./NewsSection";
+import QuickAddButton from "./QuickAddButton";
+import TodayStats from "./TodayStats";
+import { useTodayHeader } from "./useTodayHeader";
+
+export default function TodayScreen() {
+  const query = useToday();
+  const headerProps = useTodayHeader(query.data);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isFirstRun = query.data?.hasProperties === false;
+
+  async function refreshToday() {
+    setIsRefreshing(true);
+    await query.refresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <Screen {...headerProps} floatingButton={!isFirstRun && <QuickAddButton />}>
+      <ScrollContent overlap onRefresh={refreshToday} isRefreshing={isRefreshing}>
+        <QueryState query={query}>
+          {(today) => (
+            <>
+              {isFirstRun ? <FirstRunPrompt /> : <TodayStats today={today} />}
+              <FirstStepsSection today={today} />
+              <NewsSection today={today} />
+            </>
+          )}
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}

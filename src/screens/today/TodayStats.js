@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Card from "../../components/common/Card";
+import StatRow from "../../components/common/StatRow";
+import useFormatters from "../../i18n/useFormatters";
+import { usePermittedItems } from "../../navigation/usePermittedItems";
+
+// The server stops counting here.
+const MAX_COUNT = 100;
+
+/** `field` is a count of GET /today, labelled `today.stats.<field>`. `color` applies above zero. */
+const STATS = [
+  { field: "newMatchCount", color: "primary", route: "Matches" },
+  { field: "unreadNewsCount", color: "attentionText", route: "News" },
+];
+
+export default function TodayStats({ today }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCount } = useFormatters();
+
+  const stats = usePermittedItems(STATS).map(({ field, color, route }) => ({
+    value: formatCount(today[field], MAX_COUNT),
+    label: t(`today.stats.${field}`, { count: today[field] }),
+    color: today[field] > 0 ? color : "text",
+    onPress: () => navigation.navigate(route, {}),
+  }));
+
+  return (
+    <Card>
+      <StatRow stats={stats} />
+    </Card>
+  );
+}
