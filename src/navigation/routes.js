@@ -1,8 +1,14 @@
+import authRoutes from "../screens/auth/routes";
 import newsRoutes from "../screens/news/routes";
+import unsentChangesRoutes from "../screens/unsentChanges/routes";
 import TabNavigator from "./TabNavigator";
 
 // A route is `{name, component, permission?}`. The first route of each list is its initial screen.
 
-export const signedOutRoutes = [];
+export const signedOutRoutes = authRoutes;
 
-export const signedInRoutes = [{ name: "Tabs", component: TabNavigator }, ...newsRoutes];
+export const signedInRoutes = [
+  { name: "Tabs", component: TabNavigator },
+  ...newsRoutes,
+  ...unsentChangesRoutes,
+];

@@ -11,6 +11,7 @@ import Section from "../../components/common/Section";
 import { usePermittedItems } from "../../navigation/usePermittedItems";
 import { useSession } from "../../stores/session";
 import { spacing } from "../../styles/theme";
+import SignOutButton from "../auth/SignOutButton";
 import EntryList from "./EntryList";
 import { moreSections } from "./moreSections";
 
@@ -43,6 +44,7 @@ export default function MoreScreen() {
         {moreSections.map((section) => (
           <MoreSection key={section.titleKey} {...section} />
         ))}
+        <SignOutButton />
       </ScrollContent>
     </Screen>
   );

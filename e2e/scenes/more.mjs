@@ -1,0 +1,24 @@
+async function openInviteSheet(app) {
+  await app.navigate("More");
+  await app.pressTranslated("more.entries.invite.title");
+}
+
+export default [
+  { name: "menu", open: (app) => app.navigate("More") },
+  { name: "invite", role: "admin", open: openInviteSheet },
+  {
+    name: "invite-code",
+    role: "admin",
+    async open(app) {
+      await openInviteSheet(app);
+      await app.pressTranslated("more.invite.create");
+    },
+  },
+  {
+    name: "language",
+    async open(app) {
+      await app.navigate("More");
+      await app.pressTranslated("more.entries.language.title");
+    },
+  },
+];
