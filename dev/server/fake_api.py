@@ -6,16 +6,27 @@ from tempfile import TemporaryDirectory
 
 import typer
 import uvicorn
+from sqlalchemy import Engine
 from starlette.middleware.cors import CORSMiddleware
 
 from dev.server.demo.seed import seed_demo
 from dev.server.faults import FaultMiddleware
 from ochava.app import create_app
-from ochava.core.engine import create_database_engine
+from ochava.core.engine import POOL_SIZE, create_database_engine
 from ochava.migrations.runner import migrate_database
 from ochava.settings import Settings
 
 HOST = "127.0.0.1"
+
+
+def fill_connection_pool(engine: Engine) -> None:
+    """An in-memory database has no WAL, so opening a connection waits for the current writer.
+
+    During a request that wait would block the event loop, which the writer needs to commit.
+    """
+    connections = [engine.connect() for _ in range(POOL_SIZE)]
+    for connection in connections:
+        connection.close()
 
 
 def run_fake_api(port: int = 8001, empty: bool = False) -> None:
@@ -25,6 +36,7 @@ def run_fake_api(port: int = 8001, empty: bool = False) -> None:
         )
         engine = create_database_engine("file:/ochava?vfs=memdb")
         migrate_database(engine)
+        fill_connection_pool(engine)
         if not empty:
             seed_demo(settings, engine)
         app = CORSMiddleware(
