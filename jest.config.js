@@ -23,6 +23,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  globalSetup: "<rootDir>/tests/support/startFakeApi.js",
+  globalTeardown: "<rootDir>/tests/support/stopFakeApi.js",
   testTimeout: 120_000,
   projects: [
     createProject("ios", ["<rootDir>/{src,dev,tests}/**/*.test.js"]),

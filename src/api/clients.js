@@ -30,7 +30,7 @@ function matchesFilters(client, { q, role, operation, type, ...filters }) {
   );
 }
 
-/** @returns {import("./types").ListQuery<"Client">} */
+/** @returns {import("./types").ListQuery<"ClientResponse">} */
 export function useClients(filters, { enabled } = {}) {
   return useListQuery({ resource, url: "/clients", filters, enabled, matchesFilters });
 }
@@ -44,7 +44,7 @@ export function useCompactClient(id) {
   return useCompactRecord(COMPACT_CLIENTS, id);
 }
 
-/** @returns {import("./types").RecordQuery<"Client">} */
+/** @returns {import("./types").RecordQuery<"ClientResponse">} */
 export function useClient(id) {
   return useRecordQuery({ resource, id, listDefaults: CLIENT_DEFAULTS });
 }
@@ -70,6 +70,7 @@ export function useCreateClient() {
       resource,
       values: { ...values, id, interests },
       label: values.name,
+      sendsEventTime: true,
       preview: CLIENT_DEFAULTS,
       effects: [
         mergeRecords(resource, { id }, { interests: previews }),
@@ -83,7 +84,7 @@ export function useCreateClient() {
 /** `client` is the record as it was when the form opened. */
 export function useUpdateClient() {
   return useQueuedWrite((client, values) =>
-    buildUpdate({ resource, record: client, values, label: client.name }),
+    buildUpdate({ resource, record: client, values, label: client.name, sendsEventTime: true }),
   );
 }
 

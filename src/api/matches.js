@@ -5,7 +5,7 @@ import { buildUpdate, getChangedValues } from "./core/writes";
 
 const resource = "matches";
 
-/** @returns {import("./types").ListQuery<"Match">} */
+/** @returns {import("./types").ListQuery<"MatchResponse">} */
 export function useMatches(filters, { enabled } = {}) {
   return useListQuery({ resource, url: "/matches", filters, enabled });
 }

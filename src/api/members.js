@@ -2,7 +2,7 @@ import { useListQuery } from "./core/useListQuery";
 import { useOnlineWrite } from "./core/useWrite";
 import { MEMBERS } from "./prefetchedLists";
 
-/** @returns {import("./types").ListQuery<"Member">} */
+/** @returns {import("./types").ListQuery<"MemberResponse">} */
 export function useMembers() {
   return useListQuery(MEMBERS);
 }

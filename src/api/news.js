@@ -4,7 +4,7 @@ import { useQueuedWrite } from "./core/useWrite";
 
 const resource = "news";
 
-/** @returns {import("./types").ListQuery<"NewsEntry">} */
+/** @returns {import("./types").ListQuery<"NewsResponse">} */
 export function useNews() {
   return useListQuery({ resource, url: "/news" });
 }

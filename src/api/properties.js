@@ -41,7 +41,7 @@ function deriveFields({ photos }) {
   return photos && { coverThumbnailUrl: photos[0]?.thumbnailUrl ?? null };
 }
 
-/** @returns {import("./types").ListQuery<"Property">} */
+/** @returns {import("./types").ListQuery<"PropertySummary">} */
 export function useProperties(filters, { enabled } = {}) {
   const url = "/properties";
   return useListQuery({ resource, url, filters, enabled, matchesFilters, deriveFields });
@@ -77,6 +77,7 @@ export function useCreateProperty() {
       resource,
       values,
       label: values.address,
+      sendsEventTime: true,
       preview: { ...DETAIL_DEFAULTS, status: "available", ownerClientId: null, matchCount: 0 },
       effects: [mergeRecords("today", {}, { hasProperties: true })],
     }),
@@ -100,6 +101,7 @@ export function useUpdateProperty() {
       record: property,
       values,
       label: property.address,
+      sendsEventTime: true,
       preconditions: checksPrice ? previous : undefined,
     });
   });
@@ -111,7 +113,8 @@ export function useChangePropertyStatus() {
       resource,
       record: property,
       command: "status",
-      body: { status, at: new Date().toISOString() },
+      body: { status },
+      sendsEventTime: true,
       label: property.address,
       preview: { status, allowedStatuses: [] },
     }),

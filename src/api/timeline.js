@@ -8,7 +8,7 @@ function matchesFilters(entry, { clientId, propertyId }) {
 /**
  * Takes `{ clientId }` or `{ propertyId }`.
  *
- * @returns {import("./types").ListQuery<"TimelineEntry">}
+ * @returns {import("./types").ListQuery<"TimelineEventResponse">}
  */
 export function useTimeline(filters) {
   return useListQuery({ resource: "timeline", url: "/timeline", filters, matchesFilters });

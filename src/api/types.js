@@ -1,5 +1,5 @@
 /**
- * JSDoc types for editors. `Name` is a schema of the server's OpenAPI file, such as "Property".
+ * JSDoc types for editors. `Name` is a schema of the server's OpenAPI file, such as "PropertySummary".
  *
  * @typedef {import("./schema").components["schemas"]} Schemas
  */

@@ -58,7 +58,11 @@ export function createWriteQueue({ queueStorage, send, deleteFile, isConnected, 
       try {
         await queueStorage.saveEntry(entry);
       } catch (cause) {
-        throw new ApiError({ code: "storage_full", message: "Cannot store the write", cause });
+        throw new ApiError({
+          code: "device_storage_full",
+          message: "Cannot store the write",
+          cause,
+        });
       }
       publishEntry(entry);
     });

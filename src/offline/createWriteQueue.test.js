@@ -77,10 +77,10 @@ describe("enqueue", () => {
     expect(await storage.getAllKeys()).toEqual([]);
   });
 
-  test("throws storage_full and sends nothing when the entry cannot be stored", async () => {
+  test("throws device_storage_full and sends nothing when the entry cannot be stored", async () => {
     const { queue, send, storage } = await openQueue({ isConnected: true });
     storage.setItem = () => Promise.reject(new Error("database or disk is full"));
-    await expect(queue.enqueue(OWNER)).rejects.toMatchObject({ code: "storage_full" });
+    await expect(queue.enqueue(OWNER)).rejects.toMatchObject({ code: "device_storage_full" });
     expect(send).not.toHaveBeenCalled();
   });
 });
@@ -90,7 +90,7 @@ describe("retries", () => {
     "status %i keeps the order and the key",
     async (status) => {
       const { send, connect, getSentIds, getSentKeys } = await openQueueWith([OWNER, OTHER_CLIENT]);
-      send.mockRejectedValueOnce(new ApiError({ status, code: "server_error" }));
+      send.mockRejectedValueOnce(new ApiError({ status, code: "internal_error" }));
       await connect();
       await jest.advanceTimersByTimeAsync(1_000);
       expect(getSentIds()).toEqual(["owner-id", "owner-id", "other-id"]);
@@ -100,7 +100,7 @@ describe("retries", () => {
 
   test("status 500 rejects the entry after five attempts", async () => {
     const { send, connect, getStatuses } = await openQueueWith([OWNER]);
-    send.mockRejectedValue(new ApiError({ status: 500, code: "server_error" }));
+    send.mockRejectedValue(new ApiError({ status: 500, code: "internal_error" }));
     await connect();
     await jest.advanceTimersByTimeAsync(600_000);
     expect(send).toHaveBeenCalledTimes(5);

@@ -13,6 +13,7 @@ import { v4 as createUuid } from "uuid";
  * @property {string[]} [preconditionFields] Fields of `body` to omit to overwrite after a 409.
  * @property {string} [fileUri] Makes the write a multipart upload. The queue deletes the file.
  * @property {import("./effects").Effect[]} effects How cached data looks once it is applied.
+ * @property {boolean} [isEmpty] An update without changes, which is not sent.
  * @property {boolean} [isSilent] Bookkeeping, such as a read mark: never shown as unsent.
  *
  * @typedef {Write & {

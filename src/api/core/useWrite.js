@@ -20,8 +20,7 @@ export function useQueuedWrite(buildWrite) {
   const { queue } = useMemberSync();
   return useStableCallback(async (...parameters) => {
     const write = buildWrite(...parameters);
-    const isUnchanged = write.method === "PATCH" && Object.keys(write.body).length === 0;
-    return isUnchanged ? { id: write.recordId, isPending: false } : queue.enqueue(write);
+    return write.isEmpty ? { id: write.recordId, isPending: false } : queue.enqueue(write);
   });
 }
 

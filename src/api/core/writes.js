@@ -8,6 +8,7 @@ import { insertRecord, mergeRecords, removeRecords } from "../../offline/effects
  * - `preview`: fields that the server will compute, displayed until it answers.
  * - `parent`: a record that embeds this one in an array field.
  * - `effects`: changes to other resources.
+ * - `sendsEventTime`: adds the current time as `at`, for routes that record history.
  *
  * @typedef {import("../../offline/queueEntry").Write} Write
  */
@@ -33,14 +34,19 @@ export function getChangedValues(record, values) {
   );
 }
 
+function getEventTime({ sendsEventTime }) {
+  return sendsEventTime ? { at: new Date().toISOString() } : {};
+}
+
 /** Gives `values` its permanent id, and leaves empty fields to the server's defaults. */
 export function buildCreateBody(values) {
   return { id: createUuid(), ...getChangedValues({}, values) };
 }
 
 /** @returns {Write} */
-export function buildCreate({ resource, values, label, preview, parent, effects = [], url }) {
-  const body = buildCreateBody(values);
+export function buildCreate(options) {
+  const { resource, values, label, preview, parent, effects = [], url } = options;
+  const body = { ...getEventTime(options), ...buildCreateBody(values) };
   const createdAt = new Date().toISOString();
   const record = { createdAt, updatedAt: createdAt, ...preview, ...body };
   return {
@@ -69,7 +75,8 @@ export function buildUpdate(options) {
     recordId: record.id,
     method: "PATCH",
     url: `/${resource}/${record.id}`,
-    body: { ...changes, ...preconditions },
+    body: { ...getEventTime(options), ...changes, ...preconditions },
+    isEmpty: Object.keys(changes).length === 0,
     preconditionFields: preconditions && Object.keys(preconditions),
     effects: [
       mergeRecords(resource, { id: record.id }, { ...preview, ...changes }, parent),
@@ -103,7 +110,7 @@ export function buildCommand(options) {
     recordId: record.id,
     method: "POST",
     url: `/${resource}/${record.id}/${command}`,
-    body,
+    body: { ...getEventTime(options), ...body },
     effects: [mergeRecords(resource, { id: record.id }, preview, parent), ...effects],
   };
 }

@@ -1,0 +1,4 @@
+export { PASSWORD, createAgency, createEmail } from "./createAgency";
+export { fillForm, press, typeInto, waitForNoText, waitForText } from "./interactions";
+export { seedClient, seedProperty } from "./records";
+export { renderApp } from "./renderApp";

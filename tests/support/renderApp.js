@@ -1,0 +1,29 @@
+import { act, render } from "@testing-library/react-native";
+
+import App from "../../src/App";
+import { registerCleanup } from "./cleanup";
+import { createDevice } from "./createDevice";
+
+/**
+ * Renders the whole app. With `agency` it starts signed in, as a new member with `role` or as the
+ * administrator; without it, as a fresh install. `services` replaces individual fakes.
+ */
+export async function renderApp({ agency, role = "admin", services: overrides } = {}) {
+  const member = role === "admin" ? agency?.admin : await agency.addMember(role);
+  const { proxy, services } = await createDevice({ member, services: overrides });
+  let view = render(<App services={services} />);
+  registerCleanup(() => view.unmount());
+
+  return {
+    member,
+    services,
+    proxy,
+    goOffline: () => act(async () => services.network.setConnected(false)),
+    goOnline: () => act(async () => services.network.setConnected(true)),
+    /** Only storage survives, as when the system kills the app. */
+    async restart() {
+      await view.unmountAsync();
+      view = render(<App services={services} />);
+    },
+  };
+}
