@@ -10,4 +10,5 @@ export const areas = {
   auth: { es: require("./es/auth.json"), en: require("./en/auth.json") },
   offline: { es: require("./es/offline.json"), en: require("./en/offline.json") },
   pickers: { es: require("./es/pickers.json"), en: require("./en/pickers.json") },
+  properties: { es: require("./es/properties.json"), en: require("./en/properties.json") },
 };

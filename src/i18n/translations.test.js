@@ -54,7 +54,9 @@ test("every key in the source is translated", () => {
     "g",
   );
   const isTranslated = (usedKey) =>
-    keys.some((key) => key === usedKey || key.startsWith(`${usedKey}_`));
+    keys.some(
+      (key) => key === usedKey || key.startsWith(`${usedKey}_`) || key.startsWith(`${usedKey}.`),
+    );
 
   expect(scanSources("src", ".js", keyPattern).filter((key) => !isTranslated(key))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import authRoutes from "../screens/auth/routes";
 import newsRoutes from "../screens/news/routes";
+import propertyRoutes from "../screens/properties/routes";
 import unsentChangesRoutes from "../screens/unsentChanges/routes";
 import TabNavigator from "./TabNavigator";
 
@@ -10,5 +11,6 @@ export const signedOutRoutes = authRoutes;
 export const signedInRoutes = [
   { name: "Tabs", component: TabNavigator },
   ...newsRoutes,
+  ...propertyRoutes,
   ...unsentChangesRoutes,
 ];

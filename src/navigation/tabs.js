@@ -1,4 +1,5 @@
 import MoreScreen from "../screens/more/MoreScreen";
+import PropertiesScreen from "../screens/properties/PropertiesScreen";
 import TodayScreen from "../screens/today/TodayScreen";
 
 /**
@@ -7,5 +8,6 @@ import TodayScreen from "../screens/today/TodayScreen";
  */
 export const tabs = [
   { name: "Today", component: TodayScreen, icon: "today" },
+  { name: "Properties", component: PropertiesScreen, icon: "home" },
   { name: "More", component: MoreScreen, icon: "grid" },
 ];

@@ -9,11 +9,13 @@ import Touchable from "./Touchable";
 
 /**
  * `right` is part of the row's touch target. `action` is a control beside it, which screen
- * readers reach separately. `children` go below the subtitle.
+ * readers reach separately. `titleAccessory` (a badge) shares the title's line, and `children` go
+ * below the subtitle.
  */
 export default function ListRow({
   title,
   titleColor,
+  titleAccessory,
   subtitle,
   subtitleColor = "secondaryText",
   icon,
@@ -35,9 +37,12 @@ export default function ListRow({
       <Container onPress={onPress} style={[styles.content, style]} {...touchableProps}>
         {icon ? <TintedIcon name={icon} tone={tone} /> : left}
         <View style={styles.texts}>
-          <AppText variant="row" color={titleColor} numberOfLines={2}>
-            {title}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="row" color={titleColor} numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            {titleAccessory}
+          </View>
           {Boolean(subtitle) && (
             <AppText variant="caption" color={subtitleColor}>
               {subtitle}
@@ -70,6 +75,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   value: { maxWidth: "55%", textAlign: "right" },
   action: { flexDirection: "row", marginLeft: -spacing.sm, paddingRight: spacing.md },
 });

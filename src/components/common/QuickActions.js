@@ -28,7 +28,12 @@ export default function QuickActions({ actions }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" },
-  action: { flex: 1, alignItems: "center", gap: spacing.xs },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-evenly",
+    rowGap: spacing.md,
+  },
+  action: { minWidth: "20%", alignItems: "center", gap: spacing.xs },
   disabled: { opacity: 0.4 },
 });

@@ -8,9 +8,17 @@ import useBottomInset from "./useBottomInset";
 
 /**
  * The frame of every screen; its child is a ScrollContent or a PagedList. The remaining props go
- * to ScreenHeader. `header` replaces the header, and null omits it.
+ * to ScreenHeader. `header` replaces the header, and null omits it. `floatingHeader` is one that
+ * overlays the content; the offline banner then moves to the bottom.
  */
-export default function Screen({ header, actionBar, floatingButton, children, ...headerProps }) {
+export default function Screen({
+  header,
+  floatingHeader,
+  actionBar,
+  floatingButton,
+  children,
+  ...headerProps
+}) {
   const bottomInset = useBottomInset();
   const contentInset =
     spacing.xl +
@@ -19,12 +27,13 @@ export default function Screen({ header, actionBar, floatingButton, children, ..
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {header === undefined ? <ScreenHeader {...headerProps} /> : header}
-      <OfflineBanner />
+      {floatingHeader ?? (header === undefined ? <ScreenHeader {...headerProps} /> : header)}
+      {!floatingHeader && <OfflineBanner />}
       <View style={styles.body}>
         <ContentInsetContext.Provider value={contentInset}>{children}</ContentInsetContext.Provider>
         {floatingButton}
       </View>
+      {floatingHeader && <OfflineBanner />}
       {actionBar}
     </KeyboardAvoidingView>
   );

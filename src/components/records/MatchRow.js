@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+
+import { useOpenRecord } from "../../navigation/useOpenRecord";
+import { joinParts } from "../../utils/text";
+import Avatar from "../common/Avatar";
+import Badge from "../common/Badge";
+import ListRow from "../common/ListRow";
+import MatchMenu from "./MatchMenu";
+import PropertyRow from "./PropertyRow";
+import usePropertyText from "./usePropertyText";
+
+/** `subject` is the side of the match that the row shows: "client", "property" or "both". */
+export default function MatchRow({ match, subject }) {
+  const { t } = useTranslation();
+  const openRecord = useOpenRecord();
+  const { formatPriceRange } = usePropertyText();
+  const { client, interest, property, seen } = match;
+  const menu = <MatchMenu key={match.id} match={match} />;
+
+  if (subject !== "client") {
+    return (
+      <PropertyRow
+        property={property}
+        note={subject === "both" && t("properties.matches.forClient", { name: client.name })}
+        right={!seen && <Badge tone="attention" label={t("properties.matches.newProperty")} />}
+        action={menu}
+      />
+    );
+  }
+
+  const criteria = joinParts([
+    formatPriceRange(interest),
+    interest.minRooms && t("properties.roomCount", { value: `${interest.minRooms}+` }),
+    interest.zones.join(", "),
+  ]);
+  return (
+    <ListRow
+      left={<Avatar name={client.name} />}
+      title={client.name}
+      titleAccessory={!seen && <Badge tone="attention" label={t("properties.matches.newClient")} />}
+      subtitle={criteria || t(`common.operations.${interest.operation}`)}
+      action={menu}
+      onPress={() => openRecord("client", client.id)}
+    />
+  );
+}

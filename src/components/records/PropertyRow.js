@@ -1,0 +1,80 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useOpenRecord } from "../../navigation/useOpenRecord";
+import { radii, spacing } from "../../styles/theme";
+import AppText from "../common/AppText";
+import PendingMark from "../common/PendingMark";
+import Touchable from "../common/Touchable";
+import PropertyStatusBadge from "./PropertyStatusBadge";
+import RecordPhoto from "./RecordPhoto";
+import usePropertyText from "./usePropertyText";
+
+const NARROW_WINDOW_WIDTH = 360;
+
+/**
+ * A property with its thumbnail, for a RowGroup or a PagedList. It opens the property unless
+ * `onPress` is given. `right` replaces the status badge, `note` adds a line, and `action` is a
+ * control beside the row.
+ */
+export default function PropertyRow({ property, right, note, action, onPress }) {
+  const openRecord = useOpenRecord();
+  const { formatAddress, formatPrice, formatSize, formatTypeAndOperation } = usePropertyText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const statusBadge = property.status !== "available" && (
+    <PropertyStatusBadge status={property.status} />
+  );
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        onPress={onPress ?? (() => openRecord("property", property.id))}
+        style={[styles.content, action && styles.contentBeforeAction]}
+      >
+        <RecordPhoto
+          url={property.coverThumbnailUrl}
+          style={[styles.photo, isNarrow && styles.narrowPhoto]}
+        />
+        <View style={styles.texts}>
+          <View style={styles.priceRow}>
+            <AppText variant="row" bold tabular>
+              {formatPrice(property)}
+            </AppText>
+            {property.isPending ? <PendingMark /> : right || statusBadge}
+          </View>
+          <AppText numberOfLines={2}>{formatAddress(property)}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatSize(property) || formatTypeAndOperation(property)}
+          </AppText>
+          {Boolean(note) && (
+            <AppText variant="caption" color="primary" bold>
+              {note}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  contentBeforeAction: { paddingRight: 0 },
+  photo: { width: 92, height: 80, overflow: "hidden", borderRadius: radii.thumbnail },
+  narrowPhoto: { width: 64, height: 64 },
+  texts: { flex: 1 },
+  priceRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, StyleSheet } from "react-native";
+
+import { useProperty } from "../../api/properties";
+import QueryState from "../../components/common/QueryState";
+import Screen from "../../components/common/Screen";
+import ScrollContent from "../../components/common/ScrollContent";
+import Skeleton from "../../components/common/Skeleton";
+import TimelineSection from "../../components/records/TimelineSection";
+import DescriptionSection from "./detail/DescriptionSection";
+import FactsSection from "./detail/FactsSection";
+import LocationSection from "./detail/LocationSection";
+import MatchingClientsSection from "./detail/MatchingClientsSection";
+import OwnerSection from "./detail/OwnerSection";
+import PropertyActionBar from "./detail/PropertyActionBar";
+import PropertyGallery from "./detail/PropertyGallery";
+import PropertyHeader from "./detail/PropertyHeader";
+import PropertyQuickActions from "./detail/PropertyQuickActions";
+import SummaryCard from "./detail/SummaryCard";
+
+export default function PropertyDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useProperty(route.params.propertyId);
+  const [scrollY] = useState(() => new Animated.Value(0));
+  const property = query.data;
+
+  if (!property) {
+    return (
+      <Screen title={t("properties.detail.title")}>
+        <QueryState query={query} skeleton={<Skeleton variant="cards" count={1} />} padded />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      floatingHeader={<PropertyHeader property={property} scrollY={scrollY} />}
+      actionBar={<PropertyActionBar property={property} />}
+    >
+      <ScrollContent
+        contentStyle={styles.content}
+        onRefresh={query.refresh}
+        onScroll={({ nativeEvent }) => scrollY.setValue(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+      >
+        <PropertyGallery property={property} />
+        <SummaryCard property={property} />
+        <PropertyQuickActions property={property} />
+        <MatchingClientsSection property={property} />
+        <LocationSection property={property} />
+        <OwnerSection property={property} />
+        <DescriptionSection property={property} />
+        <FactsSection property={property} />
+        <TimelineSection propertyId={property.id} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});
