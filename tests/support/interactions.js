@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 const PRESSABLE_ROLE = /^(button|tab|link|radio|checkbox|switch|menuitem|combobox)$/;
 
@@ -12,7 +12,10 @@ export async function press(name) {
   const control = await findTopmost(() =>
     screen.getAllByRole(PRESSABLE_ROLE, { name, disabled: false }),
   );
-  await fireEventAsync.press(control);
+  // Not fireEventAsync, which awaits the handler: it may be waiting for a confirmation dialog.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 /** Replaces the text of the input with this label, once it appears. */

@@ -11,6 +11,9 @@ import { createDevice } from "./createDevice";
 export async function renderApp({ agency, role = "admin", services: overrides } = {}) {
   const member = role === "admin" ? agency?.admin : await agency.addMember(role);
   const { proxy, services } = await createDevice({ member, services: overrides });
+  // Real responses arrive at any time, so React must not expect every update inside act().
+  const environmentFlag = jest.replaceProperty(globalThis, "IS_REACT_ACT_ENVIRONMENT", false);
+  registerCleanup(() => environmentFlag.restore());
   let view = render(<App services={services} />);
   registerCleanup(() => view.unmount());
 
