@@ -1,4 +1,5 @@
 import authRoutes from "../screens/auth/routes";
+import clientRoutes from "../screens/clients/routes";
 import newsRoutes from "../screens/news/routes";
 import propertyRoutes from "../screens/properties/routes";
 import unsentChangesRoutes from "../screens/unsentChanges/routes";
@@ -10,6 +11,7 @@ export const signedOutRoutes = authRoutes;
 
 export const signedInRoutes = [
   { name: "Tabs", component: TabNavigator },
+  ...clientRoutes,
   ...newsRoutes,
   ...propertyRoutes,
   ...unsentChangesRoutes,

@@ -1,3 +1,4 @@
+import ClientsScreen from "../screens/clients/ClientsScreen";
 import MoreScreen from "../screens/more/MoreScreen";
 import PropertiesScreen from "../screens/properties/PropertiesScreen";
 import TodayScreen from "../screens/today/TodayScreen";
@@ -9,5 +10,6 @@ import TodayScreen from "../screens/today/TodayScreen";
 export const tabs = [
   { name: "Today", component: TodayScreen, icon: "today" },
   { name: "Properties", component: PropertiesScreen, icon: "home" },
+  { name: "Clients", component: ClientsScreen, icon: "people" },
   { name: "More", component: MoreScreen, icon: "grid" },
 ];

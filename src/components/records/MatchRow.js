@@ -1,19 +1,18 @@
 import { useTranslation } from "react-i18next";
 
 import { useOpenRecord } from "../../navigation/useOpenRecord";
-import { joinParts } from "../../utils/text";
 import Avatar from "../common/Avatar";
 import Badge from "../common/Badge";
 import ListRow from "../common/ListRow";
 import MatchMenu from "./MatchMenu";
 import PropertyRow from "./PropertyRow";
-import usePropertyText from "./usePropertyText";
+import useInterestText from "./useInterestText";
 
 /** `subject` is the side of the match that the row shows: "client", "property" or "both". */
 export default function MatchRow({ match, subject }) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const { formatPriceRange } = usePropertyText();
+  const { formatCriteria } = useInterestText();
   const { client, interest, property, seen } = match;
   const menu = <MatchMenu key={match.id} match={match} />;
 
@@ -28,17 +27,12 @@ export default function MatchRow({ match, subject }) {
     );
   }
 
-  const criteria = joinParts([
-    formatPriceRange(interest),
-    interest.minRooms && t("properties.roomCount", { value: `${interest.minRooms}+` }),
-    interest.zones.join(", "),
-  ]);
   return (
     <ListRow
       left={<Avatar name={client.name} />}
       title={client.name}
       titleAccessory={!seen && <Badge tone="attention" label={t("properties.matches.newClient")} />}
-      subtitle={criteria || t(`common.operations.${interest.operation}`)}
+      subtitle={formatCriteria(interest)}
       action={menu}
       onPress={() => openRecord("client", client.id)}
     />

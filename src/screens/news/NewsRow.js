@@ -13,10 +13,11 @@ export default function NewsRow({ entry, showsClockTime = false }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const openRecord = useOpenRecord();
-  const { icon, tone, title, detail } = describeNewsEntry(entry, { t, ...formatters });
+  const { icon, tone, title, detail, hidesTime } = describeNewsEntry(entry, { t, ...formatters });
   const formatTime = showsClockTime ? formatters.formatTime : formatters.formatRelativeTime;
   // Non-breaking spaces keep "hace 20 min" on one line.
-  const subtitle = joinParts([detail, formatTime(entry.date).replaceAll(" ", "\u00a0")]);
+  const time = formatTime(entry.date).replaceAll(" ", "\u00a0");
+  const subtitle = joinParts([detail, !hidesTime && time]);
 
   return (
     <ListRow

@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMarkNewsRead, useNews } from "../../api/news";
@@ -6,6 +5,7 @@ import EmptyState from "../../components/common/EmptyState";
 import PagedList from "../../components/common/PagedList";
 import Screen from "../../components/common/Screen";
 import useFormatters from "../../i18n/useFormatters";
+import { useExitEffect } from "../../navigation/useExitEffect";
 import NewsRow from "./NewsRow";
 
 export default function NewsScreen({ navigation }) {
@@ -17,10 +17,7 @@ export default function NewsScreen({ navigation }) {
 
   // Marking on exit keeps the unread dots visible while the user reads. A failure needs no
   // message, since the entries only stay unread.
-  useEffect(() => {
-    if (!hasUnreadNews) return undefined;
-    return navigation.addListener("beforeRemove", () => markNewsRead().catch(() => {}));
-  }, [navigation, hasUnreadNews, markNewsRead]);
+  useExitEffect(() => hasUnreadNews && markNewsRead().catch(() => {}));
 
   return (
     <Screen title={t("news.title")}>

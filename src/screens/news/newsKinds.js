@@ -3,23 +3,26 @@ import { joinParts } from "../../utils/text";
 
 /**
  * Each function takes a news entry and `{t, ...formatters}`, and returns
- * `{icon, tone?, title, detail}`. The row opens the record of `refType` and `refId`.
+ * `{icon, tone?, title, detail, hidesTime?}`. `hidesTime` is for a detail that fills the line. The
+ * row opens the record of `refType` and `refId`.
  */
 const NEWS_KINDS = {
   newProperty: ({ details }, { t, formatMoney }) => ({
     icon: "home-outline",
-    title: t(`news.newProperty.${details.operation}`, {
-      type: t(`common.propertyTypes.${details.type}`),
-    }),
+    title: t("news.newProperty", { address: details.address }),
     detail: joinParts([
-      details.address,
+      t(`common.operations.${details.operation}`),
       details.price != null && formatMoney(details.price, details.currency),
     ]),
   }),
 
   priceChange({ details }, context) {
     const description = describePriceChange(details, context);
-    return { ...description, detail: joinParts([details.address, description.detail]) };
+    return {
+      ...description,
+      hidesTime: true,
+      detail: joinParts([details.address, description.detail]),
+    };
   },
 
   newMatch: ({ refType, details }, { t }) => ({

@@ -16,7 +16,7 @@ export function useTodayHeader(today) {
   return {
     title: t("today.greeting", { name: member.name.split(" ")[0] }),
     subtitle: joinParts([agency.name, formatPattern(getToday(), "EEEE d")]),
-    headerLeft: <Avatar isOwn name={member.name} size={48} />,
+    headerLeft: <Avatar isOwn name={member.name} size={44} />,
     headerActions: [
       {
         icon: "notifications-outline",

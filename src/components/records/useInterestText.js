@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+
+import useFormatters from "../../i18n/useFormatters";
+import { getCurrencyLabel } from "../../utils/money";
+import { capitalizeText, joinParts } from "../../utils/text";
+import usePropertyText from "./usePropertyText";
+
+/** The phrases that describe an interest, the same on every screen. */
+export default function useInterestText() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { formatPriceRange } = usePropertyText();
+  const formatLimit = (key, limit) => limit && t(key, { number: formatNumber(limit) });
+
+  /** "Departamento, casa en venta" */
+  function formatTitle({ operation, types }) {
+    const typeNames = types.map((type) => t(`common.propertyTypes.${type}`).toLowerCase());
+    return t(`properties.typeAndOperation.${operation}`, {
+      type: capitalizeText(typeNames.join(", ")) || t("clients.interest.anyType"),
+    });
+  }
+
+  /** "USD 150.000 a 200.000 · 3+ amb. · Palermo" */
+  function formatCriteria(interest) {
+    return joinParts([
+      // The currency constrains matches even without a price limit.
+      formatPriceRange(interest) ??
+        t("clients.interest.anyPrice", { currency: getCurrencyLabel(interest.currency) }),
+      formatLimit("clients.interest.roomsFrom", interest.minRooms),
+      formatLimit("clients.interest.bedroomsFrom", interest.minBedrooms),
+      formatLimit("clients.interest.areaFrom", interest.minCoveredM2),
+      interest.zones.join(", "),
+      formatLimit("clients.interest.radius", interest.radiusKm),
+    ]);
+  }
+
+  /** "Compra · Hasta USD 200.000" */
+  function formatSummary(interest) {
+    // The upper limit says more about a client than the lower one, and both do not fit.
+    const priceLimit = formatPriceRange(
+      interest.maxPrice ? { ...interest, minPrice: null } : interest,
+    );
+    return joinParts([
+      t(`clients.operations.${interest.operation}`),
+      priceLimit ?? interest.zones.join(", "),
+    ]);
+  }
+
+  return { formatCriteria, formatSummary, formatTitle };
+}

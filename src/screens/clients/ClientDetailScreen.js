@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+
+import { useClient } from "../../api/clients";
+import Card from "../../components/common/Card";
+import QueryState from "../../components/common/QueryState";
+import Screen from "../../components/common/Screen";
+import ScrollContent from "../../components/common/ScrollContent";
+import TimelineSection from "../../components/records/TimelineSection";
+import ClientActions from "./detail/ClientActions";
+import ClientIdentity from "./detail/ClientIdentity";
+import ClientInfoSection from "./detail/ClientInfoSection";
+import ClientStage from "./detail/ClientStage";
+import DeleteClientButton from "./detail/DeleteClientButton";
+import InterestsSection from "./detail/InterestsSection";
+import MatchedPropertiesSection from "./detail/MatchedPropertiesSection";
+import OwnedPropertiesSection from "./detail/OwnedPropertiesSection";
+
+export default function ClientDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { clientId } = route.params;
+  const query = useClient(clientId);
+  const editAction = {
+    icon: "create-outline",
+    label: t("common.edit"),
+    onPress: () => navigation.push("ClientForm", { clientId }),
+  };
+
+  return (
+    <Screen
+      headerActions={query.data && [editAction]}
+      headerContent={query.data && <ClientIdentity client={query.data} />}
+    >
+      <ScrollContent overlap>
+        <QueryState query={query}>
+          {(client) => (
+            <>
+              <Card>
+                <ClientActions client={client} />
+                <ClientStage client={client} />
+              </Card>
+              <InterestsSection client={client} />
+              <MatchedPropertiesSection client={client} />
+              <OwnedPropertiesSection client={client} />
+              <TimelineSection clientId={client.id} />
+              <ClientInfoSection client={client} />
+              <DeleteClientButton client={client} />
+            </>
+          )}
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}
