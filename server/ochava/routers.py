@@ -9,6 +9,7 @@ import ochava.matching.router
 import ochava.news.router
 import ochava.properties.photo_router
 import ochava.properties.router
+import ochava.rentals.settlements.models
 import ochava.timeline.router
 import ochava.today.router
 

@@ -22,6 +22,8 @@ class Agency(Base):
     default_rent_currency: Mapped[Currency]
     enabled_currencies: Mapped[list[str]]
     last_reference_number: Mapped[int] = mapped_column(default=0)
+    last_receipt_number: Mapped[int] = mapped_column(default=0)
+    last_statement_number: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]
 
     @property

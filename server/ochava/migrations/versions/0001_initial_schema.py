@@ -69,9 +69,35 @@ def upgrade() -> None:
         ),
         sa.Column("enabled_currencies", sa.JSON(), nullable=False),
         sa.Column("last_reference_number", sa.Integer(), nullable=False),
+        sa.Column("last_receipt_number", sa.Integer(), nullable=False),
+        sa.Column("last_statement_number", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_agencies")),
         sa.UniqueConstraint("code", name=op.f("uq_agencies_code")),
+    )
+    op.create_table(
+        "index_values",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("index_name", sa.String(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_index_values_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_index_values")),
+        sa.UniqueConstraint("id", name=op.f("uq_index_values_id")),
+    )
+    op.create_index(
+        op.f("ix_index_values_agency_id_date"), "index_values", ["agency_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_index_values_agency_id_index_name_date"),
+        "index_values",
+        ["agency_id", "index_name", "date"],
+        unique=True,
     )
     op.create_table(
         "invites",
@@ -558,6 +584,235 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "statements",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("owner_client_id", sa.String(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "issued", "paid", name="settlementstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("issued_on", sa.Date(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.Column("collected", sa.Integer(), nullable=False),
+        sa.Column("commission", sa.Integer(), nullable=False),
+        sa.Column("net", sa.Integer(), nullable=False),
+        sa.Column("deduction_total", sa.Integer(), nullable=False),
+        sa.Column("payout", sa.Integer(), nullable=False),
+        sa.Column("paid_on", sa.Date(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "transfer", "cash", "other", name="paymentmethod", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_statements_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "owner_client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_statements_agency_id_owner_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_statements_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_statements")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_statements_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_statements_id")),
+    )
+    op.create_index(
+        op.f("ix_statements_agency_id_number"), "statements", ["agency_id", "number"], unique=True
+    )
+    op.create_index(
+        op.f("ix_statements_agency_id_owner_client_id_number"),
+        "statements",
+        ["agency_id", "owner_client_id", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_statements_agency_id_status_number"),
+        "statements",
+        ["agency_id", "status", "number"],
+        unique=False,
+    )
+    op.create_table(
+        "leases",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("tenant_client_id", sa.String(), nullable=False),
+        sa.Column("owner_client_id", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "active", "ended", name="leasestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start", sa.Date(), nullable=False),
+        sa.Column("end", sa.Date(), nullable=False),
+        sa.Column("monthly_rent", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_day", sa.Integer(), nullable=False),
+        sa.Column("commission_pct", sa.Integer(), nullable=False),
+        sa.Column("daily_late_interest_pct", sa.Integer(), nullable=False),
+        sa.Column(
+            "adjustment_method",
+            sa.Enum(
+                "none", "fixed", "index", name="adjustmentmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("adjust_every_months", sa.Integer(), nullable=True),
+        sa.Column("adjust_pct", sa.Integer(), nullable=True),
+        sa.Column("index_name", sa.String(), nullable=True),
+        sa.Column(
+            "index_frequency",
+            sa.Enum("daily", "monthly", name="indexfrequency", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("index_lag_months", sa.Integer(), nullable=False),
+        sa.Column("first_billed_period", sa.String(), nullable=False),
+        sa.Column("opening_debt", sa.Integer(), nullable=True),
+        sa.Column("deposit", sa.Integer(), nullable=True),
+        sa.Column(
+            "deposit_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deposit_refunded_on", sa.Date(), nullable=True),
+        sa.Column("guarantor_name", sa.String(), nullable=True),
+        sa.Column("guarantor_phone", sa.String(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.Column("ended_on", sa.Date(), nullable=True),
+        sa.Column("effective_end", sa.Date(), nullable=False),
+        sa.Column("current_rent", sa.Integer(), nullable=False),
+        sa.Column("balance", sa.Integer(), nullable=False),
+        sa.Column("oldest_unpaid_due_on", sa.Date(), nullable=False),
+        sa.Column("next_adjustment_on", sa.Date(), nullable=True),
+        sa.Column("is_renewed", sa.Boolean(), nullable=False),
+        sa.Column("next_sync_on", sa.Date(), nullable=True),
+        sa.Column("announced_end", sa.Date(), nullable=True),
+        sa.Column("announced_adjustment_on", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "owner_client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_leases_agency_id_owner_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_leases_agency_id_property_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "tenant_client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_leases_agency_id_tenant_client_id"),
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_leases_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_leases")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_leases_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_leases_id")),
+    )
+    op.create_index(op.f("ix_leases_agency_id"), "leases", ["agency_id"], unique=False)
+    op.create_index(
+        op.f("ix_leases_agency_id_next_adjustment_on"),
+        "leases",
+        ["agency_id", "next_adjustment_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leases_agency_id_next_sync_on"),
+        "leases",
+        ["agency_id", "next_sync_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leases_agency_id_oldest_unpaid_due_on"),
+        "leases",
+        ["agency_id", "oldest_unpaid_due_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leases_agency_id_owner_client_id"),
+        "leases",
+        ["agency_id", "owner_client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leases_agency_id_property_id"),
+        "leases",
+        ["agency_id", "property_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leases_agency_id_status"), "leases", ["agency_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leases_agency_id_status_effective_end"),
+        "leases",
+        ["agency_id", "status", "effective_end"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leases_agency_id_tenant_client_id"),
+        "leases",
+        ["agency_id", "tenant_client_id"],
+        unique=False,
+    )
+    op.create_table(
         "matches",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -845,4 +1100,396 @@ def upgrade() -> None:
         "timeline_events",
         ["agency_id", "ref_id"],
         unique=False,
+    )
+    op.create_table(
+        "charges",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("lease_id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "rent",
+                "openingDebt",
+                "penalty",
+                "adjustment",
+                name="chargekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("period", sa.String(), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("owner_client_id", sa.String(), nullable=False),
+        sa.Column("commission_pct", sa.Integer(), nullable=False),
+        sa.Column("daily_late_interest_pct", sa.Integer(), nullable=False),
+        sa.Column("rent", sa.Integer(), nullable=False),
+        sa.Column("carried_adjustment", sa.Integer(), nullable=False),
+        sa.Column("interest", sa.Integer(), nullable=False),
+        sa.Column("line_total", sa.Integer(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("paid", sa.Integer(), nullable=False),
+        sa.Column("balance", sa.Integer(), nullable=False),
+        sa.Column("collected", sa.Integer(), nullable=False),
+        sa.Column("commission_base", sa.Integer(), nullable=False),
+        sa.Column("index_name", sa.String(), nullable=True),
+        sa.Column("initial_rent", sa.Integer(), nullable=True),
+        sa.Column("base_index_date", sa.Date(), nullable=True),
+        sa.Column("adjustment_index_date", sa.Date(), nullable=True),
+        sa.Column("is_adjustment_pending", sa.Boolean(), nullable=False),
+        sa.Column("adjustment_difference", sa.Integer(), nullable=True),
+        sa.Column("is_announced", sa.Boolean(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "lease_id"],
+            ["leases.agency_id", "leases.id"],
+            name=op.f("fk_charges_agency_id_lease_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "owner_client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_charges_agency_id_owner_client_id"),
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_charges_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_charges")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_charges_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_charges_id")),
+    )
+    op.create_index(
+        "ix_charges_adjustment_pending",
+        "charges",
+        ["agency_id"],
+        unique=False,
+        sqlite_where=sa.text("is_adjustment_pending = 1"),
+    )
+    op.create_index(
+        op.f("ix_charges_agency_id_lease_id_period"),
+        "charges",
+        ["agency_id", "lease_id", "period"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_agency_id_owner_client_id"),
+        "charges",
+        ["agency_id", "owner_client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_charges_agency_id_period"), "charges", ["agency_id", "period"], unique=False
+    )
+    op.create_index(
+        op.f("ix_charges_agency_id_period_voided_at_currency_due_on_paid_balance"),
+        "charges",
+        ["agency_id", "period", "voided_at", "currency", "due_on", "paid", "balance"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_charges_unpaid",
+        "charges",
+        ["agency_id", "due_on", "row_id", "currency", "balance"],
+        unique=False,
+        sqlite_where=sa.text("balance > 0"),
+    )
+    op.create_index(
+        "ix_charges_unpaid_by_lease",
+        "charges",
+        ["agency_id", "lease_id", "due_on"],
+        unique=False,
+        sqlite_where=sa.text("balance > 0"),
+    )
+    op.create_index(
+        "uq_charges_rent_period",
+        "charges",
+        ["agency_id", "lease_id", "period"],
+        unique=True,
+        sqlite_where=sa.text("kind = 'rent' AND voided_at IS NULL"),
+    )
+    op.create_table(
+        "settlements",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("lease_id", sa.String(), nullable=False),
+        sa.Column("owner_client_id", sa.String(), nullable=False),
+        sa.Column("period", sa.String(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "issued", "paid", name="settlementstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("collected", sa.Integer(), nullable=False),
+        sa.Column("commission", sa.Integer(), nullable=False),
+        sa.Column("net", sa.Integer(), nullable=False),
+        sa.Column("deduction_total", sa.Integer(), nullable=False),
+        sa.Column("payout", sa.Integer(), nullable=False),
+        sa.Column("statement_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "lease_id"],
+            ["leases.agency_id", "leases.id"],
+            name=op.f("fk_settlements_agency_id_lease_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "owner_client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_settlements_agency_id_owner_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "statement_id"],
+            ["statements.agency_id", "statements.id"],
+            name=op.f("fk_settlements_agency_id_statement_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_settlements_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_settlements")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_settlements_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_settlements_id")),
+    )
+    op.create_index(
+        op.f("ix_settlements_agency_id_lease_id_period"),
+        "settlements",
+        ["agency_id", "lease_id", "period"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_settlements_agency_id_owner_client_id_period"),
+        "settlements",
+        ["agency_id", "owner_client_id", "period"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_settlements_agency_id_period"),
+        "settlements",
+        ["agency_id", "period"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_settlements_agency_id_statement_id_period"),
+        "settlements",
+        ["agency_id", "statement_id", "period"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_settlements_draft_by_owner",
+        "settlements",
+        ["agency_id", "owner_client_id", "currency", "payout", "statement_id"],
+        unique=False,
+        sqlite_where=sa.text("statement_id IS NULL"),
+    )
+    op.create_index(
+        "uq_settlements_draft",
+        "settlements",
+        ["agency_id", "lease_id", "period", "owner_client_id"],
+        unique=True,
+        sqlite_where=sa.text("statement_id IS NULL"),
+    )
+    op.create_table(
+        "charge_lines",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("charge_id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("buildingFee", "other", name="chargelinekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("concept", sa.String(), nullable=True),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "charge_id"],
+            ["charges.agency_id", "charges.id"],
+            name=op.f("fk_charge_lines_agency_id_charge_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_charge_lines_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_charge_lines")),
+        sa.UniqueConstraint("id", name=op.f("uq_charge_lines_id")),
+    )
+    op.create_index(
+        op.f("ix_charge_lines_agency_id_charge_id"),
+        "charge_lines",
+        ["agency_id", "charge_id"],
+        unique=False,
+    )
+    op.create_table(
+        "deductions",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("settlement_id", sa.String(), nullable=False),
+        sa.Column("concept", sa.String(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("cost_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "settlement_id"],
+            ["settlements.agency_id", "settlements.id"],
+            name=op.f("fk_deductions_agency_id_settlement_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_deductions_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_deductions")),
+        sa.UniqueConstraint("id", name=op.f("uq_deductions_id")),
+    )
+    op.create_index(
+        op.f("ix_deductions_agency_id_cost_id"), "deductions", ["agency_id", "cost_id"], unique=True
+    )
+    op.create_index(
+        op.f("ix_deductions_agency_id_settlement_id"),
+        "deductions",
+        ["agency_id", "settlement_id"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("charge_id", sa.String(), nullable=False),
+        sa.Column("lease_id", sa.String(), nullable=False),
+        sa.Column("period", sa.String(), nullable=False),
+        sa.Column("receipt_number", sa.Integer(), nullable=False),
+        sa.Column("paid_on", sa.Date(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "transfer", "cash", "other", name="paymentmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("exchange_rate", sa.Integer(), nullable=True),
+        sa.Column("settled_amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "settlement_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("waive_interest", sa.Boolean(), nullable=False),
+        sa.Column("interest_amount", sa.Integer(), nullable=False),
+        sa.Column("rent_amount", sa.Integer(), nullable=False),
+        sa.Column("line_amount", sa.Integer(), nullable=False),
+        sa.Column("waived_interest", sa.Integer(), nullable=False),
+        sa.Column("balance_after", sa.Integer(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(), nullable=True),
+        sa.Column("void_reason", sa.String(), nullable=True),
+        sa.Column("voided_by_member_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "charge_id"],
+            ["charges.agency_id", "charges.id"],
+            name=op.f("fk_payments_agency_id_charge_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "lease_id"],
+            ["leases.agency_id", "leases.id"],
+            name=op.f("fk_payments_agency_id_lease_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_payments_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "voided_by_member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_payments_agency_id_voided_by_member_id"),
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_payments_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("id", name=op.f("uq_payments_id")),
+    )
+    op.create_index(
+        op.f("ix_payments_agency_id_charge_id_receipt_number"),
+        "payments",
+        ["agency_id", "charge_id", "receipt_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_agency_id_lease_id_receipt_number"),
+        "payments",
+        ["agency_id", "lease_id", "receipt_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_agency_id_paid_on"), "payments", ["agency_id", "paid_on"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payments_agency_id_receipt_number"),
+        "payments",
+        ["agency_id", "receipt_number"],
+        unique=True,
     )
