@@ -2,6 +2,8 @@
 
 import ochava.accounts.auth_router
 import ochava.accounts.router
+import ochava.agenda.router
+import ochava.calls.router
 import ochava.clients.router
 import ochava.events
 import ochava.interests.router
@@ -16,6 +18,8 @@ import ochava.today.router
 ROUTERS = (
     ochava.accounts.auth_router.router,
     ochava.accounts.router.router,
+    ochava.agenda.router.router,
+    ochava.calls.router.router,
     ochava.clients.router.router,
     ochava.events.router,
     ochava.interests.router.router,

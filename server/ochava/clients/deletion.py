@@ -1,5 +1,6 @@
 """Deletes a client: what blocks it and what it unlinks. The database cascades the rest."""
 
+from ochava.agenda.references import unlink_client_activity
 from ochava.clients.models import Client
 from ochava.core.context import AgencyContext
 from ochava.core.errors import ConflictError
@@ -11,6 +12,7 @@ def delete_client(context: AgencyContext, client: Client) -> None:
     if client.property_count > 0:
         raise ConflictError(code="client_owns_property", message="The client owns a property.")
 
+    unlink_client_activity(context, client.id)
     unlink_client_events(context, client.id)
     delete_news(context, client.id)
     context.delete(client)

@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from ochava.agenda.references import unlink_property_activity
 from ochava.core.context import AgencyContext
 from ochava.core.database import run_after_commit
 from ochava.news.service import delete_news
@@ -13,6 +14,7 @@ from ochava.timeline.service import unlink_property_events
 def delete_property(context: AgencyContext, record: Property, photo_directory: Path) -> None:
     for photo in record.photos:
         run_after_commit(context.session, get_photo_files(photo_directory, photo).delete)
+    unlink_property_activity(context, record.id)
     unlink_property_events(context, record.id)
     delete_news(context, record.id)
     context.delete(record)

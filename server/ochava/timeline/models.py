@@ -19,6 +19,8 @@ class TimelineKind(StrEnum):
     PROPERTY_CREATED = "propertyCreated"
     STATUS_CHANGE = "statusChange"
     PRICE_CHANGE = "priceChange"
+    CALL = "call"
+    VISIT = "visit"
 
 
 class TimelineEvent(TenantRecord):

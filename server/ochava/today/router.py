@@ -1,4 +1,5 @@
 from ochava.accounts.models import Member
+from ochava.agenda.queries import count_overdue_items, list_due_items
 from ochava.clients.models import Client
 from ochava.core.dependencies import Context
 from ochava.core.permissions import Permission
@@ -22,6 +23,8 @@ def get_today(context: Context) -> TodayResponse:
         has_properties=context.exists(context.select(Property)),
         has_clients=context.exists(context.select(Client)),
         has_colleagues=context.exists(context.select(Member).where(Member.id != context.member_id)),
+        agenda=list_due_items(context),
+        overdue_count=count_overdue_items(context, limit=MAX_BADGE_COUNT),
         new_match_count=count_new_matches(context, limit=MAX_BADGE_COUNT),
         unread_news_count=count_unread_news(context, limit=MAX_BADGE_COUNT),
         news=list_news(context, NewsQuery(limit=NEWS_COUNT)).items,

@@ -1,5 +1,6 @@
 import datetime
 
+from ochava.agenda.schemas import AgendaItemResponse
 from ochava.core.schemas import ResponseSchema
 from ochava.news.schemas import NewsResponse
 
@@ -9,6 +10,9 @@ class TodayResponse(ResponseSchema):
     has_properties: bool
     has_clients: bool
     has_colleagues: bool
+    # The caller's overdue items, then today's.
+    agenda: list[AgendaItemResponse]
+    overdue_count: int
     new_match_count: int
     unread_news_count: int
     news: list[NewsResponse]

@@ -662,6 +662,67 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "calls",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="calldirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.Column("property_id", sa.String(), nullable=True),
+        sa.Column("member_id", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("result", sa.String(), nullable=True),
+        sa.Column("follow_up", sa.Date(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_calls_agency_id_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_calls_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_calls_agency_id_property_id"),
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_calls_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_calls")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_calls_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_calls_id")),
+    )
+    op.create_index(op.f("ix_calls_agency_id_at"), "calls", ["agency_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_calls_agency_id_client_id_at"),
+        "calls",
+        ["agency_id", "client_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_agency_id_member_id_at"),
+        "calls",
+        ["agency_id", "member_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_agency_id_property_id_at"),
+        "calls",
+        ["agency_id", "property_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_agency_id_result_at"), "calls", ["agency_id", "result", "at"], unique=False
+    )
+    op.create_table(
         "leases",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -1034,6 +1095,8 @@ def upgrade() -> None:
                 "propertyCreated",
                 "statusChange",
                 "priceChange",
+                "call",
+                "visit",
                 name="timelinekind",
                 native_enum=False,
                 length=32,
@@ -1099,6 +1162,111 @@ def upgrade() -> None:
         op.f("ix_timeline_events_agency_id_ref_id"),
         "timeline_events",
         ["agency_id", "ref_id"],
+        unique=False,
+    )
+    op.create_table(
+        "agenda_items",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "visit",
+                "call",
+                "meeting",
+                "appraisal",
+                "other",
+                name="agendaitemtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start", sa.DateTime(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.Column("property_id", sa.String(), nullable=True),
+        sa.Column("member_id", sa.String(), nullable=False),
+        sa.Column("call_id", sa.String(), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("remind", sa.Boolean(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "interested",
+                "undecided",
+                "notInterested",
+                "noShow",
+                name="visitoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("feedback", sa.String(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "call_id"],
+            ["calls.agency_id", "calls.id"],
+            name=op.f("fk_agenda_items_agency_id_call_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_agenda_items_agency_id_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_agenda_items_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_agenda_items_agency_id_property_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_agenda_items_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_agenda_items")),
+        sa.UniqueConstraint("id", name=op.f("uq_agenda_items_id")),
+    )
+    op.create_index(
+        op.f("ix_agenda_items_agency_id_call_id"),
+        "agenda_items",
+        ["agency_id", "call_id"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_agenda_items_agency_id_client_id_start"),
+        "agenda_items",
+        ["agency_id", "client_id", "start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agenda_items_agency_id_member_id_done_start"),
+        "agenda_items",
+        ["agency_id", "member_id", "done", "start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agenda_items_agency_id_member_id_start"),
+        "agenda_items",
+        ["agency_id", "member_id", "start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agenda_items_agency_id_property_id_start"),
+        "agenda_items",
+        ["agency_id", "property_id", "start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agenda_items_agency_id_start"),
+        "agenda_items",
+        ["agency_id", "start"],
         unique=False,
     )
     op.create_table(
