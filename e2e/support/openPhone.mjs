@@ -78,7 +78,7 @@ export async function openPhone(
   }
 
   const fill = (label, text) =>
-    selectTopmost(page.getByRole("textbox", { name: label })).fill(text);
+    selectTopmost(page.getByRole("textbox", { name: label, exact: true })).fill(text);
 
   return {
     page,

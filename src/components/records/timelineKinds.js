@@ -15,7 +15,6 @@ const TIMELINE_KINDS = {
   stageChange: ({ details }, { t }) => ({
     icon: "flag-outline",
     title: t("timeline.stageChange", { stage: t(`clients.stages.${details.stage}`) }),
-    detail: t("timeline.previousValue", { value: t(`clients.stages.${details.previousStage}`) }),
   }),
 
   propertyCreated: (entry, { t }) => ({
@@ -26,9 +25,6 @@ const TIMELINE_KINDS = {
   statusChange: ({ details }, { t }) => ({
     icon: "swap-horizontal-outline",
     title: t("timeline.statusChange", { status: t(`common.propertyStatuses.${details.status}`) }),
-    detail: t("timeline.previousValue", {
-      value: t(`common.propertyStatuses.${details.previousStatus}`),
-    }),
   }),
 
   priceChange: ({ details }, context) => describePriceChange(details, context),
