@@ -11,6 +11,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from dev.server.demo.seed import seed_demo
 from dev.server.faults import FaultMiddleware
+from dev.server.mail import create_file_transport
 from ochava.app import create_app
 from ochava.core.engine import POOL_SIZE, create_database_engine
 from ochava.migrations.runner import migrate_database
@@ -39,8 +40,9 @@ def run_fake_api(port: int = 8001, empty: bool = False) -> None:
         fill_connection_pool(engine)
         if not empty:
             seed_demo(settings, engine)
+        mail_transport = create_file_transport(settings.data_dir / "mail")
         app = CORSMiddleware(
-            FaultMiddleware(create_app(settings, engine)),
+            FaultMiddleware(create_app(settings, engine, mail_transport=mail_transport)),
             allow_origins=["*"],
             allow_methods=["*"],
             allow_headers=["*"],

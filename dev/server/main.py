@@ -1,15 +1,15 @@
 """The development server: the real server on dev/data, with the demo agency on first start."""
 
-import os
 import shutil
 from pathlib import Path
 
 import typer
 
 from dev.server.demo.seed import seed_demo
-from ochava.cli import run_server
+from dev.server.mail import create_file_transport
 from ochava.core.engine import create_file_engine
 from ochava.migrations.runner import migrate_database
+from ochava.serving import serve_app
 from ochava.settings import Settings
 
 DATA_DIRECTORY = Path(__file__).parents[1] / "data"
@@ -30,8 +30,12 @@ def run_dev_server(host: str = "127.0.0.1", port: int = 8000) -> None:
     if not DATA_DIRECTORY.exists():
         typer.echo("Creating the demo agency; its logins are in dev/logins.json.")
         create_demo_data()
-    os.environ["OCHAVA_DATA_DIR"] = str(DATA_DIRECTORY)
-    run_server(host, port)
+    serve_app(
+        Settings(data_dir=DATA_DIRECTORY),
+        host=host,
+        port=port,
+        mail_transport=create_file_transport(DATA_DIRECTORY / "mail"),
+    )
 
 
 if __name__ == "__main__":

@@ -10,7 +10,7 @@ from ochava.core.body_limit import BodyLimitMiddleware
 from ochava.core.clock import Clock, get_current_time
 from ochava.core.database import Database
 from ochava.core.error_handlers import ErrorResponse, register_error_handlers
-from ochava.core.runtime import Runtime
+from ochava.core.runtime import MailTransport, Runtime
 from ochava.jobs import schedule_jobs
 from ochava.routers import ROUTERS
 from ochava.settings import Settings
@@ -40,7 +40,13 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, engine: Engine, *, clock: Clock = get_current_time) -> FastAPI:
+def create_app(
+    settings: Settings,
+    engine: Engine,
+    *,
+    clock: Clock = get_current_time,
+    mail_transport: MailTransport | None = None,
+) -> FastAPI:
     signing_key = load_signing_key(settings.signing_key_path)
     app = create_api()
     app.state.runtime = Runtime(
@@ -48,6 +54,7 @@ def create_app(settings: Settings, engine: Engine, *, clock: Clock = get_current
         database=Database(engine),
         clock=clock,
         signing_key=signing_key,
+        mail_transport=mail_transport,
         authenticate=partial(authenticate_member, signing_key=signing_key, clock=clock),
     )
     return app

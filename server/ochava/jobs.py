@@ -1,4 +1,4 @@
-"""Recurring work. Every job is idempotent, and runs at startup and hourly."""
+"""Recurring work. Every job is idempotent; the hourly ones also run at startup."""
 
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
@@ -10,6 +10,9 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from ochava.accounts.sessions import delete_expired_sessions
 from ochava.core.idempotency import delete_expired_responses
 from ochava.core.runtime import Runtime
+from ochava.mail.delivery import deliver_due_mail
+
+MAIL_POLL_INTERVAL_SECONDS = 5
 
 HOURLY_JOBS: tuple[Callable[[Runtime], Awaitable[None]], ...] = (
     delete_expired_responses,
@@ -33,6 +36,9 @@ async def schedule_jobs(runtime: Runtime) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     # On the hour, because every agency's day starts on one.
     scheduler.add_job(run_hourly_jobs, "cron", minute=0, args=[runtime])
+    scheduler.add_job(
+        deliver_due_mail, "interval", seconds=MAIL_POLL_INTERVAL_SECONDS, args=[runtime]
+    )
     scheduler.start()
     try:
         yield

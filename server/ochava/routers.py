@@ -2,11 +2,15 @@
 
 import ochava.accounts.auth_router
 import ochava.accounts.router
+import ochava.administration.account_router
+import ochava.administration.agency_router
+import ochava.administration.staff_router
 import ochava.agenda.router
 import ochava.calls.router
 import ochava.clients.router
 import ochava.events
 import ochava.interests.router
+import ochava.mail.router
 import ochava.matching.router
 import ochava.news.router
 import ochava.properties.photo_router
@@ -20,9 +24,14 @@ ROUTERS = (
     ochava.accounts.router.router,
     ochava.agenda.router.router,
     ochava.calls.router.router,
+    ochava.administration.account_router.router,
+    ochava.administration.agency_router.logo_router,
+    ochava.administration.agency_router.router,
+    ochava.administration.staff_router.router,
     ochava.clients.router.router,
     ochava.events.router,
     ochava.interests.router.router,
+    ochava.mail.router.router,
     ochava.matching.router.router,
     ochava.news.router.router,
     ochava.properties.photo_router.router,

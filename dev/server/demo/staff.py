@@ -19,6 +19,12 @@ def seed_staff(demo: DemoAgency) -> None:
             "agency": agency,
         },
     )
+    contact = {
+        "phone": "11 5555-0000",
+        "email": "hola@example.com",
+        "licenceNumber": "CUCICBA 0000",
+    }
+    demo.patch("/agency", contact)
     for role, name in STAFF_NAMES.items():
         code = demo.post("/invites", {"role": role})["code"]
         demo.register(

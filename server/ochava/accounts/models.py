@@ -21,6 +21,10 @@ class Agency(Base):
     default_sale_currency: Mapped[Currency]
     default_rent_currency: Mapped[Currency]
     enabled_currencies: Mapped[list[str]]
+    phone: Mapped[str | None]
+    email: Mapped[str | None]
+    licence_number: Mapped[str | None]
+    logo_file_key: Mapped[str | None] = mapped_column(unique=True)
     last_reference_number: Mapped[int] = mapped_column(default=0)
     last_receipt_number: Mapped[int] = mapped_column(default=0)
     last_statement_number: Mapped[int] = mapped_column(default=0)
@@ -29,6 +33,10 @@ class Agency(Base):
     @property
     def local_currency(self) -> Currency:
         return COUNTRY_PROFILES[self.country].local_currency
+
+    @property
+    def logo_url(self) -> str | None:
+        return f"/logos/{self.logo_file_key}" if self.logo_file_key else None
 
 
 class Member(TenantRecord):
@@ -40,6 +48,8 @@ class Member(TenantRecord):
     password_hash: Mapped[str]
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
+    # A deleted account keeps its row, without personal data, for the records that name it.
+    deleted: Mapped[bool] = mapped_column(default=False)
     news_read_at: Mapped[datetime | None]
 
     @property
@@ -65,4 +75,15 @@ class Invite(TenantRecord):
 
     code_hash: Mapped[str] = mapped_column(unique=True)
     role: Mapped[Role]
+    expires_at: Mapped[datetime]
+
+
+class PasswordReset(Base):
+    __tablename__ = "password_resets"
+
+    member_id: Mapped[str] = mapped_column(
+        ForeignKey("members.id", ondelete="CASCADE"), primary_key=True
+    )
+    code_hash: Mapped[str]
+    failed_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

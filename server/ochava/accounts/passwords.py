@@ -1,15 +1,19 @@
-"""bcrypt is slow by design: call these in a worker thread, outside any transaction."""
+"""bcrypt is slow by design: await these outside any transaction."""
 
 import bcrypt
+from starlette.concurrency import run_in_threadpool
+
+from ochava.core.runtime import Runtime
 
 
-def hash_password(password: str, *, rounds: int) -> str:
-    return bcrypt.hashpw(password.encode(), bcrypt.gensalt(rounds)).decode()
+async def hash_password(runtime: Runtime, password: str) -> str:
+    salt = bcrypt.gensalt(runtime.settings.bcrypt_rounds)
+    return (await run_in_threadpool(bcrypt.hashpw, password.encode(), salt)).decode()
 
 
-def verify_password(password: str, password_hash: str | None, *, rounds: int) -> bool:
+async def verify_password(runtime: Runtime, password: str, password_hash: str | None) -> bool:
     """Take equally long without a `password_hash`, so that timing reveals no account."""
     if password_hash is None:
-        hash_password(password, rounds=rounds)
+        await hash_password(runtime, password)
         return False
-    return bcrypt.checkpw(password.encode(), password_hash.encode())
+    return await run_in_threadpool(bcrypt.checkpw, password.encode(), password_hash.encode())

@@ -1,18 +1,16 @@
 from typing import Annotated
 
-from fastapi import Depends, Query
+from fastapi import Query
 
-from ochava.accounts import registration
 from ochava.accounts.agencies import get_agency
 from ochava.accounts.models import Member
 from ochava.accounts.schemas import (
     AgencyResponse,
     Identity,
-    InviteCreate,
-    InviteCreated,
     MemberResponse,
+    ProfileUpdate,
 )
-from ochava.core.dependencies import Context, mark_secret, require_permission
+from ochava.core.dependencies import Context
 from ochava.core.pagination import Page, PageQuery, paginate
 from ochava.core.permissions import Permission
 from ochava.core.routing import create_tenant_router
@@ -28,22 +26,20 @@ def get_identity(context: Context) -> Identity:
     )
 
 
+@router.patch("/me")
+def update_profile(context: Context, body: ProfileUpdate) -> MemberResponse:
+    member = context.get(Member, context.member_id)
+    member.name = body.name
+    return MemberResponse.model_validate(member)
+
+
 @router.get("/members")
 def list_members(context: Context, query: Annotated[PageQuery, Query()]) -> Page[MemberResponse]:
     return paginate(
         context.session,
-        context.select(Member),
+        context.select(Member).where(~Member.deleted),
         query,
         schema=MemberResponse,
         order_by=[Member.row_id],
         descending=False,
     )
-
-
-@router.post(
-    "/invites",
-    status_code=201,
-    dependencies=[Depends(require_permission(Permission.ADMINISTRATION)), Depends(mark_secret)],
-)
-def create_invite(context: Context, body: InviteCreate) -> InviteCreated:
-    return registration.create_invite(context, body.role)

@@ -53,15 +53,22 @@ class RefreshRequest(RequestSchema):
     refresh_token: str = Field(max_length=1_000)
 
 
+class ProfileUpdate(RequestSchema):
+    name: Name
+
+
 class InviteCreate(RequestSchema):
     role: Role
 
 
-class InviteCreated(ResponseSchema):
+class InviteResponse(ResponseSchema):
     id: str
-    code: str
     role: Role
     expires_at: datetime
+
+
+class InviteCreated(InviteResponse):
+    code: str
 
 
 class AgencyResponse(ResponseSchema):
@@ -75,6 +82,10 @@ class AgencyResponse(ResponseSchema):
     default_sale_currency: Currency
     default_rent_currency: Currency
     enabled_currencies: list[Currency]
+    phone: str | None
+    email: str | None
+    licence_number: str | None
+    logo_url: str | None
     created_at: datetime
 
 

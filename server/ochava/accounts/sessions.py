@@ -117,6 +117,13 @@ def end_session(session: Session, runtime: Runtime, refresh_token: str) -> None:
     mark_changed(session, member.agency_id, "members")
 
 
+def end_member_sessions(session: Session, member: Member, *, kept_id: str | None = None) -> None:
+    session.execute(
+        delete(AuthSession).where(AuthSession.member_id == member.id, AuthSession.id != kept_id)
+    )
+    mark_changed(session, member.agency_id, "members")
+
+
 async def delete_expired_sessions(runtime: Runtime) -> None:
     statement = delete(AuthSession).where(AuthSession.expires_at < runtime.clock())
     await runtime.database.run_write(lambda session: session.execute(statement))

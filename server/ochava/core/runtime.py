@@ -1,6 +1,8 @@
+import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import timedelta
+from email.message import EmailMessage
 
 from sqlalchemy.orm import Session
 
@@ -9,6 +11,9 @@ from ochava.core.context import MemberContext
 from ochava.core.database import Database
 from ochava.core.rate_limits import RateLimiter
 from ochava.settings import Settings
+
+# Delivers one message, or raises OSError (which includes smtplib's exceptions).
+MailTransport = Callable[[EmailMessage], None]
 
 
 @dataclass(frozen=True)
@@ -19,8 +24,11 @@ class Runtime:
     database: Database
     clock: Clock
     signing_key: bytes
+    mail_transport: MailTransport | None
     # Turns an access token into its member's context, or raises UnauthenticatedError.
     authenticate: Callable[[Session, str], MemberContext]
+    # Keeps two deliveries from sending the same message.
+    mail_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     _rate_limiters: dict[str, RateLimiter] = field(default_factory=dict)
 
     def get_rate_limiter(self, name: str, *, limit: int, window: timedelta) -> RateLimiter:

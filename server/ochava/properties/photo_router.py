@@ -1,23 +1,18 @@
-from contextlib import ExitStack
 from pathlib import Path
 from typing import Annotated
 
-from anyio.to_thread import run_sync
 from fastapi import APIRouter, Form, Request, Response, UploadFile
 from fastapi.responses import FileResponse, JSONResponse
 
 from ochava.core.context import MemberContext
-from ochava.core.database import run_after_commit
 from ochava.core.dependencies import Context, RuntimeDependency
 from ochava.core.errors import NotFoundError
-from ochava.core.images import IMAGE_WORKER_LIMITER
-from ochava.core.models import generate_id
 from ochava.core.permissions import Permission
-from ochava.core.routing import authorize_request, create_tenant_router, execute_write
+from ochava.core.routing import create_tenant_router
 from ochava.core.schemas import Id
 from ochava.properties import photos
 from ochava.properties.models import Photo, Property
-from ochava.properties.photo_files import PhotoFiles
+from ochava.properties.photo_upload import execute_upload
 from ochava.properties.schemas import PhotoOrder, PhotoResponse, PropertyDetail
 
 router = create_tenant_router(Permission.RECORDS, tag="photos")
@@ -35,29 +30,16 @@ def build_photo_response(path: Path) -> FileResponse:
 )
 async def upload_photo(
     request: Request,
-    runtime: RuntimeDependency,
     property_id: str,
     file: UploadFile,
     photo_id: Annotated[Id | None, Form(alias="id")] = None,
 ) -> Response:
-    caller = await authorize_request(request, Permission.RECORDS)
-    content = await file.read()
-    files = PhotoFiles(runtime.settings.photo_directory, caller.agency_id, generate_id())
+    def insert_photo(context: MemberContext, file_key: str) -> Response:
+        record = context.get(Property, property_id)
+        photo = photos.add_photo(context, record, file_key=file_key, photo_id=photo_id)
+        return JSONResponse(PhotoResponse.model_validate(photo).model_dump(), 201)
 
-    with ExitStack() as cleanup:
-        # The files stay only if their row commits; a replay or a refusal leaves none behind.
-        cleanup.callback(files.delete)
-
-        def insert_photo(context: MemberContext) -> Response:
-            record = context.get(Property, property_id)
-            photo = photos.add_photo(context, record, file_key=files.file_key, photo_id=photo_id)
-            run_after_commit(context.session, cleanup.pop_all)
-            return JSONResponse(PhotoResponse.model_validate(photo).model_dump(), 201)
-
-        await run_sync(files.write, content, limiter=IMAGE_WORKER_LIMITER)
-        return await execute_write(
-            request, lambda context: run_sync(insert_photo, context), content=content
-        )
+    return await execute_upload(request, file, Permission.RECORDS, insert_photo)
 
 
 @router.put("/properties/{property_id}/photo-order")

@@ -9,13 +9,15 @@ from sqlalchemy import event
 from ochava.app import create_app
 from ochava.core.engine import create_file_engine
 from ochava.jobs import run_hourly_jobs
+from ochava.mail.delivery import deliver_due_mail
 from ochava.settings import Settings
 from tests.support.api import PASSWORD, Api, generate_email, read_success
 from tests.support.clock import FakeClock
 
 
 class Server:
-    def __init__(self, http, clock):
+    def __init__(self, http, clock, mailbox):
+        self.mailbox = mailbox
         self.http = http
         self.clock = clock
         self.runtime = http.app.state.runtime
@@ -35,13 +37,20 @@ class Server:
     def run_jobs(self):
         self.http.portal.call(run_hourly_jobs, self.runtime)
 
+    def deliver_mail(self):
+        """Run the outbox, and return every message that has been delivered so far."""
+        self.http.portal.call(deliver_due_mail, self.runtime)
+        return self.mailbox
+
     @contextmanager
     def capture_statements(self):
         """Collect the (SQL, parameters) pairs that run inside the block."""
         statements = []
 
         def record_statement(_connection, _cursor, statement, parameters, *_):
-            statements.append((statement, parameters))
+            # The outbox job polls at its own pace.
+            if "next_attempt_at <=" not in statement and statement != "BEGIN":
+                statements.append((statement, parameters))
 
         event.listen(self.engine, "before_cursor_execute", record_statement)
         yield statements
@@ -49,11 +58,13 @@ class Server:
 
 
 @contextmanager
-def start_server(data_directory, migrated_database_path):
+def start_server(data_directory, migrated_database_path, **app_options):
     settings = Settings(data_dir=data_directory, bcrypt_rounds=4, hourly_registration_limit=10_000)
     shutil.copy(migrated_database_path, settings.database_path)
     engine = create_file_engine(settings.database_path)
     clock = FakeClock()
-    with TestClient(create_app(settings, engine, clock=clock)) as http:
-        yield Server(http, clock)
+    mailbox = []
+    app_options = {"clock": clock, "mail_transport": mailbox.append, **app_options}
+    with TestClient(create_app(settings, engine, **app_options)) as http:
+        yield Server(http, clock, mailbox)
     engine.dispose()

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from ochava.core.models import Base
 from ochava.core.permissions import PERMISSIONS_BY_ROLE, Role
-from tests.support.api import Api, get_error
+from tests.support.api import PASSWORD, Api, get_error
 from tests.support.server import start_server
 from tests.tenancy.routes import (
     CASE_MODULES,
@@ -130,3 +130,14 @@ def test_route_refuses_a_role_without_its_permission(own, staff, route, role):
     response = send_case(staff[role], route, own.ids)
 
     assert get_error(response) == (403, "forbidden")
+
+
+def test_agency_deletion_removes_its_own_rows_and_files_only(tenancy_server, foreign):
+    tenant = create_tenant(tenancy_server, "Closing")
+    foreign_rows = dump_agency_rows(foreign)
+
+    tenant.api.create("/me/deletion", {"password": PASSWORD, "agencyName": "Closing"})
+
+    assert not any(dump_agency_rows(tenant))
+    assert not (tenancy_server.runtime.settings.photo_directory / tenant.api.agency["id"]).exists()
+    assert dump_agency_rows(foreign) == foreign_rows

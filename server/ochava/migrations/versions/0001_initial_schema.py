@@ -68,12 +68,17 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("enabled_currencies", sa.JSON(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("licence_number", sa.String(), nullable=True),
+        sa.Column("logo_file_key", sa.String(), nullable=True),
         sa.Column("last_reference_number", sa.Integer(), nullable=False),
         sa.Column("last_receipt_number", sa.Integer(), nullable=False),
         sa.Column("last_statement_number", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_agencies")),
         sa.UniqueConstraint("code", name=op.f("uq_agencies_code")),
+        sa.UniqueConstraint("logo_file_key", name=op.f("uq_agencies_logo_file_key")),
     )
     op.create_table(
         "index_values",
@@ -133,6 +138,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("news_read_at", sa.DateTime(), nullable=True),
         sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_members_agency_id")),
         sa.PrimaryKeyConstraint("row_id", name=op.f("pk_members")),
@@ -279,6 +285,71 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_clients_agency_id_stage"), "clients", ["agency_id", "stage"], unique=False
+    )
+    op.create_table(
+        "mail_messages",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.Column("recipient", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "dismissed",
+                name="mailstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=True),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_mail_messages_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_mail_messages_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_mail_messages")),
+        sa.UniqueConstraint("id", name=op.f("uq_mail_messages_id")),
+    )
+    op.create_index(
+        op.f("ix_mail_messages_agency_id_created_at"),
+        "mail_messages",
+        ["agency_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_mail_messages_agency_id_member_id_status"),
+        "mail_messages",
+        ["agency_id", "member_id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_mail_messages_next_attempt_at"), "mail_messages", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("member_id", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_password_resets_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_password_resets")),
     )
     op.create_table(
         "stored_responses",

@@ -1,0 +1,59 @@
+"""Changes a member's role or access, and hands their work to a colleague."""
+
+from sqlalchemy import update
+
+from ochava.accounts.models import Member
+from ochava.accounts.sessions import end_member_sessions
+from ochava.administration.schemas import MemberUpdate
+from ochava.clients.models import Client
+from ochava.core.context import AgencyContext, apply_changes
+from ochava.core.errors import ConflictError, FieldError, NotFoundError
+from ochava.core.permissions import Role
+from ochava.properties.models import Property
+
+
+def get_member(context: AgencyContext, member_id: str) -> Member:
+    member = context.get(Member, member_id)
+    if member.deleted:
+        raise NotFoundError(code="not_found", message="Member does not exist.")
+    return member
+
+
+def is_last_admin(context: AgencyContext, member: Member) -> bool:
+    other_admins = context.select(Member).where(
+        Member.role == Role.ADMIN, Member.active, Member.id != member.id
+    )
+    return member.role == Role.ADMIN and member.active and not context.exists(other_admins)
+
+
+def reassign_records(context: AgencyContext, member: Member, successor: Member) -> None:
+    """Finished work keeps its author, for the reports."""
+    statements = (
+        update(Property)
+        .where(Property.agency_id == context.agency_id, Property.agent_id == member.id)
+        .values(agent_id=successor.id),
+        update(Client)
+        .where(Client.agency_id == context.agency_id, Client.agent_id == member.id)
+        .values(agent_id=successor.id),
+    )
+    for statement in statements:
+        context.session.execute(statement)
+
+
+def update_member(context: AgencyContext, member: Member, body: MemberUpdate) -> None:
+    changes = body.model_dump(exclude_unset=True, exclude={"successor_id"})
+    keeps_admin_access = changes.get("role", Role.ADMIN) == Role.ADMIN and changes.get(
+        "active", True
+    )
+    if not keeps_admin_access and is_last_admin(context, member):
+        raise ConflictError(code="last_admin", message="An agency needs one active admin.")
+    if body.successor_id:
+        successor = context.get_reference(Member, body.successor_id, field="successorId")
+        if not successor.active or successor is member:
+            raise FieldError(
+                "successorId", code="invalid", message="The successor must be an active colleague."
+            )
+        reassign_records(context, member, successor)
+    apply_changes(member, changes)
+    if not member.active:
+        end_member_sessions(context.session, member)

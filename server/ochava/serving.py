@@ -1,0 +1,24 @@
+import uvicorn
+
+from ochava.app import create_app
+from ochava.core.engine import create_file_engine
+from ochava.core.runtime import MailTransport
+from ochava.migrations.runner import migrate_database
+from ochava.settings import Settings
+
+MAX_WEBSOCKET_MESSAGE_BYTES = 4_096
+
+
+def serve_app(
+    settings: Settings, *, host: str, port: int, mail_transport: MailTransport | None
+) -> None:
+    engine = create_file_engine(settings.database_path)
+    migrate_database(engine)
+    uvicorn.run(
+        create_app(settings, engine, mail_transport=mail_transport),
+        host=host,
+        port=port,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        # URLs hold search texts and private links.
+        access_log=False,
+    )

@@ -1,0 +1,60 @@
+import pytest
+
+from tests.support.api import get_error, get_field_errors
+from tests.support.records import create_client, create_property, encode_image
+
+
+def get_member_path(api):
+    return f"/members/{api.member['id']}"
+
+
+@pytest.mark.parametrize("changes", [{"role": "agent"}, {"active": False}])
+def test_last_admin_cannot_lose_access(api, changes):
+    assert get_error(api.patch(get_member_path(api), changes)) == (409, "last_admin")
+
+
+def test_role_change_applies_to_an_unexpired_token(api):
+    colleague = api.add_member("admin")
+
+    api.update(get_member_path(colleague), {"role": "agent"})
+
+    assert colleague.get("/invites").status_code == 403
+
+
+def test_deactivation_refuses_the_token_and_the_password(api, server):
+    agent = api.add_member("agent")
+
+    api.update(get_member_path(agent), {"active": False})
+
+    assert agent.get("/today").status_code == 401
+    assert server.login(agent.member["email"]).status_code == 401
+
+
+def test_successor_receives_the_records(api):
+    agent = api.add_member("agent")
+    create_property(agent)
+    create_client(agent)
+
+    api.update(get_member_path(agent), {"active": False, "successorId": api.member["id"]})
+
+    agent_ids = [api.list_items(path)[0]["agentId"] for path in ("/properties", "/clients")]
+    assert agent_ids == [api.member["id"]] * 2
+
+
+def test_default_currency_must_stay_enabled(api):
+    response = api.patch("/agency", {"enabledCurrencies": ["ARS"]})
+
+    assert get_field_errors(response) == {"enabledCurrencies": "default_currency_disabled"}
+
+
+def test_time_zone_must_exist(api):
+    assert get_field_errors(api.patch("/agency", {"timeZone": "../etc"})) == {"timeZone": "invalid"}
+
+
+def test_new_logo_replaces_the_previous_one(api, server):
+    urls = [
+        api.request("PUT", "/agency/logo", files={"file": encode_image()}).json()["logoUrl"]
+        for _ in range(2)
+    ]
+
+    assert [server.http.get(url).status_code for url in urls] == [404, 200]
