@@ -16,7 +16,7 @@ export default function FigurePanel({ label, value, note, color, children }) {
           {label}
         </AppText>
         <View style={styles.figureRow}>
-          <AppText variant={variant} color={color} tabular maxFontSizeMultiplier={1.2}>
+          <AppText variant={variant} color={color} maxFontSizeMultiplier={1.2}>
             {value}
           </AppText>
           {Boolean(note) && (

@@ -1,9 +1,10 @@
 import { useContext } from "react";
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { RefreshControl, StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../styles/theme";
 import { ContentInsetContext } from "./ContentInsetContext";
 import HeaderOverlap from "./HeaderOverlap";
+import KeyboardScrollView from "./KeyboardScrollView";
 
 /** The scrolling body of a Screen. With `overlap`, the first child must be a card. */
 export default function ScrollContent({
@@ -16,8 +17,7 @@ export default function ScrollContent({
 }) {
   const paddingBottom = useContext(ContentInsetContext);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardScrollView
       contentContainerStyle={[styles.container, { paddingBottom }]}
       refreshControl={
         onRefresh && (
@@ -33,7 +33,7 @@ export default function ScrollContent({
     >
       {overlap && <HeaderOverlap />}
       <View style={[styles.content, !overlap && styles.topPadding, contentStyle]}>{children}</View>
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -18,7 +18,7 @@ export default function StatRow({ stats }) {
             onPress={onPress}
             style={[styles.stat, index > 0 && styles.divided]}
           >
-            <AppText variant="heading" color={color} tabular numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </AppText>
             <AppText variant="caption" color="secondaryText" centered maxFontSizeMultiplier={1.2}>

@@ -12,6 +12,8 @@ import ScrollContent from "../common/ScrollContent";
 import FormError from "./FormError";
 import useConfirmDiscard from "./useConfirmDiscard";
 
+const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
+
 /**
  * A form with a fixed action bar, which asks before unsaved changes are discarded. A form in steps
  * passes `step` (from 1), `stepCount` and `onPreviousStep`.
@@ -32,8 +34,9 @@ export default function FormScreen({
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const hasPreviousStep = step > 1;
 
-  usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+  usePreventRemove((isDirty || hasPreviousStep) && !isSubmitting, async ({ data }) => {
+    if (hasPreviousStep && BACK_ACTION_TYPES.includes(data.action.type)) onPreviousStep();
+    else if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   return (
@@ -51,7 +54,7 @@ export default function FormScreen({
             variant="inverse"
             title={t(hasPreviousStep ? "common.previous" : "common.cancel")}
             disabled={isSubmitting}
-            onPress={hasPreviousStep ? onPreviousStep : () => navigation.goBack()}
+            onPress={() => navigation.goBack()}
           />
           <Button
             title={submitLabel ?? t("common.save")}

@@ -5,7 +5,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   PanResponder,
-  ScrollView,
   StyleSheet,
   View,
 } from "react-native";
@@ -14,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../styles/theme";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
+import KeyboardScrollView from "../common/KeyboardScrollView";
 import useBottomInset from "../common/useBottomInset";
 
 const ENTRY_DISTANCE = 64;
@@ -87,12 +87,9 @@ export default function SheetPanel({
           </View>
         </View>
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, contentStyle]}
-          >
+          <KeyboardScrollView contentContainerStyle={[styles.content, contentStyle]}>
             {children}
-          </ScrollView>
+          </KeyboardScrollView>
         ) : (
           <View style={[styles.content, styles.filled, contentStyle]}>{children}</View>
         )}

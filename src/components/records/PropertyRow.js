@@ -36,7 +36,7 @@ export default function PropertyRow({ property, right, note, action, onPress }) 
         />
         <View style={styles.texts}>
           <View style={styles.priceRow}>
-            <AppText variant="row" bold tabular>
+            <AppText variant="row" bold>
               {formatPrice(property)}
             </AppText>
             {property.isPending ? <PendingMark /> : right || statusBadge}

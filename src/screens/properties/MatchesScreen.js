@@ -7,6 +7,7 @@ import Screen from "../../components/common/Screen";
 import MatchRow from "../../components/records/MatchRow";
 import useMarkSeenOnLeave from "../../components/records/useMarkSeenOnLeave";
 import useFormatters from "../../i18n/useFormatters";
+import { spacing } from "../../styles/theme";
 
 function getSubject({ propertyId, clientId }) {
   if (propertyId) return "client";
@@ -30,6 +31,7 @@ export default function MatchesScreen({ navigation, route }) {
     >
       <PagedList
         query={query}
+        dividerInset={propertyId ? undefined : spacing.md}
         title={t("properties.matches.count", {
           count: query.totalCount,
           total: formatCount(query.totalCount),

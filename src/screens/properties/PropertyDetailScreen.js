@@ -42,7 +42,6 @@ export default function PropertyDetailScreen({ route }) {
         contentStyle={styles.content}
         onRefresh={query.refresh}
         onScroll={({ nativeEvent }) => scrollY.setValue(nativeEvent.contentOffset.y)}
-        scrollEventThrottle={16}
       >
         <PropertyGallery property={property} />
         <SummaryCard property={property} />

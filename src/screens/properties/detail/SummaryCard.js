@@ -33,11 +33,10 @@ export default function SummaryCard({ property }) {
     <Card>
       <View>
         <View style={styles.priceRow}>
-          <AppText variant="title" tabular style={styles.price}>
+          <AppText variant="title" style={styles.price}>
             {formatPrice(property)}
           </AppText>
           <PropertyStatusBadge status={property.status} />
-          {property.isPending && <PendingMark />}
         </View>
         <AppText variant="row" accessibilityRole="header">
           {formatAddress(property)}
@@ -46,6 +45,7 @@ export default function SummaryCard({ property }) {
           {joinParts([formatTypeAndOperation(property), buildingFeeText])}
         </AppText>
       </View>
+      {property.isPending && <PendingMark style={styles.pendingMark} />}
       {stats.length > 0 && <StatRow stats={stats} />}
     </Card>
   );
@@ -53,5 +53,6 @@ export default function SummaryCard({ property }) {
 
 const styles = StyleSheet.create({
   priceRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  pendingMark: { alignSelf: "flex-start" },
   price: { flexGrow: 1 },
 });

@@ -18,6 +18,7 @@ export default function BasicFields({ form, property }) {
   const { t } = useTranslation();
   const { control } = form;
   const isPriceOptional = STATUSES_WITH_OPTIONAL_PRICE.includes(property?.status);
+  const missingPriceError = property ? "required" : t("properties.form.priceOrAppraisal");
 
   return (
     <>
@@ -40,7 +41,7 @@ export default function BasicFields({ form, property }) {
         currencyName="currency"
         label={t("properties.fields.price")}
         validate={(price, values) =>
-          price !== null || values.isAppraisal || isPriceOptional || "required"
+          price !== null || values.isAppraisal || isPriceOptional || missingPriceError
         }
       />
       <FieldRow>
@@ -51,6 +52,7 @@ export default function BasicFields({ form, property }) {
         control={control}
         name="ownerClientId"
         label={t("properties.fields.owner")}
+        placeholder={t("properties.fields.ownerPlaceholder")}
         newClientRole="owner"
       />
       {!property && (

@@ -28,9 +28,7 @@ export default function PropertyCard({ property }) {
       </View>
       <View style={styles.texts}>
         <View style={styles.priceRow}>
-          <AppText variant="heading" tabular>
-            {formatPrice(property)}
-          </AppText>
+          <AppText variant="heading">{formatPrice(property)}</AppText>
           {matchCount > 0 && (
             <Badge label={t("properties.list.matchCount", { count: matchCount })} />
           )}
