@@ -12,5 +12,12 @@ export const MEMBERS = {
 };
 export const ZONES = { resource: "zones", url: "/zones", isPinned: true };
 
-/** Fetched without being displayed, so that forms work offline on their first use. */
-export const PREFETCHED_LISTS = [COMPACT_CLIENTS, COMPACT_PROPERTIES, MEMBERS, ZONES];
+// "static" fetches a tab's first page only if the cache lacks it; the tab itself refreshes it.
+const TAB_LISTS = ["properties", "clients"].map((resource) => ({
+  resource,
+  url: `/${resource}`,
+  staleTime: "static",
+}));
+
+/** Fetched without being displayed, so that forms and tabs work offline on their first use. */
+export const PREFETCHED_LISTS = [COMPACT_CLIENTS, COMPACT_PROPERTIES, MEMBERS, ZONES, ...TAB_LISTS];

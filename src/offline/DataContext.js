@@ -12,12 +12,16 @@ export function useDataRuntime() {
   return useContext(DataContext);
 }
 
+/** After a sign-out this is the stopped instance, for screens that have yet to unmount. */
 export function useMemberSync() {
   return useSessionSelector((session) => session.sync);
 }
 
 export function useQueueEntries() {
-  return useStore(useMemberSync()?.queue.store ?? EMPTY_QUEUE_STORE, (queue) => queue.entries);
+  const store = useSessionSelector(({ status, sync }) =>
+    status === "signedIn" ? sync.queue.store : EMPTY_QUEUE_STORE,
+  );
+  return useStore(store, (queue) => queue.entries);
 }
 
 /** The queued and rejected writes that the user knows about, oldest first. */

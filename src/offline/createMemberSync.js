@@ -141,6 +141,6 @@ export function createMemberSync({
     stop,
     reconnect,
     scheduleInvalidation,
-    clearCache: cache.clear,
+    clearCache: () => Promise.all([cache.clear(), queue.clearAcknowledged()]),
   };
 }

@@ -34,6 +34,7 @@ export function createWriteQueue({ queueStorage, send, deleteFile, isConnected, 
   let lastSequence = 0;
 
   const getEntries = () => store.getState().entries;
+  const getAcknowledgedEntries = () => getEntries().filter((entry) => !isUnsent(entry));
   const findEntry = ({ sequence }) => getEntries().find((entry) => entry.sequence === sequence);
 
   const workers = ["records", "uploads"].map((channel) =>
@@ -94,8 +95,7 @@ export function createWriteQueue({ queueStorage, send, deleteFile, isConnected, 
     if (entry.method === "DELETE") {
       await removeEntries(findEntriesAddressing(getEntries(), [entry.recordId]));
     }
-    const acknowledgedEntries = getEntries().filter((other) => !isUnsent(other));
-    await removeEntries(acknowledgedEntries.slice(0, -MAX_ACKNOWLEDGED_COUNT));
+    await removeEntries(getAcknowledgedEntries().slice(0, -MAX_ACKNOWLEDGED_COUNT));
     // The other channel may have been waiting for this entry.
     resume();
   }
@@ -185,5 +185,7 @@ export function createWriteQueue({ queueStorage, send, deleteFile, isConnected, 
     releaseListeners();
   }
 
-  return { store, open, close, resume, enqueue, retry, discard };
+  const clearAcknowledged = () => removeEntries(getAcknowledgedEntries());
+
+  return { store, open, close, resume, enqueue, retry, discard, clearAcknowledged };
 }

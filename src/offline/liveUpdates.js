@@ -39,10 +39,9 @@ export function createLiveUpdates({
     resetHeartbeatTimer();
     const { type } = JSON.parse(data);
     if (type === "change") onChange();
-    if (type === "ready") {
-      failureCount = 0;
-      onReady();
-    }
+    // A connection that fails right after its handshake must keep backing off.
+    if (type === "ready") onReady();
+    else failureCount = 0;
   }
 
   function connect() {

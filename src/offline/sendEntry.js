@@ -19,8 +19,6 @@ export async function sendEntry(entry, { api, photos, signal }) {
   if (!entry.fileUri) return api.send({ ...request, data: entry.body });
   return api.send({
     ...request,
-    // Without it axios labels the form as URL-encoded, which Android refuses to send.
-    headers: { ...headers, "Content-Type": "multipart/form-data" },
     data: await createUploadForm(entry, photos),
     timeout: UPLOAD_TIMEOUT_MS,
   });

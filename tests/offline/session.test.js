@@ -65,6 +65,7 @@ test("a role without the permission gets the code forbidden", async () => {
 test("signing out leaves no token and no cached record on the device", async () => {
   const { runtime, services } = await startSignedIn();
   await waitFor(() => expect(services.storage.entries.size).toBeGreaterThan(1));
+  await runtime.getQueue().enqueue(buildCreate(NEW_CLIENT));
 
   await runtime.signOut();
 

@@ -11,7 +11,8 @@ export function matchesEqualFilters(record, filters) {
 export function buildListItems(pages, entries, list) {
   const { resource, filters, matchesFilters = matchesEqualFilters, deriveFields, compare } = list;
   const serverItems = pages.flatMap((page) => page.body.items);
-  const requestedAt = pages[0]?.requestedAt ?? 0;
+  // Without server data, old acknowledged writes would pass for the whole list.
+  const requestedAt = pages[0]?.requestedAt ?? Infinity;
   const overlaidItems = applyPendingWrites(serverItems, { resource, entries, requestedAt });
   const serverCount = pages[0]?.body.totalCount ?? serverItems.length;
   if (overlaidItems === serverItems) return { items: serverItems, totalCount: serverCount };

@@ -5,13 +5,17 @@ import { usePhotoSource } from "../../api/photos";
 import { colors } from "../../styles/theme";
 import Icon from "../common/Icon";
 
-/** A photo on the server or on the device, over an icon that shows until it has loaded. */
+/**
+ * A photo on the server or on the device, over an icon that shows until it has loaded. With
+ * `persist={false}` it is not cached on disk.
+ */
 export default function RecordPhoto({
   url,
   style,
   accessibilityLabel,
   placeholderIcon = "home-outline",
   contentFit = "cover",
+  persist = true,
 }) {
   const source = usePhotoSource(url);
   return (
@@ -25,6 +29,7 @@ export default function RecordPhoto({
       {source && (
         <Image
           source={source}
+          cachePolicy={persist ? "memory-disk" : "memory"}
           contentFit={contentFit}
           recyclingKey={url}
           style={StyleSheet.absoluteFill}
