@@ -2,3 +2,4 @@ export { PASSWORD, createAgency, createEmail } from "./createAgency";
 export { fillForm, press, typeInto, waitForNoText, waitForText } from "./interactions";
 export { seedClient, seedProperty } from "./records";
 export { renderApp } from "./renderApp";
+export { openNewPropertyForm, openProperty, saveNewProperty } from "./properties";

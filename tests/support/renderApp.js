@@ -1,6 +1,7 @@
 import { act, render } from "@testing-library/react-native";
 
 import App from "../../src/App";
+import { allowUpdatesOutsideAct } from "./allowUpdatesOutsideAct";
 import { registerCleanup } from "./cleanup";
 import { createDevice } from "./createDevice";
 
@@ -11,9 +12,7 @@ import { createDevice } from "./createDevice";
 export async function renderApp({ agency, role = "admin", services: overrides } = {}) {
   const member = role === "admin" ? agency?.admin : await agency.addMember(role);
   const { proxy, services } = await createDevice({ member, services: overrides });
-  // Real responses arrive at any time, so React must not expect every update inside act().
-  const environmentFlag = jest.replaceProperty(globalThis, "IS_REACT_ACT_ENVIRONMENT", false);
-  registerCleanup(() => environmentFlag.restore());
+  allowUpdatesOutsideAct();
   let view = render(<App services={services} />);
   registerCleanup(() => view.unmount());
 

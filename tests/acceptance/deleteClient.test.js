@@ -1,0 +1,16 @@
+import { createAgency, press, renderApp, seedClient, seedProperty, waitForText } from "../support";
+
+test("check 9: a client who owns a property cannot be deleted", async () => {
+  const agency = await createAgency();
+  const owner = await seedClient(agency, { name: "Raúl Giménez" });
+  await seedProperty(agency, { ownerClientId: owner.id });
+  await renderApp({ agency, role: "agent" });
+
+  await press("Clientes");
+  await press(/Raúl Giménez/);
+  await press("Eliminar cliente");
+
+  await waitForText("No se puede eliminar: tiene propiedades a su nombre.");
+  await waitForText("Raúl Giménez");
+  expect((await agency.api.get("/clients")).totalCount).toBe(1);
+});
