@@ -7,7 +7,11 @@ import ochava.administration.agency_router
 import ochava.administration.staff_router
 import ochava.agenda.router
 import ochava.calls.router
+import ochava.advertising.router
+import ochava.appraisals.router
 import ochava.clients.router
+import ochava.costs.router
+import ochava.deals.router
 import ochava.events
 import ochava.interests.router
 import ochava.mail.router
@@ -16,6 +20,7 @@ import ochava.news.router
 import ochava.properties.photo_router
 import ochava.properties.router
 import ochava.rentals.settlements.models
+import ochava.signboards.router
 import ochava.timeline.router
 import ochava.today.router
 
@@ -28,7 +33,11 @@ ROUTERS = (
     ochava.administration.agency_router.logo_router,
     ochava.administration.agency_router.router,
     ochava.administration.staff_router.router,
+    ochava.advertising.router.router,
+    ochava.appraisals.router.router,
     ochava.clients.router.router,
+    ochava.costs.router.router,
+    ochava.deals.router.router,
     ochava.events.router,
     ochava.interests.router.router,
     ochava.mail.router.router,
@@ -37,6 +46,7 @@ ROUTERS = (
     ochava.properties.photo_router.router,
     ochava.properties.photo_router.upload_router,
     ochava.properties.router.router,
+    ochava.signboards.router.router,
     ochava.timeline.router.router,
     ochava.today.router.router,
 )

@@ -5,13 +5,17 @@ from pathlib import Path
 from ochava.agenda.references import unlink_property_activity
 from ochava.core.context import AgencyContext
 from ochava.core.database import run_after_commit
+from ochava.deals.constraints import validate_property_has_no_deal
 from ochava.news.service import delete_news
 from ochava.properties.models import Property
 from ochava.properties.photos import get_photo_files
+from ochava.signboards.moves import return_signboards
 from ochava.timeline.service import unlink_property_events
 
 
 def delete_property(context: AgencyContext, record: Property, photo_directory: Path) -> None:
+    validate_property_has_no_deal(context, record.id)
+    return_signboards(context, record.id)
     for photo in record.photos:
         run_after_commit(context.session, get_photo_files(photo_directory, photo).delete)
     unlink_property_activity(context, record.id)

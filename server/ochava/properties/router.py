@@ -7,6 +7,7 @@ from ochava.core.pagination import Page
 from ochava.core.permissions import Permission
 from ochava.core.routing import create_tenant_router
 from ochava.core.schemas import ItemList
+from ochava.deals.constraints import validate_no_binding_deal
 from ochava.properties import deletion, queries, service
 from ochava.properties.models import Property
 from ochava.properties.schemas import (
@@ -61,6 +62,7 @@ def change_property_status(
     context: Context, property_id: str, body: StatusUpdate
 ) -> PropertyDetail:
     record = context.get(Property, property_id)
+    validate_no_binding_deal(context, record.id)
     service.change_status(context, record, body.status, at=body.at)
     return PropertyDetail.model_validate(record)
 

@@ -8,6 +8,7 @@ from ochava.core.context import AgencyContext, apply_changes
 from ochava.core.errors import ConflictError, FieldError
 from ochava.core.money import validate_precision
 from ochava.core.text import fold_text
+from ochava.deals.constraints import cancel_obsolete_offers, validate_no_open_deal
 from ochava.matching.service import match_property
 from ochava.properties import history
 from ochava.properties.enums import LocationPrecision, PropertyStatus
@@ -96,6 +97,8 @@ def validate_price_is_current(record: Property, body: PropertyUpdate) -> None:
 
 def update_property(context: AgencyContext, record: Property, body: PropertyUpdate) -> None:
     validate_price_is_current(record, body)
+    if body.operation not in (None, record.operation):
+        validate_no_open_deal(context, record.id)
     link_people(context, body)
     previous_price, previous_currency = record.price, record.currency
     excluded_fields = {"at", "previous_price", "previous_currency"}
@@ -124,5 +127,7 @@ def change_status(
         )
     previous_status, record.status = record.status, status
     prepare_property(context, record)
-    history.record_status(context, record, previous_status, context.resolve_event_time(at))
+    changed_at = context.resolve_event_time(at)
+    history.record_status(context, record, previous_status, changed_at)
+    cancel_obsolete_offers(context, record, changed_at)
     match_property(context, record)

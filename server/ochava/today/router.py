@@ -4,6 +4,7 @@ from ochava.clients.models import Client
 from ochava.core.dependencies import Context
 from ochava.core.permissions import Permission
 from ochava.core.routing import create_tenant_router
+from ochava.deals.queries import list_expiring_reservations
 from ochava.matching.review import count_new_matches
 from ochava.news.schemas import NewsQuery
 from ochava.news.service import count_unread_news, list_news
@@ -25,6 +26,7 @@ def get_today(context: Context) -> TodayResponse:
         has_colleagues=context.exists(context.select(Member).where(Member.id != context.member_id)),
         agenda=list_due_items(context),
         overdue_count=count_overdue_items(context, limit=MAX_BADGE_COUNT),
+        expiring_reservations=list_expiring_reservations(context),
         new_match_count=count_new_matches(context, limit=MAX_BADGE_COUNT),
         unread_news_count=count_unread_news(context, limit=MAX_BADGE_COUNT),
         news=list_news(context, NewsQuery(limit=NEWS_COUNT)).items,

@@ -2,6 +2,7 @@ import datetime
 
 from ochava.agenda.schemas import AgendaItemResponse
 from ochava.core.schemas import ResponseSchema
+from ochava.deals.schemas import DealResponse
 from ochava.news.schemas import NewsResponse
 
 
@@ -13,6 +14,7 @@ class TodayResponse(ResponseSchema):
     # The caller's overdue items, then today's.
     agenda: list[AgendaItemResponse]
     overdue_count: int
+    expiring_reservations: list[DealResponse]
     new_match_count: int
     unread_news_count: int
     news: list[NewsResponse]

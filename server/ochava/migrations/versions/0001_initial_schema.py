@@ -733,6 +733,114 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "ads",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("medium", sa.String(), nullable=False),
+        sa.Column("start", sa.Date(), nullable=False),
+        sa.Column("end", sa.Date(), nullable=True),
+        sa.Column("stopped", sa.Boolean(), nullable=False),
+        sa.Column("last_active_on", sa.Date(), nullable=False),
+        sa.Column("cost", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_ads_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_ads_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_ads")),
+        sa.UniqueConstraint("id", name=op.f("uq_ads_id")),
+    )
+    op.create_index(
+        op.f("ix_ads_agency_id_last_active_on"),
+        "ads",
+        ["agency_id", "last_active_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ads_agency_id_property_id_last_active_on"),
+        "ads",
+        ["agency_id", "property_id", "last_active_on"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ads_agency_id_start"), "ads", ["agency_id", "start"], unique=False)
+    op.create_table(
+        "appraisals",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("comparables", sa.JSON(), nullable=False),
+        sa.Column("area_m2", sa.Double(), nullable=False),
+        sa.Column("adjustment_pct", sa.Integer(), nullable=False),
+        sa.Column("suggested_value", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_appraisals_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_appraisals_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_appraisals_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_appraisals")),
+        sa.UniqueConstraint("id", name=op.f("uq_appraisals_id")),
+    )
+    op.create_index(
+        op.f("ix_appraisals_agency_id_date"), "appraisals", ["agency_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appraisals_agency_id_property_id_date"),
+        "appraisals",
+        ["agency_id", "property_id", "date"],
+        unique=False,
+    )
+    op.create_table(
         "calls",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -792,6 +900,135 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_calls_agency_id_result_at"), "calls", ["agency_id", "result", "at"], unique=False
+    )
+    op.create_table(
+        "deals",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("client_id", sa.String(), nullable=False),
+        sa.Column("agent_id", sa.String(), nullable=True),
+        sa.Column(
+            "operation",
+            sa.Enum("sale", "rent", name="operation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "offer",
+                "reserved",
+                "contract",
+                "closed",
+                "cancelled",
+                name="dealstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stage_changed_at", sa.DateTime(), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deposit", sa.Integer(), nullable=True),
+        sa.Column(
+            "deposit_currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deposit_expires_on", sa.Date(), nullable=True),
+        sa.Column("buyer_commission_pct", sa.Integer(), nullable=False),
+        sa.Column("seller_commission_pct", sa.Integer(), nullable=False),
+        sa.Column("commission", sa.Integer(), nullable=False),
+        sa.Column("closed_on", sa.Date(), nullable=True),
+        sa.Column("cancellation_reason", sa.String(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "agent_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_deals_agency_id_agent_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_deals_agency_id_client_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_deals_agency_id_property_id"),
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_deals_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_deals")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_deals_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_deals_id")),
+    )
+    op.create_index(
+        op.f("ix_deals_agency_id_client_id_stage_changed_at"),
+        "deals",
+        ["agency_id", "client_id", "stage_changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deals_agency_id_closed_on"), "deals", ["agency_id", "closed_on"], unique=False
+    )
+    op.create_index(
+        op.f("ix_deals_agency_id_property_id_stage_changed_at"),
+        "deals",
+        ["agency_id", "property_id", "stage_changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deals_agency_id_stage_changed_at"),
+        "deals",
+        ["agency_id", "stage_changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deals_agency_id_stage_currency_agent_id_price_commission"),
+        "deals",
+        ["agency_id", "stage", "currency", "agent_id", "price", "commission"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deals_agency_id_stage_deposit_expires_on"),
+        "deals",
+        ["agency_id", "stage", "deposit_expires_on"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deals_agency_id_stage_stage_changed_at"),
+        "deals",
+        ["agency_id", "stage", "stage_changed_at"],
+        unique=False,
     )
     op.create_table(
         "leases",
@@ -1024,6 +1261,57 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "property_costs",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("concept", sa.String(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_property_costs_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_property_costs_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_property_costs")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_property_costs_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_property_costs_id")),
+    )
+    op.create_index(
+        op.f("ix_property_costs_agency_id_date"),
+        "property_costs",
+        ["agency_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_property_costs_agency_id_property_id_date"),
+        "property_costs",
+        ["agency_id", "property_id", "date"],
+        unique=False,
+    )
+    op.create_table(
         "property_price_changes",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -1152,6 +1440,60 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "signboards",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("code_key", sa.String(), nullable=False),
+        sa.Column("size", sa.String(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "warehouse",
+                "placed",
+                "damaged",
+                "lost",
+                name="signboardstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("property_id", sa.String(), nullable=True),
+        sa.Column("placed_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_signboards_agency_id_property_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_signboards_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_signboards")),
+        sa.UniqueConstraint("id", "agency_id", name=op.f("uq_signboards_id_agency_id")),
+        sa.UniqueConstraint("id", name=op.f("uq_signboards_id")),
+    )
+    op.create_index(
+        op.f("ix_signboards_agency_id_code_key"),
+        "signboards",
+        ["agency_id", "code_key"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_signboards_agency_id_property_id_code_key"),
+        "signboards",
+        ["agency_id", "property_id", "code_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signboards_agency_id_status_code_key"),
+        "signboards",
+        ["agency_id", "status", "code_key"],
+        unique=False,
+    )
+    op.create_table(
         "timeline_events",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -1163,6 +1505,10 @@ def upgrade() -> None:
                 "note",
                 "clientCreated",
                 "stageChange",
+                "appraisal",
+                "dealStage",
+                "signboardPlaced",
+                "signboardRemoved",
                 "propertyCreated",
                 "statusChange",
                 "priceChange",
@@ -1464,6 +1810,89 @@ def upgrade() -> None:
         sqlite_where=sa.text("kind = 'rent' AND voided_at IS NULL"),
     )
     op.create_table(
+        "deal_stage_changes",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("deal_id", sa.String(), nullable=False),
+        sa.Column(
+            "previous_stage",
+            sa.Enum(
+                "offer",
+                "reserved",
+                "contract",
+                "closed",
+                "cancelled",
+                name="dealstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "offer",
+                "reserved",
+                "contract",
+                "closed",
+                "cancelled",
+                name="dealstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "deal_id"],
+            ["deals.agency_id", "deals.id"],
+            name=op.f("fk_deal_stage_changes_agency_id_deal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_deal_stage_changes_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_deal_stage_changes_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_deal_stage_changes")),
+        sa.UniqueConstraint("id", name=op.f("uq_deal_stage_changes_id")),
+    )
+    op.create_index(
+        op.f("ix_deal_stage_changes_agency_id_at"),
+        "deal_stage_changes",
+        ["agency_id", "at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deal_stage_changes_agency_id_deal_id"),
+        "deal_stage_changes",
+        ["agency_id", "deal_id"],
+        unique=False,
+    )
+    op.create_table(
         "settlements",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -1561,6 +1990,83 @@ def upgrade() -> None:
         ["agency_id", "lease_id", "period", "owner_client_id"],
         unique=True,
         sqlite_where=sa.text("statement_id IS NULL"),
+    )
+    op.create_table(
+        "sign_moves",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("signboard_id", sa.String(), nullable=False),
+        sa.Column(
+            "from_status",
+            sa.Enum(
+                "warehouse",
+                "placed",
+                "damaged",
+                "lost",
+                name="signboardstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("from_property_id", sa.String(), nullable=True),
+        sa.Column("from_address", sa.String(), nullable=True),
+        sa.Column(
+            "to_status",
+            sa.Enum(
+                "warehouse",
+                "placed",
+                "damaged",
+                "lost",
+                name="signboardstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("to_property_id", sa.String(), nullable=True),
+        sa.Column("to_address", sa.String(), nullable=True),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("member_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "member_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_sign_moves_agency_id_member_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "signboard_id"],
+            ["signboards.agency_id", "signboards.id"],
+            name=op.f("fk_sign_moves_agency_id_signboard_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_sign_moves_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_sign_moves")),
+        sa.UniqueConstraint("id", name=op.f("uq_sign_moves_id")),
+    )
+    op.create_index(
+        op.f("ix_sign_moves_agency_id_at"), "sign_moves", ["agency_id", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sign_moves_agency_id_from_property_id"),
+        "sign_moves",
+        ["agency_id", "from_property_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sign_moves_agency_id_signboard_id"),
+        "sign_moves",
+        ["agency_id", "signboard_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sign_moves_agency_id_to_property_id"),
+        "sign_moves",
+        ["agency_id", "to_property_id"],
+        unique=False,
     )
     op.create_table(
         "charge_lines",
