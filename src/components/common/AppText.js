@@ -2,6 +2,11 @@ import { StyleSheet, Text } from "react-native";
 
 import { colors, fonts, typography } from "../../styles/theme";
 
+/** Prevents a line break between "$" and its amount. */
+function joinCurrencySigns(content) {
+  return typeof content === "string" ? content.replace(/\$ (?=\d)/g, "$\u00a0") : content;
+}
+
 /** `variant` is a key of `typography` and `color` a key of `colors`. */
 export default function AppText({
   variant = "body",
@@ -10,6 +15,7 @@ export default function AppText({
   tabular,
   centered,
   style,
+  children,
   ...textProps
 }) {
   return (
@@ -24,7 +30,9 @@ export default function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {joinCurrencySigns(children)}
+    </Text>
   );
 }
 

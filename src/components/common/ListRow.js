@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
+    rowGap: 2,
   },
   title: { flexShrink: 1 },
   value: { maxWidth: "55%", textAlign: "right" },

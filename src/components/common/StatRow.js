@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
-import { colors, sizes } from "../../styles/theme";
+import { colors, sizes, spacing } from "../../styles/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-/** `stats` is a list of `{value, label, color?, onPress?}`. */
+/** `stats` is a list of `{value, label, color?, onPress?}`. Those that do not fit wrap. */
 export default function StatRow({ stats }) {
   return (
     <View style={styles.row}>
-      {stats.map(({ value, label, color, onPress }, index) => {
+      {stats.map(({ value, label, color, onPress }) => {
         const Container = onPress ? Touchable : View;
         return (
           <Container
@@ -16,9 +16,9 @@ export default function StatRow({ stats }) {
             accessible
             accessibilityLabel={`${value} ${label}`}
             onPress={onPress}
-            style={[styles.stat, index > 0 && styles.divided]}
+            style={styles.stat}
           >
-            <AppText variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="heading" color={color} centered>
               {value}
             </AppText>
             <AppText variant="caption" color="secondaryText" centered maxFontSizeMultiplier={1.2}>
@@ -31,15 +31,17 @@ export default function StatRow({ stats }) {
   );
 }
 
+// The negative margin moves the first divider of each line outside the row, which clips it.
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", flexWrap: "wrap", overflow: "hidden", rowGap: spacing.sm },
   stat: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 56,
+    minWidth: sizes.touchTarget,
+    maxWidth: "100%",
     minHeight: sizes.touchTarget,
-    alignItems: "center",
-    paddingHorizontal: 2,
+    marginLeft: -1,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
   },
-  divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 });

@@ -46,7 +46,7 @@ export default function PropertyRow({ property, right, note, action, onPress }) 
             {formatSize(property) || formatTypeAndOperation(property)}
           </AppText>
           {Boolean(note) && (
-            <AppText variant="caption" color="primary" bold>
+            <AppText variant="caption" color="primary" bold numberOfLines={2}>
               {note}
             </AppText>
           )}
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
+    rowGap: 2,
   },
 });

@@ -52,7 +52,13 @@ export default function SummaryCard({ property }) {
 }
 
 const styles = StyleSheet.create({
-  priceRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  priceRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   pendingMark: { alignSelf: "flex-start" },
   price: { flexGrow: 1 },
 });

@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
+    rowGap: 2,
   },
 });
