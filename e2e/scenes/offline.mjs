@@ -35,7 +35,7 @@ export default [
     async open(app) {
       await app.navigate("Clients");
       await app.setFaults({ offline: true });
-      await createClient(app, "Sofía Benítez");
+      await createClient(app, "Carolina Vidal");
       await app.navigate("Clients");
     },
   },
