@@ -55,3 +55,14 @@ test("an invite code joins the agency that issued it", async () => {
   await waitForText("Hola, Martín");
   await waitForText(/Casas del Sur/);
 });
+
+test("creating an invite offline explains that it needs a connection", async () => {
+  const app = await renderApp({ agency: await createAgency() });
+  await press("Más");
+  await press(/Invitar a tu equipo/);
+  await app.goOffline();
+
+  await press("Crear código");
+
+  await waitForText(/Esto necesita conexión/);
+});
