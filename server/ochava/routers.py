@@ -5,10 +5,10 @@ import ochava.accounts.router
 import ochava.administration.account_router
 import ochava.administration.agency_router
 import ochava.administration.staff_router
-import ochava.agenda.router
-import ochava.calls.router
 import ochava.advertising.router
+import ochava.agenda.router
 import ochava.appraisals.router
+import ochava.calls.router
 import ochava.clients.router
 import ochava.costs.router
 import ochava.deals.router

@@ -60,11 +60,13 @@ def parse_amount(text: str, local_currency: Currency) -> ParsedAmount | None:
         raise ValueError(f"{text!r} is not an amount.")
 
     amount = parse_number(match["number"])
+    if "-" in match["prefix"]:
+        amount = -amount
     # Prices are often written with a closing ".-".
     suffix_words = match["suffix"].removesuffix("-").replace(".", " ").split()
     while suffix_words and suffix_words[0] in MULTIPLIERS:
         amount *= MULTIPLIERS[suffix_words.pop(0)]
-    markers = {*match["prefix"].replace(".", " ").split(), *suffix_words} - {"de"}
+    markers = {*re.split(r"[-. ]", match["prefix"]), *suffix_words} - {"", "de"}
     foreign_markers = markers.difference(LOCAL_CURRENCY_MARKERS)
     currencies = {CURRENCIES_BY_MARKER.get(marker) for marker in foreign_markers}
     if None in currencies or len(currencies) > 1:

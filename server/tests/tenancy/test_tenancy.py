@@ -1,7 +1,6 @@
 """Every route, called by one agency while another agency has records of every kind."""
 
 import json
-from dataclasses import dataclass
 from uuid import uuid4
 
 import pytest
@@ -9,10 +8,9 @@ from sqlalchemy import select
 
 from ochava.core.models import Base
 from ochava.core.permissions import PERMISSIONS_BY_ROLE, Role
-from tests.support.api import PASSWORD, Api, get_error
+from tests.support.api import PASSWORD, get_error
 from tests.support.server import start_server
 from tests.tenancy.routes import (
-    CASE_MODULES,
     CASES,
     OPERATIONS,
     PRIVATE_ROUTES,
@@ -20,6 +18,7 @@ from tests.tenancy.routes import (
     list_probes,
     send_case,
 )
+from tests.tenancy.tenant import create_tenant
 
 FOREIGN_MARKER = "Foreignmarker"
 PROBES = [probe for route in PRIVATE_ROUTES for probe in list_probes(route)]
@@ -29,20 +28,6 @@ FORBIDDEN_CALLS = [
     for role in Role
     if CASES[route].permission not in PERMISSIONS_BY_ROLE[role]
 ]
-
-
-@dataclass
-class Tenant:
-    api: Api
-    ids: dict
-
-
-def create_tenant(server, marker):
-    api = server.create_agency(name=marker)
-    ids = {}
-    for module in CASE_MODULES:
-        ids |= module.create_records(api, marker)
-    return Tenant(api, ids)
 
 
 def dump_agency_rows(tenant):
