@@ -56,7 +56,14 @@ export default [
         email: "maria.fernandez.etcheverrigaray@example.com",
         roles: ["buyer", "tenant", "owner"],
         notes: "Prefiere que la llamen por la tarde. Vende primero su casa de Vicente López.",
-        interests: [{ operation: "sale", currency: "PYG", types: ["house", "land"], maxPrice: 12_500_000_000 }],
+        interests: [
+          {
+            operation: "sale",
+            currency: "PYG",
+            types: ["house", "land"],
+            maxPrice: 12_500_000_000,
+          },
+        ],
       });
       await app.navigate("ClientDetail", { clientId: id });
     },

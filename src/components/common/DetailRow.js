@@ -19,9 +19,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
+    justifyContent: "space-between",
     columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  value: { flexShrink: 1, maxWidth: "100%" },
 });
