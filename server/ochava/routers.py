@@ -13,6 +13,7 @@ import ochava.clients.router
 import ochava.costs.router
 import ochava.deals.router
 import ochava.events
+import ochava.expenses.router
 import ochava.interests.router
 import ochava.mail.router
 import ochava.matching.router
@@ -39,6 +40,7 @@ ROUTERS = (
     ochava.costs.router.router,
     ochava.deals.router.router,
     ochava.events.router,
+    ochava.expenses.router.router,
     ochava.interests.router.router,
     ochava.mail.router.router,
     ochava.matching.router.router,

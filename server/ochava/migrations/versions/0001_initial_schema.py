@@ -81,6 +81,52 @@ def upgrade() -> None:
         sa.UniqueConstraint("logo_file_key", name=op.f("uq_agencies_logo_file_key")),
     )
     op.create_table(
+        "expenses",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("category", sa.String(), nullable=False),
+        sa.Column("category_key", sa.String(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "ARS",
+                "UYU",
+                "CLP",
+                "PYG",
+                "USD",
+                "CLF",
+                "UYI",
+                name="currency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_expenses_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_expenses")),
+        sa.UniqueConstraint("id", name=op.f("uq_expenses_id")),
+    )
+    op.create_index(
+        op.f("ix_expenses_agency_id_category_key_category"),
+        "expenses",
+        ["agency_id", "category_key", "category"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_agency_id_date"), "expenses", ["agency_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_expenses_agency_id_date_currency_category_amount"),
+        "expenses",
+        ["agency_id", "date", "currency", "category", "amount"],
+        unique=False,
+    )
+    op.create_table(
         "index_values",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
