@@ -1,5 +1,6 @@
 import { createFakeNetwork } from "./createFakeNetwork";
 import { createFakePhotos } from "./createFakePhotos";
+import { createFakeReminders } from "./createFakeReminders";
 import { createFakeStorage } from "./createFakeStorage";
 import FakeDatePicker from "./FakeDatePicker";
 
@@ -39,6 +40,7 @@ export function createFakeServices({ apiUrl, ...overrides } = {}) {
     network: createFakeNetwork(),
     photos: createFakePhotos(),
     contacts: createFakeContacts(),
+    reminders: createFakeReminders(),
     links: { openUrl: recordCalls("openUrl"), openSettings: recordCalls("openSettings") },
     clipboard: { copyText: recordCalls("copyText") },
     sharing: { shareText: recordCalls("shareText"), shareFile: recordCalls("shareFile") },

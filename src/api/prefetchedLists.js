@@ -10,6 +10,7 @@ export const MEMBERS = {
   filters: { limit: 200 },
   isPinned: true,
 };
+export const UPCOMING_AGENDA = { resource: "agenda", url: "/agenda/upcoming", isPinned: true };
 export const ZONES = { resource: "zones", url: "/zones", isPinned: true };
 
 // "static" fetches a tab's first page only if the cache lacks it; the tab itself refreshes it.
@@ -20,4 +21,4 @@ const TAB_LISTS = ["properties", "clients"].map((resource) => ({
 }));
 
 /** Fetched without being displayed, so that forms and tabs work offline on their first use. */
-export const PREFETCHED_LISTS = [COMPACT_CLIENTS, COMPACT_PROPERTIES, MEMBERS, ZONES, ...TAB_LISTS];
+export const PREFETCHED_LISTS = [COMPACT_CLIENTS, COMPACT_PROPERTIES, MEMBERS, UPCOMING_AGENDA, ZONES, ...TAB_LISTS];

@@ -13,3 +13,10 @@ function matchesFilters(entry, { clientId, propertyId }) {
 export function useTimeline(filters) {
   return useListQuery({ resource: "timeline", url: "/timeline", filters, matchesFilters });
 }
+
+/** The entry that the server will record for a queued call or visit, which shares its id. */
+export function buildTimelineEntry(record, { kind, at, details }) {
+  const { id, clientId, propertyId, clientName, propertyAddress, memberName } = record;
+  const names = { clientName, propertyAddress, memberName };
+  return { id, refId: id, kind, at, details, clientId, propertyId, ...names };
+}

@@ -1,5 +1,7 @@
 /** Each area's translations are available under its name: `t("common.save")`. */
 export const areas = {
+  agenda: { es: require("./es/agenda.json"), en: require("./en/agenda.json") },
+  calls: { es: require("./es/calls.json"), en: require("./en/calls.json") },
   clients: { es: require("./es/clients.json"), en: require("./en/clients.json") },
   more: { es: require("./es/more.json"), en: require("./en/more.json") },
   navigation: { es: require("./es/navigation.json"), en: require("./en/navigation.json") },

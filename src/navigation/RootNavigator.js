@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import Reminders from "../screens/agenda/Reminders";
 import { useSession } from "../stores/session";
 import { colors } from "../styles/theme";
 import { signedInRoutes, signedOutRoutes } from "./routes";
@@ -25,6 +26,7 @@ export default function RootNavigator({ navigationRef }) {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <Reminders />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,6 @@
+import agendaRoutes from "../screens/agenda/routes";
 import authRoutes from "../screens/auth/routes";
+import callRoutes from "../screens/calls/routes";
 import clientRoutes from "../screens/clients/routes";
 import newsRoutes from "../screens/news/routes";
 import propertyRoutes from "../screens/properties/routes";
@@ -11,6 +13,8 @@ export const signedOutRoutes = authRoutes;
 
 export const signedInRoutes = [
   { name: "Tabs", component: TabNavigator },
+  ...agendaRoutes,
+  ...callRoutes,
   ...clientRoutes,
   ...newsRoutes,
   ...propertyRoutes,

@@ -3,6 +3,8 @@ import { useCallback } from "react";
 
 /** Maps the API's record types to the arguments of `navigation.push`. */
 const RECORD_ROUTES = {
+  agendaItem: (id) => ["AgendaItem", { agendaItemId: id }],
+  call: (id) => ["Call", { callId: id }],
   client: (id) => ["ClientDetail", { clientId: id }],
   property: (id) => ["PropertyDetail", { propertyId: id }],
 };

@@ -10,6 +10,7 @@ import { links } from "./links";
 import { network } from "./network";
 import { photos } from "./photos";
 import { printing } from "./printing";
+import { reminders } from "./reminders";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
 
@@ -30,6 +31,7 @@ export function createDeviceServices() {
     clipboard,
     sharing,
     printing,
+    reminders,
     haptics,
     datePicker: { Picker: DatePicker },
   };

@@ -7,11 +7,11 @@ import ListRow from "../common/ListRow";
 import { describeTimelineEntry } from "./timelineKinds";
 
 /** `onPress` replaces the default action, which opens the entry's record if it has one. */
-export default function TimelineRow({ entry, onPress }) {
+export default function TimelineRow({ entry, subject, onPress }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const openRecord = useOpenRecord();
-  const { icon, title, detail, recordType } = describeTimelineEntry(entry, { t, ...formatters });
+  const { icon, title, detail, recordType } = describeTimelineEntry(entry, { t, subject, ...formatters });
   const openEntryRecord = canOpenRecord(recordType)
     ? () => openRecord(recordType, entry.refId)
     : undefined;

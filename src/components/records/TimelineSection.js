@@ -27,6 +27,7 @@ export default function TimelineSection({ clientId, propertyId }) {
           <TimelineRow
             key={entry.id}
             entry={entry}
+            subject={clientId ? "client" : "property"}
             onPress={entry.kind === "note" ? () => setNoteSheet({ entry }) : undefined}
           />
         )}

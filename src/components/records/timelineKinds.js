@@ -1,11 +1,17 @@
+import { describeCall, describeVisit } from "./describeActivity";
 import { describePriceChange } from "./describePriceChange";
 
 /**
- * Each function takes a timeline entry and `{t, ...formatters}`, and returns
+ * Each function takes a timeline entry and `{t, subject, ...formatters}`, and returns
  * `{icon, title, detail?, recordType?}`. With `recordType`, the row opens the record `refId`.
+ * `subject` is "client" or "property": whose timeline shows the entry.
  */
 const TIMELINE_KINDS = {
   note: ({ details }) => ({ icon: "document-text-outline", title: details.text }),
+
+  call: describeCall,
+
+  visit: describeVisit,
 
   clientCreated: (entry, { t }) => ({
     icon: "person-add-outline",

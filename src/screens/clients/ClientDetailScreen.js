@@ -6,6 +6,8 @@ import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import TimelineSection from "../../components/records/TimelineSection";
+import AgendaSection from "../agenda/AgendaSection";
+import CallsSection from "../calls/CallsSection";
 import ClientActions from "./detail/ClientActions";
 import ClientIdentity from "./detail/ClientIdentity";
 import ClientInfoSection from "./detail/ClientInfoSection";
@@ -41,7 +43,9 @@ export default function ClientDetailScreen({ navigation, route }) {
               <InterestsSection client={client} />
               <MatchedPropertiesSection client={client} />
               <OwnedPropertiesSection client={client} />
-              <TimelineSection clientId={client.id} />
+              <AgendaSection clientId={client.id} />
+<CallsSection clientId={client.id} />
+<TimelineSection clientId={client.id} />
               <ClientInfoSection client={client} />
               <DeleteClientButton client={client} />
             </>

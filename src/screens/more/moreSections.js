@@ -6,6 +6,8 @@ export const moreSections = [
   {
     titleKey: "more.sections.work",
     entries: [
+      { textPrefix: "more.entries.agenda", icon: "calendar-outline", route: "Agenda" },
+      { textPrefix: "more.entries.calls", icon: "call-outline", route: "Calls" },
       { textPrefix: "more.entries.matches", icon: "sparkles-outline", route: "Matches" },
       { textPrefix: "more.entries.news", icon: "notifications-outline", route: "News" },
     ],

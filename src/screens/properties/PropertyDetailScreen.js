@@ -8,6 +8,8 @@ import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import Skeleton from "../../components/common/Skeleton";
 import TimelineSection from "../../components/records/TimelineSection";
+import AgendaSection from "../agenda/AgendaSection";
+import CallsSection from "../calls/CallsSection";
 import DescriptionSection from "./detail/DescriptionSection";
 import FactsSection from "./detail/FactsSection";
 import LocationSection from "./detail/LocationSection";
@@ -48,7 +50,9 @@ export default function PropertyDetailScreen({ route }) {
         <PropertyQuickActions property={property} />
         <MatchingClientsSection property={property} />
         <LocationSection property={property} />
-        <OwnerSection property={property} />
+        <AgendaSection propertyId={property.id} />
+<CallsSection propertyId={property.id} />
+<OwnerSection property={property} />
         <DescriptionSection property={property} />
         <FactsSection property={property} />
         <TimelineSection propertyId={property.id} />

@@ -5,8 +5,12 @@ import { useTranslation } from "react-i18next";
 import FloatingButton from "../../components/common/FloatingButton";
 import ActionSheet from "../../components/modals/ActionSheet";
 import { usePermittedItems } from "../../navigation/usePermittedItems";
+import CallSheet from "../calls/CallSheet";
 
+/** An action opens its `route`, or shows its `Sheet`. */
 const QUICK_ACTIONS = [
+  { labelKey: "calls.newTitle", icon: "call-outline", Sheet: CallSheet },
+  { labelKey: "agenda.newTitle", icon: "calendar-outline", route: "AgendaItemForm" },
   { labelKey: "today.quickAdd.property", icon: "home-outline", route: "PropertyForm" },
   { labelKey: "today.quickAdd.client", icon: "person-add-outline", route: "ClientForm" },
 ];
@@ -15,11 +19,12 @@ export default function QuickAddButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  const [sheet, setSheet] = useState(null);
 
-  const actions = usePermittedItems(QUICK_ACTIONS).map(({ labelKey, icon, route }) => ({
+  const actions = usePermittedItems(QUICK_ACTIONS).map(({ labelKey, icon, route, Sheet }) => ({
     label: t(labelKey),
     icon,
-    onPress: () => navigation.navigate(route, {}),
+    onPress: () => (Sheet ? setSheet({ Sheet }) : navigation.navigate(route, {})),
   }));
 
   return (
@@ -31,6 +36,7 @@ export default function QuickAddButton() {
         actions={actions}
         onClose={() => setIsOpen(false)}
       />
+      {sheet && <sheet.Sheet onClose={() => setSheet(null)} />}
     </>
   );
 }

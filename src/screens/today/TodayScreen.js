@@ -4,15 +4,18 @@ import { useToday } from "../../api/today";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
+import AgendaSections from "./AgendaSections";
 import FirstRunPrompt from "./FirstRunPrompt";
 import FirstStepsSection from "./FirstStepsSection";
 import NewsSection from "./NewsSection";
 import QuickAddButton from "./QuickAddButton";
 import TodayStats from "./TodayStats";
+import { useTodayAgenda } from "./useTodayAgenda";
 import { useTodayHeader } from "./useTodayHeader";
 
 export default function TodayScreen() {
   const query = useToday();
+  const agenda = useTodayAgenda(query.data);
   const headerProps = useTodayHeader(query.data);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isFirstRun = query.data?.hasProperties === false;
@@ -29,7 +32,8 @@ export default function TodayScreen() {
         <QueryState query={query}>
           {(today) => (
             <>
-              {isFirstRun ? <FirstRunPrompt /> : <TodayStats today={today} />}
+              {isFirstRun ? <FirstRunPrompt /> : <TodayStats counts={{ ...today, ...agenda }} />}
+              <AgendaSections agenda={agenda} isFirstRun={isFirstRun} />
               <FirstStepsSection today={today} />
               <NewsSection today={today} />
             </>

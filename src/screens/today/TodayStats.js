@@ -9,21 +9,22 @@ import { usePermittedItems } from "../../navigation/usePermittedItems";
 // The server stops counting here.
 const MAX_COUNT = 100;
 
-/** `field` is a count of GET /today, labelled `today.stats.<field>`. `color` applies above zero. */
+/** `field` is a key of `counts`, labelled `today.stats.<field>`. `color` applies above zero. */
 const STATS = [
+  { field: "agendaCount", color: "text", route: "Agenda" },
   { field: "newMatchCount", color: "primary", route: "Matches" },
-  { field: "unreadNewsCount", color: "attentionText", route: "News" },
+  { field: "overdueCount", color: "attentionText", route: "Overdue" },
 ];
 
-export default function TodayStats({ today }) {
+export default function TodayStats({ counts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCount } = useFormatters();
 
   const stats = usePermittedItems(STATS).map(({ field, color, route }) => ({
-    value: formatCount(today[field], MAX_COUNT),
-    label: t(`today.stats.${field}`, { count: today[field] }),
-    color: today[field] > 0 ? color : "text",
+    value: formatCount(counts[field], MAX_COUNT),
+    label: t(`today.stats.${field}`, { count: counts[field] }),
+    color: counts[field] > 0 ? color : "text",
     onPress: () => navigation.navigate(route, {}),
   }));
 

@@ -18,6 +18,7 @@ export function useTodayHeader(today) {
     subtitle: joinParts([agency.name, formatPattern(getToday(), "EEEE d")]),
     headerLeft: <Avatar isOwn name={member.name} size={44} />,
     headerActions: [
+      { icon: "calendar-outline", label: t("agenda.open"), onPress: () => navigation.navigate("Agenda") },
       {
         icon: "notifications-outline",
         label: t("news.title"),

@@ -1,28 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import QuickActions from "../../../components/common/QuickActions";
 import ActionSheet from "../../../components/modals/ActionSheet";
-import { showToast } from "../../../components/modals/toast";
-import { useServices } from "../../../services/ServicesContext";
-import { useAgency } from "../../../stores/session";
-import { buildCallUrl, buildWhatsAppUrl } from "../../../utils/phones";
+import usePhoneLinks from "../../../components/records/usePhoneLinks";
+import useLoggedCall from "../../calls/useLoggedCall";
 
-export default function ClientActions({ client: { phones, email } }) {
+export default function ClientActions({ client: { id: clientId, phones, email } }) {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const { country } = useAgency();
+  const navigation = useNavigation();
+  const { openUrl, openWhatsApp } = usePhoneLinks();
+  const [startCall, callSheet] = useLoggedCall();
   const [phoneChoices, setPhoneChoices] = useState(null);
-
-  function openUrl(url) {
-    links.openUrl(url).catch(() => showToast(t("clients.detail.noApp"), "error"));
-  }
-
-  function openWhatsApp(phone) {
-    const url = buildWhatsAppUrl(phone, country);
-    if (url) openUrl(url);
-    else showToast(t("clients.detail.incompletePhone"), "error");
-  }
 
   /** With several phones, the action first asks which one to pass to `contactPhone`. */
   function buildPhoneAction(icon, label, contactPhone) {
@@ -37,7 +27,7 @@ export default function ClientActions({ client: { phones, email } }) {
 
   const actions = [
     buildPhoneAction("call-outline", t("clients.detail.call"), (phone) =>
-      openUrl(buildCallUrl(phone)),
+      startCall(phone, { clientId }),
     ),
     buildPhoneAction("logo-whatsapp", t("clients.detail.whatsApp"), openWhatsApp),
     {
@@ -47,11 +37,17 @@ export default function ClientActions({ client: { phones, email } }) {
       // An address may contain "?" or "&", which would otherwise start mailto's header fields.
       onPress: () => openUrl(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`),
     },
+    {
+      icon: "calendar-outline",
+      label: t("agenda.add"),
+      onPress: () => navigation.push("AgendaItemForm", { clientId }),
+    },
   ];
 
   return (
     <>
       <QuickActions actions={actions} />
+      {callSheet}
       {phoneChoices && (
         <ActionSheet
           title={t("clients.detail.choosePhone")}

@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCalls } from "../../api/calls";
+import { useReferenceNames } from "../../api/referenceNames";
+import EmptyState from "../../components/common/EmptyState";
+import FloatingButton from "../../components/common/FloatingButton";
+import PagedList from "../../components/common/PagedList";
+import Screen from "../../components/common/Screen";
+import useFormatters from "../../i18n/useFormatters";
+import { addCalendarDays } from "../../utils/dates";
+import CallFilters, { PERIOD_DAY_COUNTS } from "./CallFilters";
+import CallRow from "./CallRow";
+import CallSheet from "./CallSheet";
+
+/** Takes an optional `clientId` or `propertyId`. */
+export default function CallsScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatCount, formatLongDate, getToday } = useFormatters();
+  const scope = route.params ?? {};
+  const { clientName, propertyAddress } = useReferenceNames(scope);
+  const [filters, setFilters] = useState({});
+  const [isLogging, setIsLogging] = useState(false);
+  const { period, ...fieldFilters } = filters;
+  const from = period && addCalendarDays(getToday(), 1 - PERIOD_DAY_COUNTS[period]);
+  const query = useCalls({ ...scope, ...fieldFilters, from });
+  const countText =
+    query.totalCount > 0 &&
+    t("calls.count", { count: query.totalCount, formattedCount: formatCount(query.totalCount) });
+
+  return (
+    <Screen
+      title={t("calls.title")}
+      subtitle={clientName ?? propertyAddress ?? countText}
+      floatingButton={
+        <FloatingButton label={t("calls.newTitle")} onPress={() => setIsLogging(true)} />
+      }
+    >
+      <PagedList
+        query={query}
+        header={<CallFilters filters={filters} onChange={setFilters} />}
+        getGroupTitle={(call) => formatLongDate(call.at)}
+        renderItem={({ item }) => <CallRow call={item} scope={scope} />}
+        isFiltered={Object.values(filters).some(Boolean)}
+        onClearFilters={() => setFilters({})}
+        emptyState={
+          <EmptyState
+            icon="call-outline"
+            title={t("calls.emptyTitle")}
+            message={t("calls.emptyMessage")}
+            actionIcon="add"
+            actionLabel={t("calls.newTitle")}
+            onAction={() => setIsLogging(true)}
+          />
+        }
+      />
+      {isLogging && <CallSheet defaults={scope} onClose={() => setIsLogging(false)} />}
+    </Screen>
+  );
+}
