@@ -14,7 +14,12 @@ import { buildTimelineEntry } from "./timeline";
 
 const resource = "agenda";
 
-export const AGENDA_ITEM_DEFAULTS = { clientId: null, propertyId: null, done: false, remind: false };
+export const AGENDA_ITEM_DEFAULTS = {
+  clientId: null,
+  propertyId: null,
+  done: false,
+  remind: false,
+};
 export const TODAY_AGENDA = { resource: "today", where: {}, field: "agenda" };
 
 const MAX_PAGE_SIZE = 200;

@@ -29,7 +29,13 @@ const compareByRecency = (a, b) => Date.parse(b.at) - Date.parse(a.at);
 /** @returns {import("./types").ListQuery<"CallResponse">} */
 export function useCalls(filters) {
   const matchesFilters = useDateRangeMatcher("at");
-  return useListQuery({ resource, url: "/calls", filters, matchesFilters, compare: compareByRecency });
+  return useListQuery({
+    resource,
+    url: "/calls",
+    filters,
+    matchesFilters,
+    compare: compareByRecency,
+  });
 }
 
 /** @returns {import("./types").RecordQuery<"CallResponse">} */

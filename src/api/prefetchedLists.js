@@ -21,4 +21,11 @@ const TAB_LISTS = ["properties", "clients"].map((resource) => ({
 }));
 
 /** Fetched without being displayed, so that forms and tabs work offline on their first use. */
-export const PREFETCHED_LISTS = [COMPACT_CLIENTS, COMPACT_PROPERTIES, MEMBERS, UPCOMING_AGENDA, ZONES, ...TAB_LISTS];
+export const PREFETCHED_LISTS = [
+  COMPACT_CLIENTS,
+  COMPACT_PROPERTIES,
+  MEMBERS,
+  UPCOMING_AGENDA,
+  ZONES,
+  ...TAB_LISTS,
+];

@@ -5,6 +5,7 @@ from sqlalchemy import update
 from ochava.accounts.models import Member
 from ochava.accounts.sessions import end_member_sessions
 from ochava.administration.schemas import MemberUpdate
+from ochava.agenda.models import AgendaItem
 from ochava.clients.models import Client
 from ochava.core.context import AgencyContext, apply_changes
 from ochava.core.errors import ConflictError, FieldError, NotFoundError
@@ -35,6 +36,10 @@ def reassign_records(context: AgencyContext, member: Member, successor: Member) 
         update(Client)
         .where(Client.agency_id == context.agency_id, Client.agent_id == member.id)
         .values(agent_id=successor.id),
+        update(AgendaItem)
+        .where(AgendaItem.agency_id == context.agency_id, AgendaItem.member_id == member.id)
+        .where(~AgendaItem.done)
+        .values(member_id=successor.id),
     )
     for statement in statements:
         context.session.execute(statement)

@@ -123,3 +123,14 @@ def test_deleting_a_reference_unlinks_the_item(api, visit, path, field):
     api.delete(f"/{path}/{visit[field]}")
 
     assert api.fetch(f"/agenda/{visit['id']}")[field] is None
+
+
+def test_successor_takes_over_only_the_open_items(api):
+    colleague = api.add_member("agent")
+    create_agenda_item(colleague, notes="open")
+    create_agenda_item(colleague, notes="completed", done=True)
+
+    changes = {"active": False, "successorId": api.member["id"]}
+    api.update(f"/members/{colleague.member['id']}", changes)
+
+    assert list_notes(api, memberId=api.member["id"]) == ["open"]

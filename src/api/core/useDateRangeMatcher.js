@@ -13,7 +13,8 @@ export function useDateRangeMatcher(timestampField) {
     (record, { from, to, ...filters }) => {
       const date = toCalendarDate(record[timestampField], timeZone);
       const hasEqualFields = Object.entries(filters).every(
-        ([field, value]) => value == null || LIST_PARAMETERS.includes(field) || record[field] === value,
+        ([field, value]) =>
+          value == null || LIST_PARAMETERS.includes(field) || record[field] === value,
       );
       return hasEqualFields && (!from || date >= from) && (!to || date <= to);
     },

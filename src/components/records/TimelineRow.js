@@ -11,7 +11,11 @@ export default function TimelineRow({ entry, subject, onPress }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const openRecord = useOpenRecord();
-  const { icon, title, detail, recordType } = describeTimelineEntry(entry, { t, subject, ...formatters });
+  const { icon, title, detail, recordType } = describeTimelineEntry(entry, {
+    t,
+    subject,
+    ...formatters,
+  });
   const openEntryRecord = canOpenRecord(recordType)
     ? () => openRecord(recordType, entry.refId)
     : undefined;

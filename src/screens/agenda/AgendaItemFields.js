@@ -23,7 +23,10 @@ function buildDurationOptions(t, currentDuration) {
   const durations = [...new Set([...DURATIONS_IN_MINUTES, currentDuration])].sort((a, b) => a - b);
   return durations.map((duration) => {
     const [hours, minutes] = [Math.floor(duration / 60), duration % 60];
-    const parts = [hours && t("agenda.hours", { hours }), minutes && t("agenda.minutes", { minutes })];
+    const parts = [
+      hours && t("agenda.hours", { hours }),
+      minutes && t("agenda.minutes", { minutes }),
+    ];
     return { value: duration, label: joinParts(parts, " ") };
   });
 }
@@ -69,7 +72,12 @@ export default function AgendaItemFields({ control, original }) {
         placeholder={t("agenda.fields.propertyPlaceholder")}
       />
       {hasColleagues && (
-        <MemberPickerField required control={control} name="memberId" label={t("agenda.fields.member")} />
+        <MemberPickerField
+          required
+          control={control}
+          name="memberId"
+          label={t("agenda.fields.member")}
+        />
       )}
       <SwitchField
         control={control}

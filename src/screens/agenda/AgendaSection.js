@@ -25,7 +25,9 @@ export default function AgendaSection({ clientId, propertyId }) {
       <ExpandableRows
         query={query}
         renderRow={(item) => <AgendaRow key={item.id} showsDate item={item} actions={actions} />}
-        emptyRow={<ListRow icon="calendar-outline" tone="neutral" title={t("agenda.empty.section")} />}
+        emptyRow={
+          <ListRow icon="calendar-outline" tone="neutral" title={t("agenda.empty.section")} />
+        }
       />
       {sheets}
     </Section>

@@ -19,12 +19,14 @@ function MemberReminders({ memberId }) {
   const itemsJson = isLoading || error ? null : JSON.stringify(items.filter((item) => item.remind));
 
   const scheduleReminders = useEffectEvent(() => {
-    const entries = listReminderTimes(items, { memberId, now: Date.now() }).map(({ item, time }) => ({
-      id: item.id,
-      time,
-      title: formatTitle(item),
-      body: joinParts([formatTimeRange(item), formatLocation(item)]),
-    }));
+    const entries = listReminderTimes(items, { memberId, now: Date.now() }).map(
+      ({ item, time }) => ({
+        id: item.id,
+        time,
+        title: formatTitle(item),
+        body: joinParts([formatTimeRange(item), formatLocation(item)]),
+      }),
+    );
     reminders.replaceAll({ entries, channelName: t("agenda.title") });
   });
 

@@ -22,7 +22,10 @@ export default function useAgendaText() {
   }
 
   function formatTimeRange(item) {
-    return t("agenda.timeRange", { start: formatTime(item.start), end: formatTime(getEndTime(item)) });
+    return t("agenda.timeRange", {
+      start: formatTime(item.start),
+      end: formatTime(getEndTime(item)),
+    });
   }
 
   return {

@@ -99,7 +99,11 @@ export default function CallScreen({ navigation, route }) {
           {() => (
             <>
               <CallDetails call={call} />
-              <Button variant="dangerText" title={t("calls.delete")} onPress={() => deleteCall(call)} />
+              <Button
+                variant="dangerText"
+                title={t("calls.delete")}
+                onPress={() => deleteCall(call)}
+              />
             </>
           )}
         </QueryState>

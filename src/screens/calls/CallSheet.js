@@ -63,7 +63,10 @@ export default function CallSheet({ call, defaults, onLogged, onClose }) {
   const [original] = useState(call);
   const originalSchedule = original && splitTimestamp(original.at);
   const form = useForm({
-    defaultValues: { ...buildFormValues(DEFAULT_VALUES, original ?? defaults), ...originalSchedule },
+    defaultValues: {
+      ...buildFormValues(DEFAULT_VALUES, original ?? defaults),
+      ...originalSchedule,
+    },
   });
   const { control } = form;
   const [clientId, propertyId] = useWatch({ control, name: ["clientId", "propertyId"] });

@@ -44,8 +44,8 @@ export default function ClientDetailScreen({ navigation, route }) {
               <MatchedPropertiesSection client={client} />
               <OwnedPropertiesSection client={client} />
               <AgendaSection clientId={client.id} />
-<CallsSection clientId={client.id} />
-<TimelineSection clientId={client.id} />
+              <CallsSection clientId={client.id} />
+              <TimelineSection clientId={client.id} />
               <ClientInfoSection client={client} />
               <DeleteClientButton client={client} />
             </>

@@ -51,8 +51,8 @@ export default function PropertyDetailScreen({ route }) {
         <MatchingClientsSection property={property} />
         <LocationSection property={property} />
         <AgendaSection propertyId={property.id} />
-<CallsSection propertyId={property.id} />
-<OwnerSection property={property} />
+        <CallsSection propertyId={property.id} />
+        <OwnerSection property={property} />
         <DescriptionSection property={property} />
         <FactsSection property={property} />
         <TimelineSection propertyId={property.id} />

@@ -23,7 +23,9 @@ export default function AgendaSections({ agenda, isFirstRun }) {
         <Section
           title={t("agenda.overdue.title")}
           actionLabel={t("agenda.overdue.seeAll")}
-          onAction={overdueCount > OVERDUE_ROW_COUNT ? () => navigation.navigate("Overdue") : undefined}
+          onAction={
+            overdueCount > OVERDUE_ROW_COUNT ? () => navigation.navigate("Overdue") : undefined
+          }
         >
           <RowGroup>
             {overdueItems.slice(0, OVERDUE_ROW_COUNT).map((item) => (

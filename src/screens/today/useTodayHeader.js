@@ -18,7 +18,11 @@ export function useTodayHeader(today) {
     subtitle: joinParts([agency.name, formatPattern(getToday(), "EEEE d")]),
     headerLeft: <Avatar isOwn name={member.name} size={44} />,
     headerActions: [
-      { icon: "calendar-outline", label: t("agenda.open"), onPress: () => navigation.navigate("Agenda") },
+      {
+        icon: "calendar-outline",
+        label: t("agenda.open"),
+        onPress: () => navigation.navigate("Agenda"),
+      },
       {
         icon: "notifications-outline",
         label: t("news.title"),
