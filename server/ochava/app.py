@@ -11,6 +11,7 @@ from ochava.core.clock import Clock, get_current_time
 from ochava.core.database import Database
 from ochava.core.error_handlers import ErrorResponse, register_error_handlers
 from ochava.core.runtime import MailTransport, Runtime
+from ochava.geocoding.address_tables import open_address_database
 from ochava.jobs import schedule_jobs
 from ochava.routers import ROUTERS
 from ochava.settings import Settings
@@ -52,6 +53,7 @@ def create_app(
     app.state.runtime = Runtime(
         settings=settings,
         database=Database(engine),
+        address_engine=open_address_database(settings.address_database_path),
         clock=clock,
         signing_key=signing_key,
         mail_transport=mail_transport,

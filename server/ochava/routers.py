@@ -14,6 +14,7 @@ import ochava.costs.router
 import ochava.deals.router
 import ochava.events
 import ochava.expenses.router
+import ochava.geocoding.router
 import ochava.interests.router
 import ochava.mail.router
 import ochava.matching.router
@@ -21,6 +22,7 @@ import ochava.news.router
 import ochava.properties.photo_router
 import ochava.properties.router
 import ochava.rentals.settlements.models
+import ochava.search.router
 import ochava.signboards.router
 import ochava.timeline.router
 import ochava.today.router
@@ -41,6 +43,7 @@ ROUTERS = (
     ochava.deals.router.router,
     ochava.events.router,
     ochava.expenses.router.router,
+    ochava.geocoding.router.router,
     ochava.interests.router.router,
     ochava.mail.router.router,
     ochava.matching.router.router,
@@ -49,6 +52,7 @@ ROUTERS = (
     ochava.properties.photo_router.upload_router,
     ochava.properties.router.router,
     ochava.signboards.router.router,
+    ochava.search.router.router,
     ochava.timeline.router.router,
     ochava.today.router.router,
 )

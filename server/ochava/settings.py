@@ -37,6 +37,10 @@ class Settings(BaseSettings):
         return self.data_dir / "ochava.sqlite3"
 
     @property
+    def address_database_path(self) -> Path:
+        return self.data_dir / "addresses.sqlite3"
+
+    @property
     def photo_directory(self) -> Path:
         return self.data_dir / "photos"
 

@@ -9,10 +9,10 @@ from ochava.appraisals.schemas import ComparableQuery, StockComparable
 from ochava.appraisals.service import get_area, get_area_column
 from ochava.core.context import AgencyContext
 from ochava.core.geo import KM_PER_LATITUDE_DEGREE
-from ochava.core.text import fold_text
 from ochava.deals.models import Deal, DealStage
 from ochava.properties.enums import PropertyStatus, PropertyType
 from ochava.properties.models import Property
+from ochava.search.text_index import filter_by_text
 
 MAX_RESULT_COUNT = 20
 NEARBY_RADIUS_KM = 3
@@ -90,8 +90,8 @@ def list_comparables(
 ) -> list[StockComparable]:
     """Return similar properties, the nearest first; with `query.q`, any that matches the text."""
     statement = select_priced_stock(context, subject, query)
-    if terms := fold_text(query.q).split():
-        statement = statement.where(*(func.instr(Property.search_text, term) > 0 for term in terms))
+    if query.q:
+        statement = filter_by_text(context, statement, query.q)
     else:
         statement = statement.where(*build_similarity_filters(subject))
         if subject.lat is not None:

@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from email.message import EmailMessage
 
+from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from ochava.core.clock import Clock
@@ -22,6 +23,8 @@ class Runtime:
 
     settings: Settings
     database: Database
+    # The geocoder's address points, which all agencies share.
+    address_engine: Engine
     clock: Clock
     signing_key: bytes
     mail_transport: MailTransport | None

@@ -1,6 +1,7 @@
 from datetime import datetime
 from decimal import Decimal
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ochava.accounts.models import Member
@@ -8,6 +9,8 @@ from ochava.clients.models import Client
 from ochava.core.models import TenantRecord, tenant_foreign_key, tenant_index, tenant_key
 from ochava.core.money import Currency
 from ochava.properties.enums import LocationPrecision, Operation, PropertyStatus, PropertyType
+
+FILTER_COLUMNS = ("operation", "type", "status", "currency", "price", "rooms", "bedroom_count")
 
 
 class Photo(TenantRecord):
@@ -42,7 +45,14 @@ class Property(TenantRecord):
         tenant_index("status", "reference_number"),
         tenant_index("zone_key", "zone"),
         # Gives the list its order and answers its filters without reading the table.
-        tenant_index("reference_number", "operation", "type", "status", "currency", "price"),
+        tenant_index("reference_number", *FILTER_COLUMNS),
+        # Answers a search within a radius without reading the table.
+        tenant_index("lat", "lng", "location_precision", *FILTER_COLUMNS),
+        Index(
+            "ix_properties_located",
+            *("agency_id", "reference_number", "lat", "lng"),
+            sqlite_where=text("lat IS NOT NULL"),
+        ),
     )
 
     reference_number: Mapped[int]
@@ -74,7 +84,6 @@ class Property(TenantRecord):
     # Matches that are not dismissed. Maintained by database triggers on matches.
     match_count: Mapped[int] = mapped_column(default=0)
     updated_at: Mapped[datetime]
-    search_text: Mapped[str] = mapped_column(deferred=True)
     description: Mapped[str | None]
 
     owner: Mapped[Client | None] = relationship(viewonly=True)

@@ -4,7 +4,6 @@ from sqlalchemy.orm import joinedload
 from ochava.core.context import AgencyContext
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import COMPACT_LIST_SIZE, Page, paginate
-from ochava.core.text import fold_text
 from ochava.properties.models import Property
 from ochava.properties.schemas import (
     PropertyCompact,
@@ -12,6 +11,7 @@ from ochava.properties.schemas import (
     PropertyQuery,
     PropertySummary,
 )
+from ochava.search.text_index import interpret_text, paginate_by_rank
 
 MAX_ZONE_COUNT = 1_000
 
@@ -37,10 +37,9 @@ def build_property_filters(query: PropertyQuery) -> list[ColumnElement[bool]]:
 
 
 def list_properties(context: AgencyContext, query: PropertyQuery) -> Page[PropertySummary]:
-    statement = context.select(Property).where(
-        *build_property_filters(query),
-        *(func.instr(Property.search_text, term) > 0 for term in fold_text(query.q).split()),
-    )
+    statement = context.select(Property).where(*build_property_filters(query))
+    if text_query := interpret_text(context, statement, query.q):
+        return paginate_by_rank(context, statement, text_query, query, schema=PropertySummary)
     return paginate(
         context.session,
         statement,

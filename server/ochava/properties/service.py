@@ -52,9 +52,6 @@ def prepare_property(context: AgencyContext, record: Property) -> None:
     if record.status in OPERATIONS_BY_CLOSED_STATUS:
         record.publish_web = False
     record.zone_key = fold_text(record.zone or "") or None
-    record.search_text = fold_text(
-        f"{record.reference_number} {record.address} {record.zone or ''}"
-    )
     record.updated_at = context.now
 
 

@@ -651,7 +651,6 @@ def upgrade() -> None:
         sa.Column("cover_photo_id", sa.String(), nullable=True),
         sa.Column("match_count", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
-        sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("description", sa.String(), nullable=True),
         sa.ForeignKeyConstraint(
             ["agency_id", "agent_id"],
@@ -671,6 +670,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", name=op.f("uq_properties_id")),
     )
     op.create_index(
+        op.f(
+            "ix_properties_agency_id_lat_lng_location_precision_operation_type_status_currency_price_rooms_bedroom_count"
+        ),
+        "properties",
+        [
+            "agency_id",
+            "lat",
+            "lng",
+            "location_precision",
+            "operation",
+            "type",
+            "status",
+            "currency",
+            "price",
+            "rooms",
+            "bedroom_count",
+        ],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_properties_agency_id_owner_client_id_reference_number"),
         "properties",
         ["agency_id", "owner_client_id", "reference_number"],
@@ -683,9 +702,21 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_index(
-        op.f("ix_properties_agency_id_reference_number_operation_type_status_currency_price"),
+        op.f(
+            "ix_properties_agency_id_reference_number_operation_type_status_currency_price_rooms_bedroom_count"
+        ),
         "properties",
-        ["agency_id", "reference_number", "operation", "type", "status", "currency", "price"],
+        [
+            "agency_id",
+            "reference_number",
+            "operation",
+            "type",
+            "status",
+            "currency",
+            "price",
+            "rooms",
+            "bedroom_count",
+        ],
         unique=False,
     )
     op.create_index(
@@ -699,6 +730,13 @@ def upgrade() -> None:
         "properties",
         ["agency_id", "zone_key", "zone"],
         unique=False,
+    )
+    op.create_index(
+        "ix_properties_located",
+        "properties",
+        ["agency_id", "reference_number", "lat", "lng"],
+        unique=False,
+        sqlite_where=sa.text("lat IS NOT NULL"),
     )
     op.create_table(
         "statements",

@@ -1,0 +1,93 @@
+"""Reads the loaded address points."""
+
+import json
+from dataclasses import dataclass
+
+from sqlalchemy import Connection, text
+
+from ochava.core.countries import Country
+from ochava.geocoding.interpolation import AddressPoint
+from ochava.geocoding.localities import Place
+from ochava.geocoding.position import Position
+from ochava.geocoding.street_names import MIN_TYPO_LENGTH, StreetName, is_typo
+
+# The streets that share most of their words with the name come first, then the nearest ones.
+STREETS_SQL = text("""
+    SELECT id, name, city FROM streets JOIN (
+        SELECT street_id, count(*) AS shared_count FROM street_keys
+        WHERE country = :country AND key IN (SELECT value FROM json_each(:keys))
+        GROUP BY street_id
+    ) ON id = street_id
+    WHERE :span IS NULL OR (abs(lat - :lat) < :span AND abs(lng - :lng) < :span)
+    ORDER BY shared_count - 0.4 * key_count DESC, abs(lat - :lat) + abs(lng - :lng), id
+    LIMIT 120
+""")
+SIMILAR_KEYS_SQL = text("""
+    SELECT DISTINCT key FROM street_keys
+    WHERE country = :country AND key >= :prefix AND key < :prefix || '~'
+""")
+NEIGHBOURS_SQL = text("""
+    SELECT * FROM (
+        SELECT number, lat, lng, district FROM points
+        WHERE street_id = :street_id AND number <= :number ORDER BY number DESC LIMIT 5
+    ) UNION ALL SELECT * FROM (
+        SELECT number, lat, lng, district FROM points
+        WHERE street_id = :street_id AND number > :number ORDER BY number LIMIT 4
+    )
+""")
+POINTS_SQL = text(
+    "SELECT number, lat, lng, district FROM points WHERE street_id = :street_id LIMIT 5000"
+)
+CITIES_SQL = text(
+    "SELECT name, lat, lng, region FROM cities WHERE country = :country AND key = :key"
+)
+# Degrees around a named place. It is wide because a long street is indexed by its first point.
+PLACE_SPAN = 0.5
+
+
+@dataclass(frozen=True)
+class Street:
+    id: int
+    name: str
+    city: str
+
+
+@dataclass(frozen=True)
+class AddressIndex:
+    connection: Connection
+    country: Country
+
+    def find_cities(self, key: str) -> list[Place]:
+        rows = self.connection.execute(CITIES_SQL, {"country": self.country, "key": key})
+        return [Place(name, Position(lat, lng), region or None) for name, lat, lng, region in rows]
+
+    def list_similar_keys(self, key: str) -> list[str]:
+        if len(key) < MIN_TYPO_LENGTH:
+            return []
+        parameters = {"country": self.country, "prefix": key[:2]}
+        known_keys = self.connection.scalars(SIMILAR_KEYS_SQL, parameters).all()
+        return [known_key for known_key in known_keys if is_typo(key, known_key)]
+
+    def find_streets(
+        self, name: StreetName, *, center: Position | None, is_bounded: bool
+    ) -> list[Street]:
+        keys = [
+            variant for key in name.index_keys for variant in (key, *self.list_similar_keys(key))
+        ]
+        lat, lng = center or (None, None)
+        parameters = {
+            "country": self.country,
+            "keys": json.dumps(keys),
+            "lat": lat,
+            "lng": lng,
+            "span": PLACE_SPAN if is_bounded else None,
+        }
+        return [Street(*row) for row in self.connection.execute(STREETS_SQL, parameters).all()]
+
+    def list_points(self, street: Street, *, number: int | None = None) -> list[AddressPoint]:
+        """Return the points on either side of `number`, or without it the whole street."""
+        rows = self.connection.execute(
+            POINTS_SQL if number is None else NEIGHBOURS_SQL,
+            {"street_id": street.id, "number": number},
+        ).all()
+        return [AddressPoint(row[0], Position(row[1], row[2]), row[3]) for row in rows]

@@ -1,0 +1,126 @@
+"""Compares street names: "Gral. J. G. Artigas" is "Avenida José Gervasio de Artigas"."""
+
+import re
+from dataclasses import dataclass
+from functools import lru_cache
+
+from rapidfuzz.distance import OSA
+
+from ochava.geocoding import vocabulary
+from ochava.search.text_query import split_words
+
+# Letters that sound alike in Spanish, and so get mixed up in writing.
+SOUND_REPLACEMENTS = (
+    (re.compile(r"(?<!c)h"), ""),
+    (re.compile(r"c(?=[ei])|z"), "s"),
+    (re.compile(r"qu|k"), "c"),
+    (re.compile(r"g(?=[ei])"), "j"),
+    (re.compile(r"v"), "b"),
+    (re.compile(r"ll|y"), "i"),
+    (re.compile(r"([a-z])\1"), r"\1"),
+)
+ORDINAL_PATTERN = re.compile(r"0*([0-9]+)(?:o|a|ro|ero|er|do|to)?")
+APOSTROPHE_PATTERN = re.compile(r"['`´’]")
+MIN_TYPO_LENGTH = 5
+MIN_DOUBLE_TYPO_LENGTH = 9
+
+TYPO_PENALTY = 0.15
+INITIAL_PENALTY = 0.02
+OMITTED_WORD_PENALTY = 0.1
+ADDED_WORD_PENALTY = 0.16
+LAST_WORD_PENALTY = 0.08
+DISTINGUISHING_WORD_PENALTY = 0.3
+TYPE_OR_TITLE_PENALTY = 0.03
+
+
+def build_sound_key(word: str) -> str:
+    key = word
+    for pattern, replacement in SOUND_REPLACEMENTS:
+        key = pattern.sub(replacement, key)
+    return key if len(key) > 1 else word
+
+
+DISTINGUISHING_KEYS = frozenset(map(build_sound_key, vocabulary.DISTINGUISHING_WORDS))
+
+
+@dataclass(frozen=True)
+class StreetName:
+    # The sound keys of the words that identify the street, with any initials.
+    keys: tuple[str, ...]
+    street_type: str
+    titles: frozenset[str]
+
+    @property
+    def index_keys(self) -> tuple[str, ...]:
+        return tuple(key for key in self.keys if not is_initial(key)) or self.keys
+
+
+def is_initial(key: str) -> bool:
+    return len(key) == 1 and key.isalpha()
+
+
+def normalize_word(word: str) -> str:
+    ordinal = ORDINAL_PATTERN.fullmatch(word)
+    return ordinal[1] if ordinal else vocabulary.ABBREVIATIONS.get(word, word)
+
+
+@lru_cache(maxsize=20_000)
+def parse_street_name(text: str) -> StreetName:
+    words = [normalize_word(word) for word in split_words(APOSTROPHE_PATTERN.sub("", text))]
+    street_type = "calle"
+    if len(words) > 1 and words[0] in vocabulary.STREET_TYPES:
+        street_type = vocabulary.STREET_TYPES[words.pop(0)]
+    skipped_words = (vocabulary.STREET_TYPES, vocabulary.TITLES, vocabulary.PARTICLES)
+    name_words = [word for word in words if not any(word in group for group in skipped_words)]
+    return StreetName(
+        keys=tuple(build_sound_key(word) for word in name_words or words),
+        street_type=street_type,
+        titles=frozenset(vocabulary.TITLES[word] for word in words if word in vocabulary.TITLES),
+    )
+
+
+def is_typo(first: str, second: str) -> bool:
+    length = min(len(first), len(second))
+    max_distance = 2 if length >= MIN_DOUBLE_TYPO_LENGTH else 1
+    return length >= MIN_TYPO_LENGTH and OSA.distance(first, second) <= max_distance
+
+
+def is_initial_pair(first: str, second: str) -> bool:
+    initial, word = sorted([first, second], key=len)
+    return is_initial(initial) and build_sound_key(f"{initial}a")[0] == word[0]
+
+
+def penalize_unmatched(keys: list[str], name: StreetName, word_penalty: float) -> float:
+    words = [key for key in keys if not is_initial(key)]
+    distinguishing_count = sum(key in DISTINGUISHING_KEYS or key.isdecimal() for key in words)
+    return (
+        len(words) * word_penalty
+        + (len(keys) - len(words)) * INITIAL_PENALTY
+        + distinguishing_count * DISTINGUISHING_WORD_PENALTY
+        + (name.keys[-1] in keys) * LAST_WORD_PENALTY
+    )
+
+
+def compare_street_names(typed: StreetName, known: StreetName) -> float:
+    """Return 1 for the same name, less for a variant of it and 0 for another name."""
+    added, omitted = list(typed.keys), list(known.keys)
+    score = 1.0
+    for is_pair, penalty in (
+        (str.__eq__, 0),
+        (is_typo, TYPO_PENALTY),
+        (is_initial_pair, INITIAL_PENALTY),
+    ):
+        if is_pair is is_initial_pair and len(added) == len(typed.keys):
+            return 0
+        for key in list(added):
+            if partner := next((other for other in omitted if is_pair(key, other)), None):
+                added.remove(key)
+                omitted.remove(partner)
+                score -= penalty
+    # One name may be shorter than the other, but "Juan Moya" is not "Pedro Moya".
+    if not all(map(is_initial, added)) and not all(map(is_initial, omitted)):
+        return 0
+    score -= penalize_unmatched(added, typed, ADDED_WORD_PENALTY)
+    score -= penalize_unmatched(omitted, known, OMITTED_WORD_PENALTY)
+    difference_count = (typed.street_type != known.street_type) + (typed.titles != known.titles)
+    return score - difference_count * TYPE_OR_TITLE_PENALTY

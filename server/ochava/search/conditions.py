@@ -1,0 +1,68 @@
+"""The SQL conditions of a search, apart from its text."""
+
+from math import cos, radians
+
+from sqlalchemy import ColumnElement, Float, case, or_, type_coerce
+
+from ochava.core.context import AgencyContext
+from ochava.core.geo import KM_PER_LATITUDE_DEGREE
+from ochava.matching.condition import build_radius_condition
+from ochava.properties.enums import PropertyType
+from ochava.properties.models import Property
+from ochava.properties.queries import build_property_filters
+from ochava.search.schemas import AppliedFilters, SearchQuery
+
+# A circle is slightly wider on its polar side than at its center's latitude.
+BOUNDING_BOX_MARGIN = 1.1
+
+
+def build_search_scope(context: AgencyContext) -> ColumnElement[bool]:
+    """Return which properties a search ranges over."""
+    return Property.agency_id == context.agency_id
+
+
+def build_filter_conditions(
+    query: SearchQuery, filters: AppliedFilters
+) -> list[ColumnElement[bool]]:
+    list_fields = {"operation", "currency", "min_price", "max_price"}
+    conditions = build_property_filters(
+        query.model_copy(
+            update={"type": None, **filters.model_dump(include=list_fields, by_alias=False)}
+        )
+    )
+    if filters.types:
+        conditions.append(Property.type.in_(filters.types))
+    if filters.min_rooms:
+        conditions.append(Property.rooms >= filters.min_rooms)
+    if filters.min_bedrooms:
+        conditions.append(Property.bedroom_count >= filters.min_bedrooms)
+    if filters.min_bathrooms:
+        # Many listings omit bathrooms, and "2D2B" should not hide them.
+        bathroom_count = Property.bathroom_count
+        conditions.append(or_(bathroom_count.is_(None), bathroom_count >= filters.min_bathrooms))
+    if filters.min_covered_m2:
+        is_land = Property.type == PropertyType.LAND
+        area = case((is_land, Property.total_m2), else_=Property.covered_m2)
+        conditions.append(area >= filters.min_covered_m2)
+    return conditions
+
+
+def build_bounding_box(lat: float, lng: float, radius_km: float) -> list[ColumnElement[bool]]:
+    """Return conditions that the location index can answer."""
+    lat_span = radius_km / KM_PER_LATITUDE_DEGREE
+    lng_span = lat_span * BOUNDING_BOX_MARGIN / cos(radians(lat))
+    return [
+        Property.lat.between(lat - lat_span, lat + lat_span),
+        Property.lng.between(lng - lng_span, lng + lng_span),
+    ]
+
+
+def build_area_conditions(lat: float, lng: float, radius_km: float) -> list[ColumnElement[bool]]:
+    return [*build_bounding_box(lat, lng, radius_km), build_radius_condition(lat, lng, radius_km)]
+
+
+def build_distance_key(lat: float, lng: float) -> ColumnElement[float]:
+    """Return a sort key that grows with the distance and costs no Python call per row."""
+    lat_offset = Property.lat - lat
+    lng_offset = (Property.lng - lng) * cos(radians(lat))
+    return type_coerce(lat_offset * lat_offset + lng_offset * lng_offset, Float[float]())

@@ -1,0 +1,61 @@
+from enum import StrEnum
+
+from pydantic import Field
+
+from ochava.core.money import Currency
+from ochava.core.pagination import Page
+from ochava.core.schemas import Area, Count, Latitude, Longitude, Number, ResponseSchema
+from ochava.interests.schemas import RadiusKm
+from ochava.properties.enums import Operation, PropertyType
+from ochava.properties.schemas import PropertyQuery, PropertySummary
+
+
+class SearchOrder(StrEnum):
+    RELEVANCE = "relevance"
+    DISTANCE = "distance"
+    LOWEST_PRICE = "lowestPrice"
+    HIGHEST_PRICE = "highestPrice"
+
+
+class SearchQuery(PropertyQuery):
+    """A parameter overrides what `q` says about the same filter."""
+
+    min_rooms: Count | None = None
+    min_bedrooms: Count | None = None
+    min_covered_m2: Area | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    radius_km: RadiusKm | None = None
+    order: SearchOrder = SearchOrder.RELEVANCE
+
+
+class FilterValues(ResponseSchema):
+    operation: Operation | None
+    types: list[PropertyType] | None
+    min_rooms: int | None
+    min_bedrooms: int | None
+    min_price: Number | None
+    max_price: Number | None
+    currency: Currency | None
+    min_covered_m2: float | None
+
+
+class ParsedFilters(FilterValues):
+    residual_query: str | None
+
+
+class AppliedFilters(FilterValues):
+    min_bathrooms: int | None
+    zones: list[str] = Field(default=[], description="The agency's zones that the text names.")
+    terms: list[str] = Field(default=[], description="The other words that were searched.")
+    ignored_text: list[str] = Field(default=[], description="What could not be searched.")
+
+
+class SearchPage(Page[PropertySummary]):
+    filters: ParsedFilters = Field(description="As parsed from q; null where q is silent.")
+    applied_filters: AppliedFilters = Field(
+        description="q and the parameters combined, with the currency of an amount filled in."
+    )
+    queries_without: dict[str, str] = Field(
+        description="For each filter that q states, and for price and text, q without its words."
+    )

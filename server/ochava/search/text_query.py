@@ -1,0 +1,142 @@
+"""Turns free text into FTS5 queries over properties. Every word is quoted, so none is syntax."""
+
+import re
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, replace
+
+from rapidfuzz import fuzz, process
+
+from ochava.core.text import fold_text, quote_fts_phrase
+
+WORD_PATTERN = re.compile(r"[^\W_]+")
+NEGATED_WORD_PATTERN = re.compile(r"\bsin (?:gastos )?\w+")
+STOP_WORDS = frozenset(
+    [
+        "a",
+        "al",
+        "av",
+        "avda",
+        "avenida",
+        "barrio",
+        "c",
+        "calle",
+        "cerca",
+        "comuna",
+        "con",
+        "de",
+        "del",
+        "e",
+        "el",
+        "en",
+        "la",
+        "las",
+        "los",
+        "nro",
+        "o",
+        "para",
+        "por",
+        "que",
+        "ref",
+        "referencia",
+        "sobre",
+        "u",
+        "un",
+        "una",
+        "y",
+        "zona",
+    ]
+)
+MAX_WORD_COUNT = 12
+MAX_ZONE_WORD_COUNT = 5
+MIN_ZONE_TYPO_LENGTH = 4
+MIN_ZONE_SIMILARITY = 80
+
+
+@dataclass(frozen=True)
+class TextQuery:
+    """Matches a property that has any of `zones` and a word that starts with each of `terms`."""
+
+    zones: tuple[str, ...]
+    terms: tuple[str, ...]
+    ignored_terms: tuple[str, ...] = ()
+
+    @property
+    def reference_number(self) -> str | None:
+        is_number = not self.zones and len(self.terms) == 1 and self.terms[0].isdecimal()
+        return self.terms[0] if is_number else None
+
+    def build_expression(self, *, zone_columns: str = "", term_columns: str = "") -> str:
+        zones = " OR ".join(quote_fts_phrase(fold_text(zone)) for zone in self.zones)
+        terms = " AND ".join(f"{quote_fts_phrase(term)}*" for term in self.terms)
+        parts = [(zone_columns, zones), (term_columns, terms)]
+        return " AND ".join(f"{columns}({part})" for columns, part in parts if part)
+
+    def build_ranked_expressions(self) -> list[str]:
+        """Return disjoint expressions, the best match first. Together they equal the query."""
+        if self.zones:
+            expressions = [self.build_expression(zone_columns="zone:")]
+        else:
+            expressions = [self.build_expression(term_columns="{reference_number address zone}:")]
+        if self.reference_number:
+            expressions.insert(0, f"reference_number:{quote_fts_phrase(self.reference_number)}")
+        expressions.append(self.build_expression())
+        return [
+            f"({expression}) NOT ({expressions[index - 1]})" if index else expression
+            for index, expression in enumerate(expressions)
+        ]
+
+
+def split_words(text: str) -> list[str]:
+    return WORD_PATTERN.findall(fold_text(text))
+
+
+def find_zone(phrase: str, zones_by_key: Mapping[str, str], *, allow_typos: bool) -> str | None:
+    if not allow_typos or phrase in zones_by_key:
+        return zones_by_key.get(phrase)
+    if len(phrase) < MIN_ZONE_TYPO_LENGTH or any(character.isdigit() for character in phrase):
+        return None
+    match = process.extractOne(
+        phrase, zones_by_key.keys(), scorer=fuzz.ratio, score_cutoff=MIN_ZONE_SIMILARITY
+    )
+    is_match = match is not None and match[0].count(" ") == phrase.count(" ")
+    return zones_by_key[match[0]] if match and is_match else None
+
+
+def build_text_query(
+    words: Sequence[str], zones_by_key: Mapping[str, str], *, allow_typos: bool
+) -> TextQuery:
+    zones, terms = [], []
+    start = 0
+    while start < len(words):
+        for end in range(min(start + MAX_ZONE_WORD_COUNT, len(words)), start, -1):
+            if zone := find_zone(" ".join(words[start:end]), zones_by_key, allow_typos=allow_typos):
+                zones.append(zone)
+                start = end
+                break
+        else:
+            terms.append(words[start])
+            start += 1
+    significant_terms = [term for term in terms if term not in STOP_WORDS]
+    # A lone "la" is the start of a name that is still being typed.
+    return TextQuery(
+        tuple(zones), tuple(significant_terms if significant_terms or zones else terms)
+    )
+
+
+def list_text_queries(text: str, zone_names: Sequence[str]) -> list[TextQuery]:
+    """Return the readings of `text` to try in order: as typed, then with zone typos corrected."""
+    words = split_words(NEGATED_WORD_PATTERN.sub(" ", fold_text(text)))[:MAX_WORD_COUNT]
+    if not words:
+        return []
+    zones_by_key = {" ".join(split_words(name)): name for name in zone_names}
+    queries = (build_text_query(words, zones_by_key, allow_typos=flag) for flag in (False, True))
+    return list(dict.fromkeys(queries))
+
+
+def relax_text_query(query: TextQuery) -> TextQuery | None:
+    """Keep only where the property is: the zones, or else the street without its number."""
+    kept_terms = () if query.zones else tuple(term for term in query.terms if not term.isdecimal())
+    ignored_terms = tuple(term for term in query.terms if term not in kept_terms)
+    if not ignored_terms or not (query.zones or kept_terms):
+        return None
+    return replace(query, terms=kept_terms, ignored_terms=ignored_terms)

@@ -1,0 +1,6 @@
+from tests.tenancy.case import Case
+
+CASES = {
+    "GET /search": Case(),
+    "GET /geocode": Case(query={"q": "Rosario"}),
+}
