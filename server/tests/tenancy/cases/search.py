@@ -4,3 +4,7 @@ CASES = {
     "GET /search": Case(),
     "GET /geocode": Case(query={"q": "Rosario"}),
 }
+
+
+def create_records(api, marker):
+    return {}
