@@ -11,12 +11,14 @@ from ochava.accounts.sessions import delete_expired_sessions
 from ochava.core.idempotency import delete_expired_responses
 from ochava.core.runtime import Runtime
 from ochava.mail.delivery import deliver_due_mail
+from ochava.rentals.jobs import run_rental_jobs
 
 MAIL_POLL_INTERVAL_SECONDS = 5
 
 HOURLY_JOBS: tuple[Callable[[Runtime], Awaitable[None]], ...] = (
     delete_expired_responses,
     delete_expired_sessions,
+    run_rental_jobs,
 )
 
 logger = logging.getLogger(__name__)

@@ -23,6 +23,11 @@ import ochava.properties.photo_router
 import ochava.properties.router
 import ochava.rentals.settlements.models
 import ochava.search.router
+import ochava.rentals.charges.router
+import ochava.rentals.indexes.router
+import ochava.rentals.leases.router
+import ochava.rentals.payments.router
+import ochava.rentals.settlements.router
 import ochava.signboards.router
 import ochava.timeline.router
 import ochava.today.router
@@ -51,6 +56,11 @@ ROUTERS = (
     ochava.properties.photo_router.router,
     ochava.properties.photo_router.upload_router,
     ochava.properties.router.router,
+    ochava.rentals.charges.router.router,
+    ochava.rentals.indexes.router.router,
+    ochava.rentals.leases.router.router,
+    ochava.rentals.payments.router.router,
+    ochava.rentals.settlements.router.router,
     ochava.signboards.router.router,
     ochava.search.router.router,
     ochava.timeline.router.router,

@@ -11,6 +11,7 @@ from ochava.core.totals import CurrencyTotal, sum_by_currency
 from ochava.costs import service
 from ochava.costs.models import PropertyCost
 from ochava.costs.schemas import CostCreate, CostQuery, CostResponse, CostUpdate
+from ochava.rentals.guards import validate_cost_is_not_deducted
 
 router = create_tenant_router(Permission.RECORDS, tag="costs")
 
@@ -49,10 +50,13 @@ def get_cost(context: Context, cost_id: str) -> CostResponse:
 @router.patch("/costs/{cost_id}")
 def update_cost(context: Context, cost_id: str, body: CostUpdate) -> CostResponse:
     cost = context.get(PropertyCost, cost_id)
+    validate_cost_is_not_deducted(context, cost.id)
     service.update_cost(cost, body)
     return CostResponse.model_validate(cost)
 
 
 @router.delete("/costs/{cost_id}", status_code=204)
 def delete_cost(context: Context, cost_id: str) -> None:
-    context.delete(context.get(PropertyCost, cost_id))
+    cost = context.get(PropertyCost, cost_id)
+    validate_cost_is_not_deducted(context, cost.id)
+    context.delete(cost)

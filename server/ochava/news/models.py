@@ -11,11 +11,15 @@ class NewsKind(StrEnum):
     NEW_PROPERTY = "newProperty"
     PRICE_CHANGE = "priceChange"
     NEW_MATCH = "newMatch"
+    RENT_DUE = "rentDue"
+    LEASE_ENDING = "leaseEnding"
+    RENT_ADJUSTMENT = "rentAdjustment"
 
 
 class NewsRefType(StrEnum):
     PROPERTY = "property"
     CLIENT = "client"
+    LEASE = "lease"
 
 
 class NewsEntry(TenantRecord):

@@ -9,11 +9,13 @@ from ochava.deals.constraints import validate_property_has_no_deal
 from ochava.news.service import delete_news
 from ochava.properties.models import Property
 from ochava.properties.photos import get_photo_files
+from ochava.rentals.guards import validate_property_has_no_lease
 from ochava.signboards.moves import return_signboards
 from ochava.timeline.service import unlink_property_events
 
 
 def delete_property(context: AgencyContext, record: Property, photo_directory: Path) -> None:
+    validate_property_has_no_lease(context, record.id)
     validate_property_has_no_deal(context, record.id)
     return_signboards(context, record.id)
     for photo in record.photos:

@@ -19,6 +19,7 @@ from ochava.properties.transitions import (
     get_allowed_statuses,
     is_status_compatible,
 )
+from ochava.rentals.guards import validate_no_active_lease
 
 # An appraisal that never got a price can still be withdrawn.
 STATUSES_WITH_OPTIONAL_PRICE = (PropertyStatus.APPRAISAL, PropertyStatus.WITHDRAWN)
@@ -122,6 +123,8 @@ def change_status(
             code="invalid_status_transition",
             message=f"A {record.operation} property cannot go from {record.status} to {status}.",
         )
+    if status == PropertyStatus.AVAILABLE:
+        validate_no_active_lease(context, record.id)
     previous_status, record.status = record.status, status
     prepare_property(context, record)
     changed_at = context.resolve_event_time(at)

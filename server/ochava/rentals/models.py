@@ -6,7 +6,6 @@ from decimal import Decimal
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from ochava.accounts.models import Member
 from ochava.clients.models import Client
 from ochava.core.columns import RateColumn
 from ochava.core.models import TenantRecord, tenant_foreign_key, tenant_index, tenant_key
@@ -126,6 +125,11 @@ class Charge(TenantRecord):
             sqlite_where=text("balance > 0"),
         ),
         Index(
+            "ix_charges_indexed",
+            *("agency_id", "index_name", "base_index_date", "adjustment_index_date"),
+            sqlite_where=text("index_name IS NOT NULL"),
+        ),
+        Index(
             "ix_charges_adjustment_pending",
             "agency_id",
             sqlite_where=text("is_adjustment_pending = 1"),
@@ -229,10 +233,6 @@ class Payment(TenantRecord):
     voided_by_member_id: Mapped[str | None]
 
     charge: Mapped[Charge] = relationship(viewonly=True)
-    lease: Mapped[Lease] = relationship(viewonly=True)
-    member: Mapped[Member | None] = relationship(
-        viewonly=True, primaryjoin="foreign(Payment.member_id) == Member.id"
-    )
 
 
 class IndexValue(TenantRecord):

@@ -23,6 +23,8 @@ class TimelineKind(StrEnum):
     PROPERTY_CREATED = "propertyCreated"
     STATUS_CHANGE = "statusChange"
     PRICE_CHANGE = "priceChange"
+    LEASE_STARTED = "leaseStarted"
+    LEASE_ENDED = "leaseEnded"
     CALL = "call"
     VISIT = "visit"
 

@@ -9,6 +9,7 @@ from ochava.matching.review import count_new_matches
 from ochava.news.schemas import NewsQuery
 from ochava.news.service import count_unread_news, list_news
 from ochava.properties.models import Property
+from ochava.rentals.today import get_rentals_today
 from ochava.today.schemas import TodayResponse
 
 NEWS_COUNT = 8
@@ -27,6 +28,7 @@ def get_today(context: Context) -> TodayResponse:
         agenda=list_due_items(context),
         overdue_count=count_overdue_items(context, limit=MAX_BADGE_COUNT),
         expiring_reservations=list_expiring_reservations(context),
+        rentals=get_rentals_today(context),
         new_match_count=count_new_matches(context, limit=MAX_BADGE_COUNT),
         unread_news_count=count_unread_news(context, limit=MAX_BADGE_COUNT),
         news=list_news(context, NewsQuery(limit=NEWS_COUNT)).items,

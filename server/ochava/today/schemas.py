@@ -4,6 +4,7 @@ from ochava.agenda.schemas import AgendaItemResponse
 from ochava.core.schemas import ResponseSchema
 from ochava.deals.schemas import DealResponse
 from ochava.news.schemas import NewsResponse
+from ochava.rentals.today import RentalsToday
 
 
 class TodayResponse(ResponseSchema):
@@ -15,6 +16,8 @@ class TodayResponse(ResponseSchema):
     agenda: list[AgendaItemResponse]
     overdue_count: int
     expiring_reservations: list[DealResponse]
+    # Null for a role without the rentals permission.
+    rentals: RentalsToday | None
     new_match_count: int
     unread_news_count: int
     news: list[NewsResponse]

@@ -15,6 +15,7 @@ class Deduction(TenantRecord):
     __tablename__ = "deductions"
     __table_args__ = (
         tenant_foreign_key("settlement_id", "settlements"),
+        tenant_foreign_key("cost_id", "property_costs"),
         tenant_index("settlement_id"),
         tenant_index("cost_id", unique=True),
     )
@@ -68,7 +69,6 @@ class Settlement(TenantRecord):
     statement_id: Mapped[str | None]
 
     lease: Mapped[Lease] = relationship(viewonly=True)
-    deductions: Mapped[list[Deduction]] = relationship(viewonly=True, order_by=Deduction.row_id)
 
 
 class Statement(TenantRecord):

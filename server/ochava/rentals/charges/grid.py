@@ -1,0 +1,117 @@
+"""Leases by months, and the totals of one month."""
+
+from collections import Counter
+
+from sqlalchemy import ColumnElement, func, or_, select
+
+from ochava.core.context import AgencyContext
+from ochava.core.pagination import Page, paginate
+from ochava.rentals.charges.schemas import (
+    ChargeCompact,
+    CurrencyTotals,
+    GridQuery,
+    GridRow,
+    MonthSummary,
+)
+from ochava.rentals.charges.status import build_status_expression
+from ochava.rentals.columns import LEASE_SUBJECT_COLUMNS, build_bundle, build_lease_search_filters
+from ochava.rentals.enums import ChargeStatus, LeaseStatus
+from ochava.rentals.models import IS_UNPAID, Charge, Lease
+from ochava.rentals.periods import format_period, get_period_day, shift_period
+
+MONTH_COUNT = 4
+COUNTED_STATUSES = [status for status in ChargeStatus if status != ChargeStatus.VOID]
+GRID_ROW_BUNDLE = build_bundle(GridRow, Lease, *LEASE_SUBJECT_COLUMNS)
+
+
+def build_grid_filters(
+    context: AgencyContext, query: GridQuery, first_period: str, last_period: str
+) -> list[ColumnElement[bool]]:
+    is_running = (Lease.start < get_period_day(shift_period(last_period, 1))) & (
+        Lease.effective_end >= get_period_day(first_period)
+    )
+    filters = [
+        Lease.status != LeaseStatus.DRAFT,
+        or_(is_running, Lease.balance > 0),
+        *build_lease_search_filters(query.q),
+    ]
+    if query.has_overdue_balance:
+        filters.append(Lease.oldest_unpaid_due_on < context.today)
+    if query.status:
+        charges = context.select(Charge).where(
+            Charge.lease_id == Lease.id,
+            Charge.period == last_period,
+            build_status_expression(context.today) == query.status,
+        )
+        filters.append(charges.exists())
+    return filters
+
+
+def attach_charges(
+    context: AgencyContext, rows: list[GridRow], first_period: str, last_period: str
+) -> None:
+    rows_by_id = {row.id: row for row in rows}
+    status = build_status_expression(context.today).label("status")
+    columns = build_bundle(ChargeCompact, Charge, status).exprs
+    charges = select(*columns).where(
+        Charge.agency_id == context.agency_id, Charge.lease_id.in_(rows_by_id)
+    )
+    statement = charges.where(
+        Charge.period.between(first_period, last_period), Charge.voided_at.is_(None)
+    ).union(charges.where(IS_UNPAID))
+    items = [ChargeCompact.model_validate(row) for row in context.session.execute(statement)]
+    for charge in sorted(items, key=lambda item: item.due_on):
+        row = rows_by_id[charge.lease_id]
+        row.charges.append(charge)
+        if charge.status == ChargeStatus.OVERDUE:
+            row.overdue_balance += charge.balance
+
+
+def list_grid_rows(context: AgencyContext, query: GridQuery) -> Page[GridRow]:
+    """Return the lease with the oldest unpaid charge first."""
+    last_period = query.period or format_period(context.today)
+    first_period = shift_period(last_period, 1 - MONTH_COUNT)
+    statement = select(GRID_ROW_BUNDLE).where(
+        Lease.agency_id == context.agency_id,
+        *build_grid_filters(context, query, first_period, last_period),
+    )
+    page = paginate(
+        context.session,
+        statement,
+        query,
+        schema=GridRow,
+        order_by=[Lease.oldest_unpaid_due_on, Lease.row_id],
+        descending=False,
+    )
+    attach_charges(context, page.items, first_period, last_period)
+    return page
+
+
+def summarize_month(context: AgencyContext, period: str) -> MonthSummary:
+    status = build_status_expression(context.today)
+    columns = [func.count().filter(status == item.value) for item in COUNTED_STATUSES]
+    statement = (
+        select(Charge.currency, func.sum(Charge.paid), func.sum(Charge.balance), *columns)
+        .where(
+            Charge.agency_id == context.agency_id,
+            Charge.period == period,
+            Charge.voided_at.is_(None),
+        )
+        .group_by(Charge.currency)
+    )
+    totals, counts = [], Counter[ChargeStatus]()
+    for currency, paid, balance, *status_counts in context.session.execute(statement):
+        totals.append(
+            CurrencyTotals(
+                currency=currency, amount=paid + balance, collected=paid, outstanding=balance
+            )
+        )
+        counts.update(dict(zip(COUNTED_STATUSES, status_counts, strict=True)))
+    return MonthSummary(
+        period=period,
+        totals=sorted(totals, key=lambda item: item.currency != context.local_currency),
+        paid_count=counts[ChargeStatus.PAID],
+        partial_count=counts[ChargeStatus.PARTIAL],
+        overdue_count=counts[ChargeStatus.OVERDUE],
+        pending_count=counts[ChargeStatus.PENDING],
+    )

@@ -1,0 +1,83 @@
+import pytest
+
+from tests.support.rentals import (
+    create_charge,
+    create_lease,
+    get_draft,
+    list_charges,
+    pay,
+    run_jobs_on,
+)
+
+
+@pytest.fixture
+def api(isolated_server):
+    return isolated_server.create_agency()
+
+
+def test_job_creates_the_charges_of_three_months_of_downtime_once(api):
+    lease = create_lease(api)
+
+    run_jobs_on(api, "2025-06-12")
+    api.server.run_jobs()
+
+    assert [charge["period"] for charge in list_charges(api, lease)] == [
+        "2025-03",
+        "2025-04",
+        "2025-05",
+        "2025-06",
+    ]
+
+
+def test_job_skips_a_charge_that_was_created_on_request(api):
+    lease = create_lease(api)
+    api.create("/charges", {"leaseId": lease["id"]})
+
+    run_jobs_on(api, "2025-04-01")
+
+    assert len(list_charges(api, lease)) == 2
+
+
+def test_job_takes_the_write_lock_once_per_batch(api):
+    def count_transactions(day):
+        with api.server.capture_statements() as statements:
+            run_jobs_on(api, day)
+        return [sql for sql, _ in statements].count("BEGIN IMMEDIATE")
+
+    for _ in range(11):
+        create_lease(api)
+
+    assert count_transactions("2025-04-01") - count_transactions("2025-04-02") == 2
+
+
+def test_job_restores_a_missing_draft(api):
+    charge = create_charge(api)
+    pay(api, charge, 1_000)
+    with api.server.engine.connect() as connection:
+        connection.exec_driver_sql("DELETE FROM settlements")
+
+    api.server.run_jobs()
+
+    assert get_draft(api, charge)["net"] == 900
+
+
+def test_job_publishes_one_news_entry_per_due_charge(api):
+    create_lease(api, dueDay=15)
+
+    for day in ("2025-03-14", "2025-03-15", "2025-03-16", "2025-04-14"):
+        run_jobs_on(api, day)
+
+    entries = api.list_items("/news", kind="rentDue")
+    assert [entry["details"]["period"] for entry in entries] == ["2025-03"]
+
+
+@pytest.mark.parametrize(
+    ("kind", "day"), [("leaseEnding", "2025-08-31"), ("rentAdjustment", "2025-07-01")]
+)
+def test_job_announces_an_end_or_an_adjustment_once(api, kind, day):
+    create_lease(api, end="2025-08-31", adjustPct=10, adjustEveryMonths=4)
+
+    for job_day in ("2025-06-02", "2025-06-10"):
+        run_jobs_on(api, job_day)
+
+    assert [entry["details"]["date"] for entry in api.list_items("/news", kind=kind)] == [day]
