@@ -3,7 +3,7 @@
 from fastapi.testclient import TestClient
 from sqlalchemy import Engine
 
-from dev.server.demo import agenda, clients, expenses, properties, staff
+from dev.server.demo import agenda, clients, expenses, properties, rentals, staff
 from dev.server.demo.client import DemoAgency, DemoClock
 from ochava.app import create_app
 from ochava.settings import Settings
@@ -13,6 +13,7 @@ STEPS = (
     staff.seed_staff,
     clients.seed_owners,
     properties.seed_properties,
+    rentals.seed_rentals,
     clients.seed_seekers,
     agenda.seed_agenda,
     expenses.seed_expenses,
