@@ -205,6 +205,9 @@ def upgrade() -> None:
                 "newProperty",
                 "priceChange",
                 "newMatch",
+                "rentDue",
+                "leaseEnding",
+                "rentAdjustment",
                 name="newskind",
                 native_enum=False,
                 length=32,
@@ -213,7 +216,9 @@ def upgrade() -> None:
         ),
         sa.Column(
             "ref_type",
-            sa.Enum("property", "client", name="newsreftype", native_enum=False, length=32),
+            sa.Enum(
+                "property", "client", "lease", name="newsreftype", native_enum=False, length=32
+            ),
             nullable=False,
         ),
         sa.Column("ref_id", sa.String(), nullable=False),
@@ -1596,6 +1601,8 @@ def upgrade() -> None:
                 "propertyCreated",
                 "statusChange",
                 "priceChange",
+                "leaseStarted",
+                "leaseEnded",
                 "call",
                 "visit",
                 name="timelinekind",
@@ -1871,6 +1878,13 @@ def upgrade() -> None:
         "charges",
         ["agency_id", "period", "voided_at", "currency", "due_on", "paid", "balance"],
         unique=False,
+    )
+    op.create_index(
+        "ix_charges_indexed",
+        "charges",
+        ["agency_id", "index_name", "base_index_date", "adjustment_index_date"],
+        unique=False,
+        sqlite_where=sa.text("index_name IS NOT NULL"),
     )
     op.create_index(
         "ix_charges_unpaid",
@@ -2194,6 +2208,11 @@ def upgrade() -> None:
         sa.Column("concept", sa.String(), nullable=False),
         sa.Column("amount", sa.Integer(), nullable=False),
         sa.Column("cost_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "cost_id"],
+            ["property_costs.agency_id", "property_costs.id"],
+            name=op.f("fk_deductions_agency_id_cost_id"),
+        ),
         sa.ForeignKeyConstraint(
             ["agency_id", "settlement_id"],
             ["settlements.agency_id", "settlements.id"],
