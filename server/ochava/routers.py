@@ -21,13 +21,13 @@ import ochava.matching.router
 import ochava.news.router
 import ochava.properties.photo_router
 import ochava.properties.router
-import ochava.rentals.settlements.models
-import ochava.search.router
 import ochava.rentals.charges.router
 import ochava.rentals.indexes.router
 import ochava.rentals.leases.router
 import ochava.rentals.payments.router
+import ochava.rentals.settlements.models
 import ochava.rentals.settlements.router
+import ochava.search.router
 import ochava.signboards.router
 import ochava.timeline.router
 import ochava.today.router

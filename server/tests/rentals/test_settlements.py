@@ -204,3 +204,12 @@ def test_deducted_cost_cannot_be_deleted(api):
     deduct(api, draft, costId=cost["id"])
 
     assert get_error(api.delete(f"/costs/{cost['id']}")) == (409, "cost_already_deducted")
+
+
+def test_drafts_are_searched_by_owner_name(api):
+    create_paid_draft(api)
+    create_paid_draft(api, ownerClientId=create_client(api)["id"])
+
+    drafts = api.list_items("/statements/drafts", q="nunez")
+
+    assert [draft["ownerName"] for draft in drafts] == ["Ana Núñez"]

@@ -14,7 +14,7 @@ from ochava.rentals.charges.schemas import (
     MonthSummary,
 )
 from ochava.rentals.charges.status import build_status_expression
-from ochava.rentals.columns import LEASE_SUBJECT_COLUMNS, build_bundle, build_lease_search_filters
+from ochava.rentals.columns import LEASE_SUBJECT_COLUMNS, build_bundle, build_lease_search_filter
 from ochava.rentals.enums import ChargeStatus, LeaseStatus
 from ochava.rentals.models import IS_UNPAID, Charge, Lease
 from ochava.rentals.periods import format_period, get_period_day, shift_period
@@ -33,7 +33,7 @@ def build_grid_filters(
     filters = [
         Lease.status != LeaseStatus.DRAFT,
         or_(is_running, Lease.balance > 0),
-        *build_lease_search_filters(query.q),
+        build_lease_search_filter(context, query.q),
     ]
     if query.has_overdue_balance:
         filters.append(Lease.oldest_unpaid_due_on < context.today)

@@ -6,7 +6,7 @@ from ochava.core.context import AgencyContext
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, paginate
 from ochava.rentals.announcements import ADJUSTMENT_NOTICE, END_NOTICE
-from ochava.rentals.columns import LEASE_SUBJECT_COLUMNS, build_bundle, build_lease_search_filters
+from ochava.rentals.columns import LEASE_SUBJECT_COLUMNS, build_bundle, build_lease_search_filter
 from ochava.rentals.enums import LeaseStatus
 from ochava.rentals.leases.schemas import LeaseQuery, LeaseSummary
 from ochava.rentals.models import Lease
@@ -41,7 +41,7 @@ def list_leases(context: AgencyContext, query: LeaseQuery) -> Page[LeaseSummary]
     statement = select(LEASE_SUMMARY_BUNDLE).where(
         Lease.agency_id == context.agency_id,
         *build_equality_filters({Lease.status: query.status, Lease.property_id: query.property_id}),
-        *build_lease_search_filters(query.q),
+        build_lease_search_filter(context, query.q),
     )
     if query.client_id:
         statement = statement.where(build_client_filter(context, query.client_id))

@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Bundle
 
 from ochava.clients.models import Client
@@ -8,8 +8,12 @@ from ochava.clients.schemas import ClientContact
 from ochava.core.context import AgencyContext
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, paginate
-from ochava.core.text import fold_text
-from ochava.rentals.columns import LEASE_SUBJECT_COLUMNS, build_bundle, select_client_column
+from ochava.rentals.columns import (
+    LEASE_SUBJECT_COLUMNS,
+    build_bundle,
+    build_client_search_filter,
+    select_client_column,
+)
 from ochava.rentals.models import Lease
 from ochava.rentals.settlements.models import Deduction, Settlement, Statement
 from ochava.rentals.settlements.schemas import (
@@ -87,12 +91,6 @@ def list_settlements(context: AgencyContext, query: SettlementQuery) -> Page[Set
     return page
 
 
-def build_owner_filters(
-    search_text: SQLColumnExpression[str], text: str
-) -> list[ColumnElement[bool]]:
-    return [func.instr(search_text, term) > 0 for term in fold_text(text).split()]
-
-
 def list_draft_summaries(context: AgencyContext, query: OwnerQuery) -> Page[DraftSummary]:
     """Return one row per owner and currency, by owner name."""
     groups = (
@@ -109,7 +107,7 @@ def list_draft_summaries(context: AgencyContext, query: OwnerQuery) -> Page[Draf
     statement: Select[Any] = (
         select(Bundle("draft", *groups.c, Client.name.label("owner_name")))
         .join_from(groups, Client, Client.id == groups.c.owner_client_id)
-        .where(*build_owner_filters(Client.search_text, query.q))
+        .where(build_client_search_filter(groups.c.owner_client_id, query.q))
     )
     return paginate(
         context.session,
@@ -133,13 +131,12 @@ def get_draft_statement(context: AgencyContext, key: DraftKey) -> StatementConte
 
 
 def list_statements(context: AgencyContext, query: StatementQuery) -> Page[StatementSummary]:
-    search_text = select_client_column(Client.search_text, Statement.owner_client_id)
     statement = select(STATEMENT_BUNDLE).where(
         Statement.agency_id == context.agency_id,
         *build_equality_filters(
             {Statement.owner_client_id: query.owner_client_id, Statement.status: query.status}
         ),
-        *build_owner_filters(search_text, query.q),
+        build_client_search_filter(Statement.owner_client_id, query.q),
     )
     return paginate(
         context.session, statement, query, schema=StatementSummary, order_by=[Statement.number]
