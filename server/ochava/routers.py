@@ -19,6 +19,7 @@ import ochava.interests.router
 import ochava.mail.router
 import ochava.matching.router
 import ochava.news.router
+import ochava.owner_reports.router
 import ochava.properties.photo_router
 import ochava.properties.router
 import ochava.rentals.charges.router
@@ -28,6 +29,7 @@ import ochava.rentals.payments.router
 import ochava.rentals.settlements.models
 import ochava.rentals.settlements.router
 import ochava.search.router
+import ochava.sheets.router
 import ochava.signboards.router
 import ochava.timeline.router
 import ochava.today.router
@@ -53,6 +55,7 @@ ROUTERS = (
     ochava.mail.router.router,
     ochava.matching.router.router,
     ochava.news.router.router,
+    ochava.owner_reports.router.router,
     ochava.properties.photo_router.router,
     ochava.properties.photo_router.upload_router,
     ochava.properties.router.router,
@@ -61,6 +64,7 @@ ROUTERS = (
     ochava.rentals.leases.router.router,
     ochava.rentals.payments.router.router,
     ochava.rentals.settlements.router.router,
+    ochava.sheets.router.router,
     ochava.signboards.router.router,
     ochava.search.router.router,
     ochava.timeline.router.router,

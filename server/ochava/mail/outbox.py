@@ -14,6 +14,8 @@ from ochava.core.errors import ConflictError, NotFoundError, RateLimitError
 from ochava.core.pagination import count_rows
 from ochava.core.runtime import Runtime
 from ochava.mail.models import MailMessage, MailStatus
+from ochava.mail.schemas import MailMessageResponse
+from ochava.timeline.service import delete_events
 
 
 def flatten_header(text: str) -> str:
@@ -74,6 +76,12 @@ def select_own_messages(context: MemberContext) -> Select[MailMessage]:
     return context.select(MailMessage).where(MailMessage.member_id == context.member_id)
 
 
+def list_failed_messages(context: MemberContext, *, limit: int) -> list[MailMessageResponse]:
+    statement = select_own_messages(context).where(MailMessage.status == MailStatus.FAILED)
+    messages = context.session.scalars(statement.order_by(MailMessage.row_id.desc()).limit(limit))
+    return [MailMessageResponse.model_validate(message) for message in messages]
+
+
 def get_failed_message(context: MemberContext, message_id: str) -> MailMessage:
     message = context.session.scalar(
         select_own_messages(context).where(MailMessage.id == message_id)
@@ -91,7 +99,8 @@ def retry_message(context: AgencyContext, message: MailMessage) -> None:
     message.next_attempt_at = context.now
 
 
-def dismiss_message(message: MailMessage) -> None:
-    """The row stays, because it counts towards the daily limit."""
+def dismiss_message(context: AgencyContext, message: MailMessage) -> None:
+    """The row stays, because it counts towards the daily limit. Its timeline entry does not."""
+    delete_events(context, message.id)
     message.status = MailStatus.DISMISSED
     message.content = None

@@ -39,4 +39,4 @@ def retry_message(context: Context, message_id: str) -> MailMessageResponse:
 
 @router.delete("/mail/messages/{message_id}", status_code=204)
 def dismiss_message(context: Context, message_id: str) -> None:
-    outbox.dismiss_message(outbox.get_failed_message(context, message_id))
+    outbox.dismiss_message(context, outbox.get_failed_message(context, message_id))

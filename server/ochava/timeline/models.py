@@ -27,6 +27,7 @@ class TimelineKind(StrEnum):
     LEASE_ENDED = "leaseEnded"
     CALL = "call"
     VISIT = "visit"
+    SHEET_SENT = "sheetSent"
 
 
 class TimelineEvent(TenantRecord):

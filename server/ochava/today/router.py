@@ -5,6 +5,7 @@ from ochava.core.dependencies import Context
 from ochava.core.permissions import Permission
 from ochava.core.routing import create_tenant_router
 from ochava.deals.queries import list_expiring_reservations
+from ochava.mail.outbox import list_failed_messages
 from ochava.matching.review import count_new_matches
 from ochava.news.schemas import NewsQuery
 from ochava.news.service import count_unread_news, list_news
@@ -13,6 +14,7 @@ from ochava.rentals.today import get_rentals_today
 from ochava.today.schemas import TodayResponse
 
 NEWS_COUNT = 8
+FAILED_MAIL_COUNT = 5
 MAX_BADGE_COUNT = 100
 
 router = create_tenant_router(Permission.RECORDS, tag="today")
@@ -29,6 +31,7 @@ def get_today(context: Context) -> TodayResponse:
         overdue_count=count_overdue_items(context, limit=MAX_BADGE_COUNT),
         expiring_reservations=list_expiring_reservations(context),
         rentals=get_rentals_today(context),
+        failed_mail=list_failed_messages(context, limit=FAILED_MAIL_COUNT),
         new_match_count=count_new_matches(context, limit=MAX_BADGE_COUNT),
         unread_news_count=count_unread_news(context, limit=MAX_BADGE_COUNT),
         news=list_news(context, NewsQuery(limit=NEWS_COUNT)).items,

@@ -3,6 +3,7 @@ import datetime
 from ochava.agenda.schemas import AgendaItemResponse
 from ochava.core.schemas import ResponseSchema
 from ochava.deals.schemas import DealResponse
+from ochava.mail.schemas import MailMessageResponse
 from ochava.news.schemas import NewsResponse
 from ochava.rentals.today import RentalsToday
 
@@ -18,6 +19,7 @@ class TodayResponse(ResponseSchema):
     expiring_reservations: list[DealResponse]
     # Null for a role without the rentals permission.
     rentals: RentalsToday | None
+    failed_mail: list[MailMessageResponse]
     new_match_count: int
     unread_news_count: int
     news: list[NewsResponse]

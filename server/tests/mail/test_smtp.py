@@ -12,7 +12,7 @@ import pytest
 
 from ochava.mail.smtp import create_smtp_transport
 from ochava.settings import Settings
-from tests.support.mail import enqueue_message
+from tests.support.records import create_photo, create_property
 from tests.support.server import start_server
 
 SMTP_SERVER_SCRIPT = Path(__file__).parents[3] / "dev" / "scripts" / "startSmtpServer.mjs"
@@ -43,11 +43,13 @@ def create_transport(port, security):
     )
 
 
-def test_message_arrives_after_the_server_was_down(tmp_path, migrated_database_path, port):
+def test_sheet_arrives_after_the_server_was_down(tmp_path, migrated_database_path, port):
     transport = create_transport(port, "none")
     with start_server(tmp_path, migrated_database_path, mail_transport=transport) as server:
         api = server.create_agency()
-        enqueue_message(api)
+        record = create_property(api)
+        create_photo(api, record)
+        api.create(f"/properties/{record['id']}/sheet-mails", {"recipient": "ana@example.com"})
         server.deliver_mail()
 
         with run_smtp_server(port) as read_message:

@@ -1605,6 +1605,7 @@ def upgrade() -> None:
                 "leaseEnded",
                 "call",
                 "visit",
+                "sheetSent",
                 name="timelinekind",
                 native_enum=False,
                 length=32,
