@@ -22,10 +22,13 @@ export function createFakePhotos() {
   const photos = {
     status: "picked",
     deletedUris: [],
+    cacheClearCount: 0,
     pickFromLibrary: pickPhoto,
+    pickLogo: pickPhoto,
     takeWithCamera: pickPhoto,
     createUploadPart: async (uri) => decodeDataUri(uri),
     deleteFile: async (uri) => void photos.deletedUris.push(uri),
+    clearCache: async () => void (photos.cacheClearCount += 1),
   };
   return photos;
 }

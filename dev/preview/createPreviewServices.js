@@ -32,7 +32,12 @@ export function createPreviewServices(apiUrl) {
     // Backed by localStorage, so that a reload behaves like a restart of the app.
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
-    photos: { ...fakes.photos, pickFromLibrary: pickPhotoFiles, takeWithCamera: pickPhotoFiles },
+    photos: {
+      ...fakes.photos,
+      pickFromLibrary: pickPhotoFiles,
+      pickLogo: pickPhotoFiles,
+      takeWithCamera: pickPhotoFiles,
+    },
     sharing: { ...fakes.sharing, shareFile: addEffect(fakes.sharing.shareFile, downloadFile) },
     printing: {
       ...fakes.printing,

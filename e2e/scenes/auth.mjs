@@ -16,4 +16,14 @@ export default [
       await app.pressTranslated("auth.joinAgency.submit");
     },
   },
+  {
+    name: "forgot-password",
+    role: "signedOut",
+    open: (app) => app.pressTranslated("auth.forgotPassword.title"),
+  },
+  ...["mail", "admin"].map((codeSource) => ({
+    name: `reset-password-${codeSource}`,
+    role: "signedOut",
+    open: (app) => app.navigate("ResetPassword", { email: "mateo@example.com", codeSource }),
+  })),
 ];

@@ -14,11 +14,4 @@ export default [
       await app.pressTranslated("more.invite.create");
     },
   },
-  {
-    name: "language",
-    async open(app) {
-      await app.navigate("More");
-      await app.pressTranslated("more.entries.language.title");
-    },
-  },
 ];

@@ -4,6 +4,7 @@ import callRoutes from "../screens/calls/routes";
 import clientRoutes from "../screens/clients/routes";
 import newsRoutes from "../screens/news/routes";
 import propertyRoutes from "../screens/properties/routes";
+import settingsRoutes from "../screens/settings/routes";
 import unsentChangesRoutes from "../screens/unsentChanges/routes";
 import TabNavigator from "./TabNavigator";
 
@@ -18,5 +19,6 @@ export const signedInRoutes = [
   ...clientRoutes,
   ...newsRoutes,
   ...propertyRoutes,
+  ...settingsRoutes,
   ...unsentChangesRoutes,
 ];

@@ -30,6 +30,13 @@ export function createDataRuntime(services) {
     await sessionStorage.save(session.getState());
   }
 
+  /** Takes `member`, `agency` or both. A response that outlives its session is ignored. */
+  async function updateProfile(profile) {
+    const current = session.getState();
+    const isCurrent = Object.entries(profile).every(([name, { id }]) => current[name]?.id === id);
+    if (isCurrent) await updateSession(profile);
+  }
+
   async function openSession(values, signal) {
     const sync = createMemberSync({
       memberId: values.member.id,
@@ -67,6 +74,14 @@ export function createDataRuntime(services) {
     await Promise.allSettled([api.sendAnonymous(request)]);
   }
 
+  /** Removes all that the device holds of the deleted member who owns `sync`, unsent writes too. */
+  async function eraseSession(sync) {
+    // The closed socket may have ended the session before the deletion's response arrived.
+    if (session.getState().status === "signedIn") await closeSession({ hasExpired: false });
+    else session.setState({ hasExpired: false });
+    await sync.queue.clear();
+  }
+
   async function restoreSession(signal) {
     try {
       const values = await sessionStorage.load();
@@ -98,5 +113,5 @@ export function createDataRuntime(services) {
     };
   }
 
-  return { session, connectivity, api, start, signIn, signOut };
+  return { session, connectivity, api, start, signIn, signOut, updateProfile, eraseSession };
 }

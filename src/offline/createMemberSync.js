@@ -141,6 +141,6 @@ export function createMemberSync({
     stop,
     reconnect,
     scheduleInvalidation,
-    clearCache: () => Promise.all([cache.clear(), queue.clearAcknowledged()]),
+    clearCache: () => Promise.all([cache.clear(), queue.clearAcknowledged(), photos.clearCache()]),
   };
 }

@@ -186,6 +186,7 @@ export function createWriteQueue({ queueStorage, send, deleteFile, isConnected, 
   }
 
   const clearAcknowledged = () => removeEntries(getAcknowledgedEntries());
+  const clear = () => removeEntries(getEntries());
 
-  return { store, open, close, resume, enqueue, retry, discard, clearAcknowledged };
+  return { store, open, close, resume, enqueue, retry, discard, clearAcknowledged, clear };
 }

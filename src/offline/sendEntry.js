@@ -2,15 +2,16 @@ import { ApiError } from "../api/ApiError";
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-async function createUploadForm(entry, photos) {
+/** The `data` and `timeout` of a multipart request with the fields of `body` and one file. */
+export async function buildUploadRequest({ body, fileUri }, photos) {
   const form = new FormData();
-  Object.entries(entry.body).forEach(([name, value]) => form.append(name, value));
+  Object.entries(body).forEach(([name, value]) => form.append(name, value));
   try {
-    form.append("file", await photos.createUploadPart(entry.fileUri));
+    form.append("file", await photos.createUploadPart(fileUri));
   } catch (cause) {
-    throw new ApiError({ code: "file_missing", message: `Cannot read ${entry.fileUri}`, cause });
+    throw new ApiError({ code: "file_missing", message: `Cannot read ${fileUri}`, cause });
   }
-  return form;
+  return { data: form, timeout: UPLOAD_TIMEOUT_MS };
 }
 
 export async function sendEntry(entry, { api, photos, signal }) {
@@ -19,7 +20,6 @@ export async function sendEntry(entry, { api, photos, signal }) {
   if (!entry.fileUri) return api.send({ ...request, data: entry.body });
   return api.send({
     ...request,
-    data: await createUploadForm(entry, photos),
-    timeout: UPLOAD_TIMEOUT_MS,
+    ...(await buildUploadRequest(entry, photos)),
   });
 }

@@ -1,9 +1,11 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
-const MAX_EDGE_PIXELS = 1600;
-const JPEG_QUALITY = 0.8;
+const PHOTO_ENCODING = { maxEdgePixels: 1600, format: SaveFormat.JPEG, compress: 0.8 };
+// JPEG would turn a logo's transparent background black.
+const LOGO_ENCODING = { maxEdgePixels: 720, format: SaveFormat.PNG };
 const MAX_SELECTION_COUNT = 20;
 
 function getPhotoDirectory() {
@@ -15,13 +17,13 @@ function getPhotoFile(uri) {
   return new File(getPhotoDirectory(), uri.split("/").pop());
 }
 
-async function resizeAndStorePhoto({ uri, width, height }) {
+async function resizeAndStorePhoto({ uri, width, height }, { maxEdgePixels, ...saveOptions }) {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
-    context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  if (Math.max(width, height) > maxEdgePixels) {
+    context.resize(width >= height ? { width: maxEdgePixels } : { height: maxEdgePixels });
   }
   const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const saved = await image.saveAsync(saveOptions);
   context.release();
   image.release();
 
@@ -32,7 +34,7 @@ async function resizeAndStorePhoto({ uri, width, height }) {
   return { uri: file.uri };
 }
 
-async function pickPhotos(requestPermission, launchPicker) {
+async function pickPhotos(requestPermission, launchPicker, encoding = PHOTO_ENCODING) {
   const permission = await requestPermission();
   if (!permission.granted) return { status: "denied", photos: [] };
 
@@ -41,7 +43,9 @@ async function pickPhotos(requestPermission, launchPicker) {
 
   // Sequential, because each decoded camera image takes about 50 MB.
   const storedPhotos = [];
-  for (const asset of result.assets) storedPhotos.push(await resizeAndStorePhoto(asset));
+  for (const asset of result.assets) {
+    storedPhotos.push(await resizeAndStorePhoto(asset, encoding));
+  }
   return { status: "picked", photos: storedPhotos };
 }
 
@@ -56,6 +60,13 @@ export const photos = {
       }),
     ),
 
+  pickLogo: () =>
+    pickPhotos(
+      ImagePicker.requestMediaLibraryPermissionsAsync,
+      () => ImagePicker.launchImageLibraryAsync({ mediaTypes: ["images"] }),
+      LOGO_ENCODING,
+    ),
+
   takeWithCamera: () =>
     pickPhotos(ImagePicker.requestCameraPermissionsAsync, () =>
       ImagePicker.launchCameraAsync({ mediaTypes: ["images"] }),
@@ -66,11 +77,15 @@ export const photos = {
     const file = getPhotoFile(uri);
     // XMLHttpRequest reports a missing file as a network error, which would be retried forever.
     if (!file.exists) throw new Error(`Photo file does not exist: ${file.uri}`);
-    return { uri: file.uri, name: file.name, type: "image/jpeg" };
+    const type = file.name.endsWith(".png") ? "image/png" : "image/jpeg";
+    return { uri: file.uri, name: file.name, type };
   },
 
   async deleteFile(uri) {
     const file = getPhotoFile(uri);
     if (file.exists) file.delete();
   },
+
+  /** Removes every downloaded image. Photos that wait for their upload stay. */
+  clearCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
 };

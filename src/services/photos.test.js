@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -5,9 +6,12 @@ import { fileContents } from "../../tests/support/fileSystemMock";
 import { photos } from "./photos";
 
 jest.mock("expo-file-system", () => require("../../tests/support/fileSystemMock"));
+jest.mock("expo-image", () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 jest.mock("expo-image-picker", () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
@@ -18,9 +22,10 @@ jest.mock("expo-image-picker", () => ({
 function arrangeSelection(size) {
   const assets = [{ uri: "file:///cache/original.heic", ...size }];
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
-  const saveAsync = async () => {
-    fileContents.set("file:///cache/a1.jpg", "jpeg");
-    return { uri: "file:///cache/a1.jpg" };
+  const saveAsync = async ({ format }) => {
+    const uri = `file:///cache/a1.${format === "jpeg" ? "jpg" : format}`;
+    fileContents.set(uri, format);
+    return { uri };
   };
   const context = {
     resize: jest.fn(),
@@ -85,4 +90,22 @@ test("rejects the upload of a missing file", async () => {
 
 test("ignores the deletion of a missing file", async () => {
   await expect(photos.deleteFile("file:///documents/photos/a1.jpg")).resolves.toBeUndefined();
+});
+
+test("uploads a logo as PNG, which keeps its transparency", async () => {
+  arrangeSelection({ width: 800, height: 600 });
+
+  const result = await photos.pickLogo();
+
+  expect(await photos.createUploadPart(result.photos[0].uri)).toMatchObject({
+    name: "a1.png",
+    type: "image/png",
+  });
+});
+
+test("clears the image caches in memory and on disk", async () => {
+  await photos.clearCache();
+
+  expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });

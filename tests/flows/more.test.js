@@ -5,7 +5,8 @@ import { createAgency, press, renderApp, waitForText } from "../support";
 test("keeps the selected language after a restart", async () => {
   const app = await renderApp({ agency: await createAgency() });
   await press("Más");
-  await press(/Idioma/);
+  await press(/^Ajustes/);
+  await press(/^Idioma/);
 
   await press("English");
   await app.restart();
@@ -18,6 +19,6 @@ test("hides administration entries from an agent", async () => {
 
   await press("Más");
 
-  await waitForText("Idioma");
+  await waitForText("Ajustes");
   expect(screen.queryByText("Invitar a tu equipo")).toBeNull();
 });

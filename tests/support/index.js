@@ -3,3 +3,4 @@ export { fillForm, press, typeInto, waitForNoText, waitForText } from "./interac
 export { seedClient, seedProperty } from "./records";
 export { renderApp } from "./renderApp";
 export { openNewPropertyForm, openProperty, saveNewProperty } from "./properties";
+export { openSetting } from "./settings";

@@ -8,7 +8,8 @@ import { registerCleanup } from "./cleanup";
  * A proxy between one app and the shared fake API, so that a fault affects only one test.
  *
  * `proxy.selectFault({ method, url })` decides each request's fault: "dropRequest",
- * "dropResponse" (after the server has committed), a status to answer with, or nothing.
+ * "dropResponse" (after the server has committed), a status to answer with, an object to answer
+ * with as JSON, or nothing.
  * `proxy.requests` lists the requests that reached the server.
  */
 export async function startFaultProxy() {
@@ -21,6 +22,7 @@ export async function startFaultProxy() {
     const fault = proxy.selectFault({ method, url });
     if (fault === "dropRequest") return request.destroy();
     if (typeof fault === "number") return response.writeHead(fault).end();
+    if (fault instanceof Object) return response.end(JSON.stringify(fault));
 
     proxy.requests.push({ method, url, headers });
     const upstream = http.request({ host, port, method, path: url, headers, agent: false });

@@ -4,7 +4,14 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ochava.core.countries import COUNTRY_PROFILES, Country
-from ochava.core.models import Base, TenantRecord, generate_id, tenant_index, tenant_key
+from ochava.core.models import (
+    Base,
+    TenantRecord,
+    generate_id,
+    tenant_foreign_key,
+    tenant_index,
+    tenant_key,
+)
 from ochava.core.money import Currency
 from ochava.core.permissions import PERMISSIONS_BY_ROLE, Permission, Role
 
@@ -71,8 +78,9 @@ class AuthSession(Base):
 
 class Invite(TenantRecord):
     __tablename__ = "invites"
-    __table_args__ = (tenant_index(),)
+    __table_args__ = (tenant_foreign_key("issuer_id", "members"), tenant_index())
 
+    issuer_id: Mapped[str]
     code_hash: Mapped[str] = mapped_column(unique=True)
     role: Mapped[Role]
     expires_at: Mapped[datetime]

@@ -20,7 +20,11 @@ INVITE_LIFETIME = timedelta(days=7)
 def create_invite(context: AgencyContext, role: Role) -> InviteCreated:
     code = generate_code(group_count=3)
     expires_at = context.now + INVITE_LIFETIME
-    invite = context.add(Invite(code_hash=hash_code(code), role=role, expires_at=expires_at))
+    invite = context.add(
+        Invite(
+            issuer_id=context.member_id, code_hash=hash_code(code), role=role, expires_at=expires_at
+        )
+    )
     return InviteCreated(id=invite.id, code=code, role=role, expires_at=expires_at)
 
 

@@ -9,12 +9,18 @@ from sqlalchemy import delete
 from ochava.accounts.agencies import get_agency
 from ochava.accounts.models import Member
 from ochava.administration.password_resets import set_password
-from ochava.administration.staff import is_last_admin
+from ochava.administration.staff import (
+    is_last_admin,
+    reassign_records,
+    revoke_issued_invites,
+    select_other_admins,
+)
 from ochava.core.context import AgencyContext, MemberContext
 from ochava.core.database import mark_changed, run_after_commit
 from ochava.core.errors import ConflictError, FieldError
 from ochava.core.models import Base
 from ochava.core.text import fold_text
+from ochava.mail.models import MailMessage
 
 DELETED_MEMBER_NAME = "—"
 
@@ -33,6 +39,18 @@ def delete_agency(context: AgencyContext, photo_directory: Path) -> None:
 
 
 def erase_member(context: AgencyContext, member: Member) -> None:
+    """The oldest admin takes over, because nobody can reassign a deleted member's records."""
+    oldest_admin = select_other_admins(context, member).order_by(Member.row_id).limit(1)
+    reassign_records(context, member, context.session.scalars(oldest_admin).one())
+    revoke_issued_invites(context, member)
+    # Reset codes were mailed to the address that is being erased.
+    context.session.execute(
+        delete(MailMessage).where(
+            MailMessage.agency_id == context.agency_id,
+            MailMessage.member_id.is_(None),
+            MailMessage.recipient == member.email,
+        )
+    )
     member.name = DELETED_MEMBER_NAME
     member.email = member.id
     member.active = False

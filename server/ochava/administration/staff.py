@@ -1,8 +1,8 @@
 """Changes a member's role or access, and hands their work to a colleague."""
 
-from sqlalchemy import update
+from sqlalchemy import Select, delete, update
 
-from ochava.accounts.models import Member
+from ochava.accounts.models import Invite, Member
 from ochava.accounts.sessions import end_member_sessions
 from ochava.administration.schemas import MemberUpdate
 from ochava.agenda.models import AgendaItem
@@ -10,6 +10,7 @@ from ochava.clients.models import Client
 from ochava.core.context import AgencyContext, apply_changes
 from ochava.core.errors import ConflictError, FieldError, NotFoundError
 from ochava.core.permissions import Role
+from ochava.deals.models import OPEN_STAGES, Deal
 from ochava.properties.models import Property
 
 
@@ -20,10 +21,14 @@ def get_member(context: AgencyContext, member_id: str) -> Member:
     return member
 
 
-def is_last_admin(context: AgencyContext, member: Member) -> bool:
-    other_admins = context.select(Member).where(
+def select_other_admins(context: AgencyContext, member: Member) -> Select[Member]:
+    return context.select(Member).where(
         Member.role == Role.ADMIN, Member.active, Member.id != member.id
     )
+
+
+def is_last_admin(context: AgencyContext, member: Member) -> bool:
+    other_admins = select_other_admins(context, member)
     return member.role == Role.ADMIN and member.active and not context.exists(other_admins)
 
 
@@ -36,6 +41,10 @@ def reassign_records(context: AgencyContext, member: Member, successor: Member) 
         update(Client)
         .where(Client.agency_id == context.agency_id, Client.agent_id == member.id)
         .values(agent_id=successor.id),
+        update(Deal)
+        .where(Deal.agency_id == context.agency_id, Deal.agent_id == member.id)
+        .where(Deal.stage.in_(OPEN_STAGES))
+        .values(agent_id=successor.id),
         update(AgendaItem)
         .where(AgendaItem.agency_id == context.agency_id, AgendaItem.member_id == member.id)
         .where(~AgendaItem.done)
@@ -43,6 +52,21 @@ def reassign_records(context: AgencyContext, member: Member, successor: Member) 
     )
     for statement in statements:
         context.session.execute(statement)
+
+
+def revoke_issued_invites(context: AgencyContext, member: Member) -> None:
+    """A former admin must not regain access with a code that they kept."""
+    context.session.execute(
+        delete(Invite).where(Invite.agency_id == context.agency_id, Invite.issuer_id == member.id)
+    )
+
+
+def validate_reset_target(context: AgencyContext, member: Member) -> None:
+    """A code for the caller would replace their password without asking for the current one."""
+    if member.id == context.member_id or not member.active:
+        raise ConflictError(
+            code="reset_code_not_allowed", message="A reset code is for an active colleague."
+        )
 
 
 def update_member(context: AgencyContext, member: Member, body: MemberUpdate) -> None:
@@ -60,5 +84,7 @@ def update_member(context: AgencyContext, member: Member, body: MemberUpdate) ->
             )
         reassign_records(context, member, successor)
     apply_changes(member, changes)
+    if not keeps_admin_access:
+        revoke_issued_invites(context, member)
     if not member.active:
         end_member_sessions(context.session, member)

@@ -45,4 +45,6 @@ def update_member(context: Context, member_id: str, body: MemberUpdate) -> Membe
     "/members/{member_id}/reset-code", status_code=201, dependencies=[Depends(mark_secret)]
 )
 def create_reset_code(context: Context, member_id: str) -> ResetCode:
-    return issue_reset_code(context.session, staff.get_member(context, member_id), context.now)
+    member = staff.get_member(context, member_id)
+    staff.validate_reset_target(context, member)
+    return issue_reset_code(context.session, member, context.now)

@@ -3,6 +3,7 @@ import re
 import pytest
 
 from tests.support.api import PASSWORD, Api, generate_email, get_error, get_field_errors
+from tests.support.records import create_client
 from tests.support.server import start_server
 
 NEW_PASSWORD = "another password"
@@ -18,7 +19,8 @@ def request_reset(server, email):
 
 
 def issue_code(api):
-    return api.create(f"/members/{api.member['id']}/reset-code")["code"]
+    colleague = api.add_member("admin")
+    return colleague.create(f"/members/{api.member['id']}/reset-code")["code"]
 
 
 def confirm_reset(api, code):
@@ -87,6 +89,24 @@ def test_deleted_account_frees_its_email_and_leaves_the_staff(api, server):
     code = api.create("/invites", {"role": "agent"})["code"]
     assert len(api.list_items("/members")) == 1
     assert server.register(email=agent.member["email"], inviteCode=code).status_code == 201
+
+
+def test_deleted_account_leaves_its_records_to_an_admin(api):
+    agent = api.add_member("agent")
+    client = create_client(agent)
+
+    agent.create("/me/deletion", {"password": PASSWORD})
+
+    assert api.fetch(f"/clients/{client['id']}")["agentId"] == api.member["id"]
+
+
+def test_deleted_account_receives_no_queued_reset_mail(api, server):
+    agent = api.add_member("agent")
+    request_reset(server, agent.member["email"])
+
+    agent.create("/me/deletion", {"password": PASSWORD})
+
+    assert server.deliver_mail() == []
 
 
 def test_last_admin_cannot_delete_only_the_account(api):

@@ -1,7 +1,9 @@
 import pytest
 
+from tests.support.agenda import create_agenda_item
 from tests.support.api import get_error, get_field_errors
 from tests.support.records import create_client, create_property, encode_image
+from tests.support.sales import create_deal, set_stage
 
 
 def get_member_path(api):
@@ -58,3 +60,42 @@ def test_new_logo_replaces_the_previous_one(api, server):
     ]
 
     assert [server.http.get(url).status_code for url in urls] == [404, 200]
+
+
+def test_successor_receives_only_open_agenda_items(api):
+    colleague = api.add_member("agent")
+    items = [create_agenda_item(colleague), create_agenda_item(colleague)]
+    colleague.update(f"/agenda/{items[1]['id']}", {"done": True})
+
+    api.update(get_member_path(colleague), {"active": False, "successorId": api.member["id"]})
+
+    member_ids = [api.fetch(f"/agenda/{item['id']}")["memberId"] for item in items]
+    assert member_ids == [api.member["id"], colleague.member["id"]]
+
+
+def test_successor_receives_only_open_deals(api):
+    colleague = api.add_member("agent")
+    deals = [create_deal(colleague), create_deal(colleague)]
+    set_stage(colleague, deals[1], "cancelled", reason="Desistió")
+
+    api.update(get_member_path(colleague), {"active": False, "successorId": api.member["id"]})
+
+    agent_ids = [api.fetch(f"/deals/{deal['id']}")["agentId"] for deal in deals]
+    assert agent_ids == [api.member["id"], colleague.member["id"]]
+
+
+@pytest.mark.parametrize("changes", [{"role": "agent"}, {"active": False}])
+def test_losing_admin_access_revokes_own_invites(api, changes):
+    colleague = api.add_member("admin")
+    colleague.create("/invites", {"role": "admin"})
+    kept_invite = api.create("/invites", {"role": "agent"})
+
+    api.update(get_member_path(colleague), changes)
+
+    assert [invite["id"] for invite in api.list_items("/invites")] == [kept_invite["id"]]
+
+
+def test_admin_cannot_issue_own_reset_code(api):
+    response = api.post(f"{get_member_path(api)}/reset-code")
+
+    assert get_error(response) == (409, "reset_code_not_allowed")

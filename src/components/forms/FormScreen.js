@@ -22,6 +22,7 @@ export default function FormScreen({
   form,
   onSubmit,
   submitLabel,
+  submitVariant,
   step,
   stepCount,
   onPreviousStep,
@@ -57,6 +58,7 @@ export default function FormScreen({
             onPress={() => navigation.goBack()}
           />
           <Button
+            variant={submitVariant}
             title={submitLabel ?? t("common.save")}
             isLoading={isSubmitting}
             onPress={onSubmit}

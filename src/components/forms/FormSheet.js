@@ -11,6 +11,7 @@ export default function FormSheet({
   form,
   onSubmit,
   submitLabel,
+  submitVariant,
   onClose,
   secondaryAction,
   ...sheetProps
@@ -31,6 +32,7 @@ export default function FormSheet({
         <>
           <FormError control={form.control} />
           <Button
+            variant={submitVariant}
             title={submitLabel ?? t("common.save")}
             isLoading={isSubmitting}
             onPress={onSubmit}

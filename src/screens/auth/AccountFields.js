@@ -2,10 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import Card from "../../components/common/Card";
 import Section from "../../components/common/Section";
-import PasswordField from "../../components/forms/PasswordField";
+import NewPasswordField from "../../components/forms/NewPasswordField";
 import TextField from "../../components/forms/TextField";
-
-const MIN_PASSWORD_LENGTH = 8;
 
 export const ACCOUNT_DEFAULT_VALUES = { name: "", email: "", password: "" };
 
@@ -41,19 +39,11 @@ export default function AccountFields({ form, onSubmit }) {
           required
           {...getNextFieldProps("password")}
         />
-        <PasswordField
-          isNew
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t("auth.password")}
-          hint={t("auth.passwordHint", { count: MIN_PASSWORD_LENGTH })}
-          validate={(password) =>
-            password.length >= MIN_PASSWORD_LENGTH ||
-            t("auth.passwordTooShort", { count: MIN_PASSWORD_LENGTH })
-          }
-          returnKeyType="done"
-          onSubmitEditing={onSubmit}
-          required
+          onSubmit={onSubmit}
         />
       </Card>
     </Section>

@@ -57,6 +57,14 @@ export default function SignInScreen({ navigation }) {
             onSubmitEditing={submitForm}
             required
           />
+          <Button
+            variant="text"
+            title={t("auth.forgotPassword.title")}
+            onPress={() =>
+              navigation.navigate("ForgotPassword", { email: form.getValues("email") })
+            }
+            style={styles.forgotPassword}
+          />
           <FormError control={form.control} />
           <Button
             title={t("auth.signIn.submit")}
@@ -90,5 +98,6 @@ const styles = StyleSheet.create({
   // HeaderOverlap extends upward for overscroll, and would cover the brand.
   brand: { zIndex: 1 },
   card: { gap: spacing.lg, padding: 20 },
+  forgotPassword: { alignSelf: "flex-end", marginVertical: -spacing.md },
   alternatives: { gap: spacing.md, paddingTop: spacing.xl },
 });

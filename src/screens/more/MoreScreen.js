@@ -7,26 +7,13 @@ import ListRow from "../../components/common/ListRow";
 import RowGroup from "../../components/common/RowGroup";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
-import Section from "../../components/common/Section";
-import { usePermittedItems } from "../../navigation/usePermittedItems";
 import { useSession } from "../../stores/session";
 import { spacing } from "../../styles/theme";
 import SignOutButton from "../auth/SignOutButton";
-import EntryList from "./EntryList";
+import EntrySection from "./EntrySection";
 import { moreSections } from "./moreSections";
 
-function MoreSection({ titleKey, entries }) {
-  const { t } = useTranslation();
-  const permittedEntries = usePermittedItems(entries);
-  if (permittedEntries.length === 0) return null;
-  return (
-    <Section title={t(titleKey)}>
-      <EntryList entries={permittedEntries} />
-    </Section>
-  );
-}
-
-export default function MoreScreen() {
+export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
   const { member, agency } = useSession();
   return (
@@ -34,6 +21,8 @@ export default function MoreScreen() {
       <ScrollContent overlap>
         <RowGroup>
           <ListRow
+            hasChevron
+            onPress={() => navigation.navigate("Profile")}
             left={<Avatar isOwn name={member.name} size={56} />}
             title={member.name}
             subtitle={`${agency.name}\n${member.email}`}
@@ -42,7 +31,7 @@ export default function MoreScreen() {
           </ListRow>
         </RowGroup>
         {moreSections.map((section) => (
-          <MoreSection key={section.titleKey} {...section} />
+          <EntrySection key={section.titleKey} {...section} />
         ))}
         <SignOutButton />
       </ScrollContent>

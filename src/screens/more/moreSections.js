@@ -1,5 +1,4 @@
 import InviteSheet from "./InviteSheet";
-import LanguageSheet from "./LanguageSheet";
 
 /** The groups of More. EntryList documents the shape of an entry. */
 export const moreSections = [
@@ -24,14 +23,14 @@ export const moreSections = [
     ],
   },
   {
-    titleKey: "more.sections.device",
+    titleKey: "more.sections.general",
     entries: [
       {
         textPrefix: "more.entries.unsentChanges",
         icon: "cloud-upload-outline",
         route: "UnsentChanges",
       },
-      { textPrefix: "more.entries.language", icon: "language-outline", Sheet: LanguageSheet },
+      { textPrefix: "more.entries.settings", icon: "settings-outline", route: "Settings" },
     ],
   },
 ];

@@ -151,25 +151,6 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
-        "invites",
-        sa.Column("row_id", sa.Integer(), nullable=False),
-        sa.Column("id", sa.String(), nullable=False),
-        sa.Column("agency_id", sa.String(), nullable=False),
-        sa.Column("created_at", sa.DateTime(), nullable=False),
-        sa.Column("code_hash", sa.String(), nullable=False),
-        sa.Column(
-            "role",
-            sa.Enum("admin", "agent", "rentals", name="role", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("expires_at", sa.DateTime(), nullable=False),
-        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_invites_agency_id")),
-        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_invites")),
-        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
-        sa.UniqueConstraint("id", name=op.f("uq_invites_id")),
-    )
-    op.create_index(op.f("ix_invites_agency_id"), "invites", ["agency_id"], unique=False)
-    op.create_table(
         "members",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -337,6 +318,31 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_clients_agency_id_stage"), "clients", ["agency_id", "stage"], unique=False
     )
+    op.create_table(
+        "invites",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("issuer_id", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "agent", "rentals", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "issuer_id"],
+            ["members.agency_id", "members.id"],
+            name=op.f("fk_invites_agency_id_issuer_id"),
+        ),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_invites_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+        sa.UniqueConstraint("id", name=op.f("uq_invites_id")),
+    )
+    op.create_index(op.f("ix_invites_agency_id"), "invites", ["agency_id"], unique=False)
     op.create_table(
         "mail_messages",
         sa.Column("row_id", sa.Integer(), nullable=False),

@@ -14,7 +14,7 @@ export default function LanguageSheet({ onClose }) {
   const { language, setLanguage } = useLocale();
   return (
     <OptionSheet
-      title={t("more.entries.language.title")}
+      title={t("settings.language.title")}
       options={LANGUAGE_OPTIONS}
       value={language}
       onSelect={setLanguage}

@@ -1,0 +1,35 @@
+import LanguageSheet from "./LanguageSheet";
+
+const permission = "administration";
+
+/** The groups of Settings. EntryList documents the shape of an entry. */
+export const settingsSections = [
+  {
+    titleKey: "settings.sections.agency",
+    entries: [
+      {
+        textPrefix: "settings.agency",
+        icon: "business-outline",
+        route: "AgencyProfile",
+        permission,
+      },
+      { textPrefix: "settings.currencies", icon: "cash-outline", route: "Currencies", permission },
+      { textPrefix: "settings.staff", icon: "people-outline", route: "Staff", permission },
+    ],
+  },
+  {
+    titleKey: "settings.sections.connections",
+    entries: [],
+  },
+  {
+    titleKey: "settings.sections.data",
+    entries: [],
+  },
+  {
+    titleKey: "settings.sections.account",
+    entries: [
+      { textPrefix: "settings.profile", icon: "person-outline", route: "Profile" },
+      { textPrefix: "settings.language", icon: "language-outline", Sheet: LanguageSheet },
+    ],
+  },
+];
