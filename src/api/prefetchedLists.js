@@ -10,6 +10,20 @@ export const MEMBERS = {
   filters: { limit: 200 },
   isPinned: true,
 };
+export const SIGNBOARD_STOCK = {
+  resource: "signboards",
+  url: "/signboards",
+  filters: { limit: 200 },
+  isPinned: true,
+  permission: "sales",
+};
+// Today links to the reservations that are about to expire.
+const RESERVATIONS = {
+  resource: "deals",
+  url: "/deals",
+  filters: { stage: "reserved" },
+  permission: "sales",
+};
 export const UPCOMING_AGENDA = { resource: "agenda", url: "/agenda/upcoming", isPinned: true };
 export const ZONES = { resource: "zones", url: "/zones", isPinned: true };
 
@@ -25,6 +39,8 @@ export const PREFETCHED_LISTS = [
   COMPACT_CLIENTS,
   COMPACT_PROPERTIES,
   MEMBERS,
+  RESERVATIONS,
+  SIGNBOARD_STOCK,
   UPCOMING_AGENDA,
   ZONES,
   ...TAB_LISTS,

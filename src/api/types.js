@@ -14,6 +14,7 @@
  * @typedef {object} ListQuery
  * @property {OverlaidRecord<Name>[]} items
  * @property {number} totalCount
+ * @property {boolean} isComplete Every page is loaded.
  * @property {boolean} isLoading
  * @property {import("./ApiError").ApiError | null} error Set only when there is nothing to show.
  * @property {boolean} isRefreshing

@@ -2,6 +2,11 @@
 export const areas = {
   agenda: { es: require("./es/agenda.json"), en: require("./en/agenda.json") },
   calls: { es: require("./es/calls.json"), en: require("./en/calls.json") },
+  ads: { es: require("./es/ads.json"), en: require("./en/ads.json") },
+  appraisals: { es: require("./es/appraisals.json"), en: require("./en/appraisals.json") },
+  costs: { es: require("./es/costs.json"), en: require("./en/costs.json") },
+  deals: { es: require("./es/deals.json"), en: require("./en/deals.json") },
+  signboards: { es: require("./es/signboards.json"), en: require("./en/signboards.json") },
   clients: { es: require("./es/clients.json"), en: require("./en/clients.json") },
   more: { es: require("./es/more.json"), en: require("./en/more.json") },
   navigation: { es: require("./es/navigation.json"), en: require("./en/navigation.json") },

@@ -1,3 +1,8 @@
+import adRoutes from "../screens/advertising/routes";
+import appraisalRoutes from "../screens/appraisals/routes";
+import costRoutes from "../screens/costs/routes";
+import dealRoutes from "../screens/deals/routes";
+import signboardRoutes from "../screens/signboards/routes";
 import agendaRoutes from "../screens/agenda/routes";
 import authRoutes from "../screens/auth/routes";
 import callRoutes from "../screens/calls/routes";
@@ -14,11 +19,16 @@ export const signedOutRoutes = authRoutes;
 
 export const signedInRoutes = [
   { name: "Tabs", component: TabNavigator },
+  ...adRoutes,
   ...agendaRoutes,
+  ...appraisalRoutes,
   ...callRoutes,
   ...clientRoutes,
+  ...costRoutes,
+  ...dealRoutes,
   ...newsRoutes,
   ...propertyRoutes,
   ...settingsRoutes,
+  ...signboardRoutes,
   ...unsentChangesRoutes,
 ];

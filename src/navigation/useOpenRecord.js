@@ -4,8 +4,11 @@ import { useCallback } from "react";
 /** Maps the API's record types to the arguments of `navigation.push`. */
 const RECORD_ROUTES = {
   agendaItem: (id) => ["AgendaItem", { agendaItemId: id }],
+  appraisal: (id) => ["AppraisalDetail", { appraisalId: id }],
   call: (id) => ["Call", { callId: id }],
   client: (id) => ["ClientDetail", { clientId: id }],
+  deal: (id) => ["DealDetail", { dealId: id }],
+  signboard: (id) => ["SignboardDetail", { signboardId: id }],
   property: (id) => ["PropertyDetail", { propertyId: id }],
 };
 

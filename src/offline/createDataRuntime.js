@@ -44,6 +44,7 @@ export function createDataRuntime(services) {
       api,
       connectivity,
       credentials,
+      hasPermission: (name) => session.getState().member?.permissions.includes(name),
       onProfile: updateSession,
     });
     await sync.restore();

@@ -28,6 +28,7 @@ export function createMemberSync({
   api,
   connectivity,
   credentials,
+  hasPermission,
   onProfile,
 }) {
   const { storage, photos, apiUrl } = services;
@@ -89,6 +90,7 @@ export function createMemberSync({
 
   function prefetchLists() {
     for (const list of PREFETCHED_LISTS) {
+      if (list.permission && !hasPermission(list.permission)) continue;
       const options = getListQueryOptions(api, list);
       const fetchedAt = queryClient.getQueryState(options.queryKey)?.dataUpdatedAt ?? 0;
       if (Date.now() - fetchedAt < PREFETCH_INTERVAL_MS) prefetch.schedule();

@@ -3,7 +3,7 @@
  * values, never increments: after a lost response the server's data already includes the write.
  *
  * @typedef {object} Effect
- * @property {"insert" | "merge" | "remove" | "sort"} operation
+ * @property {"insert" | "include" | "merge" | "remove" | "sort"} operation
  * @property {string} resource
  * @property {object} where Field values that select the records; `{}` selects all.
  * @property {object} [values]
@@ -15,6 +15,11 @@
 
 export function insertRecord(resource, values, parent) {
   return { operation: "insert", resource, where: { id: values.id }, values, parent };
+}
+
+/** Adds an existing record to the lists that lack it, for a change that moves it between filters. */
+export function includeRecord(resource, { isPending, isRejected, ...values }) {
+  return { operation: "include", resource, where: { id: values.id }, values };
 }
 
 export function mergeRecords(resource, where, values, parent) {

@@ -25,6 +25,9 @@ function applyEffect(records, effect, { entry, isEmbedded }) {
   }
   // The server refused this change, so the record keeps its real values and only gets the marks.
   if (entry.status === "rejected") return updateWhere(records, effect.where, () => marks);
+  if (effect.operation === "include") {
+    return records.some(isTarget) ? records : [{ ...effect.values, ...marks }, ...records];
+  }
   if (effect.operation === "remove") return records.filter((record) => !isTarget(record));
   if (effect.operation === "sort") {
     const getIndex = ({ id }) =>

@@ -3,7 +3,7 @@
 from fastapi.testclient import TestClient
 from sqlalchemy import Engine
 
-from dev.server.demo import agenda, clients, expenses, properties, rentals, staff
+from dev.server.demo import agenda, clients, expenses, properties, rentals, sales, staff
 from dev.server.demo.client import DemoAgency, DemoClock
 from ochava.app import create_app
 from ochava.settings import Settings
@@ -15,6 +15,7 @@ STEPS = (
     properties.seed_properties,
     rentals.seed_rentals,
     clients.seed_seekers,
+    sales.seed_sales,
     agenda.seed_agenda,
     expenses.seed_expenses,
     properties.seed_latest_listings,

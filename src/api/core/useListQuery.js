@@ -64,6 +64,7 @@ export function useListQuery(list) {
   return {
     items,
     totalCount,
+    isComplete: !isHidden && Boolean(pages) && !query.hasNextPage,
     isLoading,
     error: hasContent || !observerOptions.enabled ? null : query.error,
     isRefreshing,

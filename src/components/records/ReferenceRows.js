@@ -6,7 +6,7 @@ import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
 
-/** The client and the property of a call or an agenda item. Each row opens its record. */
+/** The client and the property that `record` names. Each row opens its record. */
 export default function ReferenceRows({ record }) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();

@@ -1,5 +1,6 @@
 import { describeCall, describeVisit } from "./describeActivity";
 import { describePriceChange } from "./describePriceChange";
+import { describeAppraisal, describeDealStage, describeSignMove } from "./describeSalesEvents";
 
 /**
  * Each function takes a timeline entry and `{t, subject, ...formatters}`, and returns
@@ -12,6 +13,14 @@ const TIMELINE_KINDS = {
   call: describeCall,
 
   visit: describeVisit,
+
+  appraisal: describeAppraisal,
+
+  dealStage: describeDealStage,
+
+  signboardPlaced: describeSignMove,
+
+  signboardRemoved: describeSignMove,
 
   clientCreated: (entry, { t }) => ({
     icon: "person-add-outline",

@@ -8,6 +8,7 @@ import ScrollContent from "../../components/common/ScrollContent";
 import TimelineSection from "../../components/records/TimelineSection";
 import AgendaSection from "../agenda/AgendaSection";
 import CallsSection from "../calls/CallsSection";
+import DealsSection from "../deals/DealsSection";
 import ClientActions from "./detail/ClientActions";
 import ClientIdentity from "./detail/ClientIdentity";
 import ClientInfoSection from "./detail/ClientInfoSection";
@@ -40,6 +41,7 @@ export default function ClientDetailScreen({ navigation, route }) {
                 <ClientActions client={client} />
                 <ClientStage client={client} />
               </Card>
+              <DealsSection scope={{ clientId: client.id }} />
               <InterestsSection client={client} />
               <MatchedPropertiesSection client={client} />
               <OwnedPropertiesSection client={client} />

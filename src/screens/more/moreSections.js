@@ -12,6 +12,20 @@ export const moreSections = [
     ],
   },
   {
+    titleKey: "more.sections.sales",
+    entries: [
+      { textPrefix: "deals.entry", icon: "pricetag-outline", route: "Deals", permission: "sales" },
+      {
+        textPrefix: "signboards.entry",
+        icon: "flag-outline",
+        route: "Signboards",
+        permission: "sales",
+      },
+      { textPrefix: "ads.entry", icon: "megaphone-outline", route: "Ads", permission: "sales" },
+      { textPrefix: "costs.entry", icon: "cash-outline", route: "Costs" },
+    ],
+  },
+  {
     titleKey: "more.sections.agency",
     entries: [
       {

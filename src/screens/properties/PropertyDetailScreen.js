@@ -10,6 +10,7 @@ import Skeleton from "../../components/common/Skeleton";
 import TimelineSection from "../../components/records/TimelineSection";
 import AgendaSection from "../agenda/AgendaSection";
 import CallsSection from "../calls/CallsSection";
+import CostsSection from "../costs/CostsSection";
 import DescriptionSection from "./detail/DescriptionSection";
 import FactsSection from "./detail/FactsSection";
 import LocationSection from "./detail/LocationSection";
@@ -19,6 +20,7 @@ import PropertyActionBar from "./detail/PropertyActionBar";
 import PropertyGallery from "./detail/PropertyGallery";
 import PropertyHeader from "./detail/PropertyHeader";
 import PropertyQuickActions from "./detail/PropertyQuickActions";
+import { MarketingSections, NegotiationSections } from "./detail/SalesSections";
 import SummaryCard from "./detail/SummaryCard";
 
 export default function PropertyDetailScreen({ route }) {
@@ -48,6 +50,7 @@ export default function PropertyDetailScreen({ route }) {
         <PropertyGallery property={property} />
         <SummaryCard property={property} />
         <PropertyQuickActions property={property} />
+        <NegotiationSections property={property} />
         <MatchingClientsSection property={property} />
         <LocationSection property={property} />
         <AgendaSection propertyId={property.id} />
@@ -55,6 +58,8 @@ export default function PropertyDetailScreen({ route }) {
         <OwnerSection property={property} />
         <DescriptionSection property={property} />
         <FactsSection property={property} />
+        <MarketingSections property={property} />
+        <CostsSection property={property} />
         <TimelineSection propertyId={property.id} />
       </ScrollContent>
     </Screen>

@@ -11,6 +11,7 @@ import CallSheet from "../calls/CallSheet";
 const QUICK_ACTIONS = [
   { labelKey: "calls.newTitle", icon: "call-outline", Sheet: CallSheet },
   { labelKey: "agenda.newTitle", icon: "calendar-outline", route: "AgendaItemForm" },
+  { labelKey: "deals.newTitle", icon: "pricetag-outline", route: "DealForm", permission: "sales" },
   { labelKey: "today.quickAdd.property", icon: "home-outline", route: "PropertyForm" },
   { labelKey: "today.quickAdd.client", icon: "person-add-outline", route: "ClientForm" },
 ];

@@ -4,6 +4,7 @@ import { useToday } from "../../api/today";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
+import ExpiringReservationsSection from "../deals/ExpiringReservationsSection";
 import AgendaSections from "./AgendaSections";
 import FirstRunPrompt from "./FirstRunPrompt";
 import FirstStepsSection from "./FirstStepsSection";
@@ -34,6 +35,7 @@ export default function TodayScreen() {
             <>
               {isFirstRun ? <FirstRunPrompt /> : <TodayStats counts={{ ...today, ...agenda }} />}
               <AgendaSections agenda={agenda} isFirstRun={isFirstRun} />
+              <ExpiringReservationsSection today={today} />
               <FirstStepsSection today={today} />
               <NewsSection today={today} />
             </>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import QuickActions from "../../../components/common/QuickActions";
 import ActionSheet from "../../../components/modals/ActionSheet";
 import usePhoneLinks from "../../../components/records/usePhoneLinks";
+import { useHasPermission } from "../../../stores/session";
 import useLoggedCall from "../../calls/useLoggedCall";
 
 export default function ClientActions({ client: { id: clientId, phones, email } }) {
@@ -12,6 +13,7 @@ export default function ClientActions({ client: { id: clientId, phones, email } 
   const navigation = useNavigation();
   const { openUrl, openWhatsApp } = usePhoneLinks();
   const [startCall, callSheet] = useLoggedCall();
+  const canSell = useHasPermission("sales");
   const [phoneChoices, setPhoneChoices] = useState(null);
 
   /** With several phones, the action first asks which one to pass to `contactPhone`. */
@@ -41,6 +43,11 @@ export default function ClientActions({ client: { id: clientId, phones, email } 
       icon: "calendar-outline",
       label: t("agenda.add"),
       onPress: () => navigation.push("AgendaItemForm", { clientId }),
+    },
+    canSell && {
+      icon: "pricetag-outline",
+      label: t("deals.stages.offer"),
+      onPress: () => navigation.push("DealForm", { clientId }),
     },
   ];
 

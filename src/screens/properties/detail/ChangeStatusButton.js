@@ -8,6 +8,7 @@ import ActionSheet from "../../../components/modals/ActionSheet";
 import { showToast } from "../../../components/modals/toast";
 import useAction from "../../../components/modals/useAction";
 import useConfirm from "../../../components/modals/useConfirm";
+import useDealStatusGuard from "../../deals/useDealStatusGuard";
 
 const STATUS_ICONS = {
   available: "checkmark-circle-outline",
@@ -21,13 +22,15 @@ export default function ChangeStatusButton({ property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const dealGuard = useDealStatusGuard(property.id);
   const [isOpen, setIsOpen] = useState(false);
   const [changeStatus, isChanging] = useAction(useChangePropertyStatus(), {
     successMessage: t("properties.status.changed"),
   });
 
   function openSheet() {
-    if (property.allowedStatuses.length > 0) setIsOpen(true);
+    if (dealGuard.isHeldByDeal) dealGuard.offerBindingDeal();
+    else if (property.allowedStatuses.length > 0) setIsOpen(true);
     else showToast(t("properties.status.awaitingSync"), "pending");
   }
 
@@ -37,6 +40,7 @@ export default function ChangeStatusButton({ property }) {
       navigation.push("PropertyForm", { propertyId: property.id });
       return;
     }
+    if (!(await dealGuard.confirmOfferCancellation(status))) return;
     const soldConfirmation = {
       title: t("properties.status.soldTitle"),
       message: t("properties.status.soldMessage"),

@@ -3,14 +3,21 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import QuickActions from "../../../components/common/QuickActions";
+import { useHasPermission } from "../../../stores/session";
+import { acceptsOffers } from "../../../utils/deals";
 import CallSheet from "../../calls/CallSheet";
+import CostSheet from "../../costs/CostSheet";
+import PlaceSignboardSheet from "../../signboards/PlaceSignboardSheet";
 
 export default function PropertyQuickActions({ property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isLoggingCall, setIsLoggingCall] = useState(false);
+  const canSell = useHasPermission("sales");
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
   const propertyId = property.id;
-  const itemType = property.status === "appraisal" ? "appraisal" : "visit";
+  const isAppraisal = property.status === "appraisal";
+  const itemType = isAppraisal ? "appraisal" : "visit";
 
   const actions = [
     {
@@ -21,16 +28,36 @@ export default function PropertyQuickActions({ property }) {
     {
       icon: "call-outline",
       label: t("agenda.types.call"),
-      onPress: () => setIsLoggingCall(true),
+      onPress: () => setSheetName("call"),
     },
+    canSell &&
+      isAppraisal && {
+        icon: "calculator-outline",
+        label: t("appraisals.action"),
+        onPress: () => navigation.push("AppraisalForm", { propertyId }),
+      },
+    canSell &&
+      acceptsOffers(property) && {
+        icon: "pricetag-outline",
+        label: t("deals.stages.offer"),
+        onPress: () => navigation.push("DealForm", { propertyId }),
+      },
+    canSell && {
+      icon: "flag-outline",
+      label: t("signboards.action"),
+      onPress: () => setSheetName("signboard"),
+    },
+    { icon: "cash-outline", label: t("costs.action"), onPress: () => setSheetName("cost") },
   ];
 
   return (
     <>
       <QuickActions actions={actions} />
-      {isLoggingCall && (
-        <CallSheet defaults={{ propertyId }} onClose={() => setIsLoggingCall(false)} />
+      {sheetName === "call" && <CallSheet defaults={{ propertyId }} onClose={closeSheet} />}
+      {sheetName === "signboard" && (
+        <PlaceSignboardSheet property={property} onClose={closeSheet} />
       )}
+      {sheetName === "cost" && <CostSheet property={property} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+
+import ExpandableRows from "./ExpandableRows";
+import ListRow from "./ListRow";
+import RowGroup from "./RowGroup";
+import Section from "./Section";
+
+/**
+ * The related records of a detail screen. When there are none it shows a row that adds one if it
+ * has an `emptyHint`, and nothing otherwise. `children` go below the rows.
+ */
+export default function RecordSection({
+  title,
+  query,
+  renderRow,
+  addLabel,
+  emptyHint,
+  onAdd,
+  children,
+}) {
+  const { t } = useTranslation();
+  const isEmpty = query.items.length === 0;
+  if (isEmpty && !query.error && (query.isLoading || !emptyHint || !onAdd)) return null;
+
+  const errorKey = query.error?.code === "network_error" ? "offlineTitle" : "errorTitle";
+  return (
+    <Section
+      title={title}
+      actionLabel={t("common.add")}
+      actionAccessibilityLabel={addLabel}
+      onAction={!isEmpty || query.error ? onAdd : undefined}
+    >
+      {query.error ? (
+        <RowGroup>
+          <ListRow
+            icon="refresh-outline"
+            tone="neutral"
+            title={t(`common.states.${errorKey}`)}
+            subtitle={t("common.retry")}
+            onPress={query.refresh}
+          />
+        </RowGroup>
+      ) : (
+        <ExpandableRows
+          query={query}
+          renderRow={renderRow}
+          emptyRow={
+            <ListRow hasChevron icon="add" title={addLabel} subtitle={emptyHint} onPress={onAdd} />
+          }
+        />
+      )}
+      {children}
+    </Section>
+  );
+}

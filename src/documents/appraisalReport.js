@@ -1,0 +1,101 @@
+import { colors } from "../styles/theme";
+import { formatPricePerM2, getAreaField, getMeanPricePerM2 } from "../utils/appraisals";
+import { joinParts } from "../utils/text";
+import { html } from "./html";
+import { renderDocument, renderTable } from "./layout";
+
+const styles = `
+  .bar { width: 80pt; height: 5pt; margin-top: 5pt; border-radius: 3pt; background: ${colors.divider}; }
+  .bar div { height: 100%; border-radius: 3pt; background: ${colors.primary}; }
+  .signature {
+    width: 200pt; margin: 54pt 0 0 auto; padding-top: 4pt; text-align: center; break-inside: avoid;
+    border-top: 0.5pt solid ${colors.text};
+  }
+`;
+
+/** The factors of the suggested value, as `{label, value}` lines. `text` is `{t, ...formatters}`. */
+export function describeCalculation(appraisal, property, text) {
+  const { t, formatMoney, formatNumber, formatPercentage } = text;
+  const { comparables, currency, areaM2, adjustmentPct } = appraisal;
+  return [
+    {
+      label: t("appraisals.meanPrice"),
+      value: formatPricePerM2(getMeanPricePerM2(comparables), currency, formatMoney),
+    },
+    { label: t(`appraisals.areas.${getAreaField(property)}`), value: `${formatNumber(areaM2)} m²` },
+    {
+      label: t("appraisals.fields.adjustment"),
+      value: `${adjustmentPct > 0 ? "+" : ""}${formatPercentage(adjustmentPct)}`,
+    },
+  ];
+}
+
+function renderComparables({ comparables, currency }, { t, formatMoney, formatNumber }) {
+  const maxRatio = Math.max(...comparables.map(({ price, m2 }) => price / m2));
+  const columns = [
+    { label: t("appraisals.fields.address") },
+    { label: t("appraisals.fields.price"), isNumber: true },
+    { label: t("appraisals.report.area"), isNumber: true },
+    { label: t("appraisals.report.ratio"), isNumber: true },
+    { label: "" },
+  ];
+  const rows = comparables.map(({ address, price, m2, isClosingPrice }, index) => [
+    html`${address ?? t("appraisals.comparableNumber", { number: index + 1 })}
+    ${isClosingPrice && html`<div class="muted">${t("appraisals.closingPrice")}</div>`}`,
+    formatMoney(price, currency),
+    `${formatNumber(m2)} m²`,
+    formatPricePerM2(price / m2, currency, formatMoney),
+    html`<div class="bar"><div style="width: ${(100 * price) / m2 / maxRatio}%"></div></div>`,
+  ]);
+  return renderTable(columns, rows);
+}
+
+function describeProperty(property, { t }) {
+  return joinParts([
+    t(`properties.typeAndOperation.${property.operation}`, {
+      type: t(`common.propertyTypes.${property.type}`),
+    }),
+    property.rooms && t("properties.roomCount", { value: property.rooms }),
+    property.owner && t("appraisals.report.owner", { name: property.owner.name }),
+  ]);
+}
+
+/** The report that the agency hands to the property's owner. */
+export function renderAppraisalReport({ appraisal, property, agency, apiUrl }, text) {
+  const { t, formatMoney, formatNumericDate } = text;
+  const value = formatMoney(appraisal.suggestedValue, appraisal.currency);
+  const factors = describeCalculation(appraisal, property, text);
+  const calculation = renderTable(
+    [{ label: t("appraisals.report.factor") }, { label: "", isNumber: true }],
+    factors.map((factor) => [factor.label, factor.value]),
+    [[t("appraisals.suggestedValue"), value]],
+  );
+
+  return renderDocument({
+    agency,
+    apiUrl,
+    styles,
+    title: t("appraisals.report.title"),
+    subtitle: joinParts([property.address, property.unitNumber, property.zone], ", "),
+    footer: t("appraisals.report.disclaimer"),
+    body: html`<p>${describeProperty(property, text)}</p>
+      <div class="panel">
+        ${t("appraisals.report.valueOn", { date: formatNumericDate(appraisal.date) })}
+        <div class="figure">${value}</div>
+      </div>
+      <h2>${t("appraisals.comparables")}</h2>
+      ${renderComparables(appraisal, text)}
+      <h2>${t("appraisals.report.calculation")}</h2>
+      <p>${t("appraisals.report.method")}</p>
+      ${calculation}
+      ${
+        appraisal.notes &&
+        html`<h2>${t("appraisals.fields.notes")}</h2>
+          <p class="multiline">${appraisal.notes}</p>`
+      }
+      <div class="signature">
+        ${appraisal.memberName}
+        <div class="muted">${agency.name}</div>
+      </div>`,
+  });
+}

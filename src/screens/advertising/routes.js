@@ -1,0 +1,3 @@
+import AdsScreen from "./AdsScreen";
+
+export default [{ name: "Ads", component: AdsScreen, permission: "sales" }];

@@ -1,0 +1,3 @@
+import CostsScreen from "./CostsScreen";
+
+export default [{ name: "Costs", component: CostsScreen }];

@@ -1,0 +1,85 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import SummaryPanel from "../../components/common/SummaryPanel";
+import AmountField from "../../components/forms/AmountField";
+import DateField from "../../components/forms/DateField";
+import FieldRow from "../../components/forms/FieldRow";
+import PercentageField from "../../components/forms/PercentageField";
+import useFormatters from "../../i18n/useFormatters";
+import { estimateCommission } from "../../utils/deals";
+
+/** The API holds an empty percentage as 0, and no currency for a missing deposit. */
+export function normalizeTerms(values) {
+  const terms = { ...values };
+  for (const name of ["buyerCommissionPct", "sellerCommissionPct"]) {
+    if (name in terms) terms[name] ??= 0;
+  }
+  if (terms.deposit == null) delete terms.depositCurrency;
+  return terms;
+}
+
+export function PriceField({ control, label }) {
+  return (
+    <AmountField required control={control} name="price" currencyName="currency" label={label} />
+  );
+}
+
+export function DepositFields({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AmountField
+        allowZero
+        control={control}
+        name="deposit"
+        currencyName="depositCurrency"
+        label={t("deals.fields.deposit")}
+      />
+      <DateField
+        control={control}
+        name="depositExpiresOn"
+        label={t("deals.fields.depositExpiresOn")}
+        hint={t("deals.fields.depositExpiresOnHint")}
+      />
+    </>
+  );
+}
+
+export function ClosingDateField({ control }) {
+  const { t } = useTranslation();
+  const { getToday } = useFormatters();
+  return (
+    <DateField
+      required
+      control={control}
+      name="closedOn"
+      label={t("deals.fields.closedOn")}
+      maximumDate={getToday()}
+    />
+  );
+}
+
+export function CommissionFields({ control, operation }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const values = useWatch({ control });
+  const value = formatMoney(estimateCommission(values), values.currency);
+  return (
+    <>
+      <FieldRow>
+        <PercentageField
+          control={control}
+          name="buyerCommissionPct"
+          label={t(`deals.commission.buyer.${operation}`)}
+        />
+        <PercentageField
+          control={control}
+          name="sellerCommissionPct"
+          label={t(`deals.commission.seller.${operation}`)}
+        />
+      </FieldRow>
+      <SummaryPanel lines={[{ label: t("deals.commission.title"), value, isTotal: true }]} />
+    </>
+  );
+}
