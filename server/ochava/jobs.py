@@ -8,8 +8,10 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from ochava.accounts.sessions import delete_expired_sessions
+from ochava.backups.snapshots import write_daily_backup
 from ochava.core.idempotency import delete_expired_responses
 from ochava.core.runtime import Runtime
+from ochava.imports.jobs import delete_expired_previews, fail_interrupted_imports
 from ochava.mail.delivery import deliver_due_mail
 from ochava.rentals.jobs import run_rental_jobs
 
@@ -19,6 +21,8 @@ HOURLY_JOBS: tuple[Callable[[Runtime], Awaitable[None]], ...] = (
     delete_expired_responses,
     delete_expired_sessions,
     run_rental_jobs,
+    delete_expired_previews,
+    write_daily_backup,
 )
 
 logger = logging.getLogger(__name__)
@@ -34,6 +38,7 @@ async def run_hourly_jobs(runtime: Runtime) -> None:
 
 @asynccontextmanager
 async def schedule_jobs(runtime: Runtime) -> AsyncIterator[None]:
+    await fail_interrupted_imports(runtime)
     await run_hourly_jobs(runtime)
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     # On the hour, because every agency's day starts on one.

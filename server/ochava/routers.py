@@ -14,7 +14,9 @@ import ochava.costs.router
 import ochava.deals.router
 import ochava.events
 import ochava.expenses.router
+import ochava.exports.router
 import ochava.geocoding.router
+import ochava.imports.router
 import ochava.interests.router
 import ochava.mail.router
 import ochava.matching.router
@@ -51,6 +53,9 @@ ROUTERS = (
     ochava.events.router,
     ochava.expenses.router.router,
     ochava.geocoding.router.router,
+    ochava.exports.router.router,
+    ochava.imports.router.router,
+    ochava.imports.router.upload_router,
     ochava.interests.router.router,
     ochava.mail.router.router,
     ochava.matching.router.router,

@@ -1,6 +1,7 @@
 import uvicorn
 
 from ochava.app import create_app
+from ochava.backups.snapshots import write_pre_migration_backup
 from ochava.core.engine import create_file_engine
 from ochava.core.runtime import MailTransport
 from ochava.migrations.runner import migrate_database
@@ -13,6 +14,7 @@ def serve_app(
     settings: Settings, *, host: str, port: int, mail_transport: MailTransport | None
 ) -> None:
     engine = create_file_engine(settings.database_path)
+    write_pre_migration_backup(settings, engine)
     migrate_database(engine)
     uvicorn.run(
         create_app(settings, engine, mail_transport=mail_transport),

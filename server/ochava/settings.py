@@ -15,6 +15,7 @@ class Settings(BaseSettings):
     data_dir: Path = Path("ochava-data")
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)
     hourly_registration_limit: int = Field(default=120, ge=1)
+    backup_retention_count: int = Field(default=14, ge=1)
 
     smtp_host: str | None = None
     smtp_port: int = 587
@@ -43,6 +44,10 @@ class Settings(BaseSettings):
     @property
     def photo_directory(self) -> Path:
         return self.data_dir / "photos"
+
+    @property
+    def backup_directory(self) -> Path:
+        return self.data_dir / "backups"
 
     @property
     def signing_key_path(self) -> Path:

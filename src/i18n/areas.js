@@ -8,6 +8,7 @@ export const areas = {
   deals: { es: require("./es/deals.json"), en: require("./en/deals.json") },
   signboards: { es: require("./es/signboards.json"), en: require("./en/signboards.json") },
   clients: { es: require("./es/clients.json"), en: require("./en/clients.json") },
+  imports: { es: require("./es/imports.json"), en: require("./en/imports.json") },
   more: { es: require("./es/more.json"), en: require("./en/more.json") },
   navigation: { es: require("./es/navigation.json"), en: require("./en/navigation.json") },
   news: { es: require("./es/news.json"), en: require("./en/news.json") },

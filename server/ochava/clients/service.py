@@ -44,15 +44,20 @@ def record_stage(
     )
 
 
-def create_client(context: AgencyContext, body: ClientCreate) -> Client:
-    context.validate_reference(Member, body.agent_id, field="agentId")
+def insert_client(context: AgencyContext, body: ClientCreate) -> Client:
+    """Store a client without interests. The caller has validated `agent_id`."""
     at = context.resolve_event_time(body.at)
     client = Client(**body.model_dump(exclude={"interests", "at"}), created_at=at)
     client.agent_id = body.agent_id or context.member_id
     prepare_client(context, client)
     context.add(client)
     record_stage(context, client, None, at)
+    return client
 
+
+def create_client(context: AgencyContext, body: ClientCreate) -> Client:
+    context.validate_reference(Member, body.agent_id, field="agentId")
+    client = insert_client(context, body)
     interests = [
         insert_interest(context, client.id, interest, field_prefix=f"interests.{index}.")
         for index, interest in enumerate(body.interests)

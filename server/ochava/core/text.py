@@ -3,6 +3,8 @@ import unicodedata
 
 def fold_text(text: str) -> str:
     """Return `text` in lower case, without accents and with single spaces, for comparison."""
+    if text.isascii():
+        return " ".join(text.lower().split())
     decomposed = unicodedata.normalize("NFKD", text).casefold()
     letters = (character for character in decomposed if not unicodedata.combining(character))
     return " ".join("".join(letters).split())

@@ -3,7 +3,7 @@ from alembic.config import Config
 from sqlalchemy import Engine
 
 
-def build_alembic_config(engine: Engine) -> Config:
+def build_alembic_config(engine: Engine | None) -> Config:
     config = Config(attributes={"engine": engine})
     config.set_main_option("script_location", "ochava:migrations")
     return config

@@ -8,6 +8,7 @@ from ochava.core.permissions import Permission
 
 
 class NewsKind(StrEnum):
+    IMPORT_COMPLETED = "importCompleted"
     NEW_PROPERTY = "newProperty"
     PRICE_CHANGE = "priceChange"
     NEW_MATCH = "newMatch"
@@ -17,6 +18,7 @@ class NewsKind(StrEnum):
 
 
 class NewsRefType(StrEnum):
+    IMPORT = "import"
     PROPERTY = "property"
     CLIENT = "client"
     LEASE = "lease"

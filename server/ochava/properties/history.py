@@ -1,15 +1,20 @@
 """Records status and price changes for reports, the timeline and the news."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
 
+from sqlalchemy import func, insert, literal, select
+
+from ochava.core.columns import TimestampColumn
 from ochava.core.context import AgencyContext
 from ochava.core.money import Currency
+from ochava.core.permissions import Permission
 from ochava.news.models import NewsKind, NewsRefType
 from ochava.news.service import publish_news
 from ochava.properties.enums import PropertyStatus
 from ochava.properties.models import Property, PropertyPriceChange, PropertyStatusChange
-from ochava.timeline.models import TimelineKind
+from ochava.timeline.models import TimelineEvent, TimelineKind
 from ochava.timeline.service import record_event
 
 
@@ -32,6 +37,29 @@ def record_status(
         at=at,
         details={"previousStatus": previous_status, "status": record.status},
     )
+
+
+def record_initial_statuses(context: AgencyContext, property_ids: Sequence[str]) -> None:
+    """`record_status` for many new properties, in two statements."""
+    shared_values = {
+        "id": func.generate_id(),
+        "agency_id": Property.agency_id,
+        "created_at": literal(context.now, TimestampColumn()),
+        "property_id": Property.id,
+        "at": Property.created_at,
+        "member_id": literal(context.member_id),
+    }
+    event_values = {
+        "kind": literal(TimelineKind.PROPERTY_CREATED.value),
+        "permission": literal(Permission.RECORDS.value),
+        "details": func.json_object("previousStatus", None, "status", Property.status),
+    }
+    for model, values in (
+        (PropertyStatusChange, {**shared_values, "status": Property.status}),
+        (TimelineEvent, {**shared_values, **event_values}),
+    ):
+        rows = select(*values.values()).where(Property.id.in_(property_ids))
+        context.session.connection().execute(insert(model).from_select(list(values), rows))
 
 
 def record_creation(context: AgencyContext, record: Property) -> None:

@@ -127,6 +127,55 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "import_jobs",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "resource_type",
+            sa.Enum("properties", "clients", name="resourcetype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("dry_run", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running", "completed", "failed", name="importstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_code", sa.String(), nullable=True),
+        sa.Column("finished_at", sa.DateTime(), nullable=True),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("valid_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("appraisal_count", sa.Integer(), nullable=False),
+        sa.Column("without_location_count", sa.Integer(), nullable=False),
+        sa.Column("owner_count", sa.Integer(), nullable=False),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("sheet_name", sa.String(), nullable=True),
+        sa.Column("sheet_names", sa.JSON(), nullable=False),
+        sa.Column("columns", sa.JSON(), nullable=False),
+        sa.Column("column_mapping", sa.JSON(), nullable=False),
+        sa.Column("preview_rows", sa.JSON(), nullable=False),
+        sa.Column("warnings", sa.JSON(), nullable=False),
+        sa.Column("row_errors", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_import_jobs_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_import_jobs")),
+        sa.UniqueConstraint("id", name=op.f("uq_import_jobs_id")),
+    )
+    op.create_index(
+        op.f("ix_import_jobs_agency_id_dry_run"),
+        "import_jobs",
+        ["agency_id", "dry_run"],
+        unique=False,
+    )
+    op.create_table(
         "index_values",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -183,6 +232,7 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
+                "importCompleted",
                 "newProperty",
                 "priceChange",
                 "newMatch",
@@ -198,7 +248,13 @@ def upgrade() -> None:
         sa.Column(
             "ref_type",
             sa.Enum(
-                "property", "client", "lease", name="newsreftype", native_enum=False, length=32
+                "import",
+                "property",
+                "client",
+                "lease",
+                name="newsreftype",
+                native_enum=False,
+                length=32,
             ),
             nullable=False,
         ),
@@ -1123,6 +1179,48 @@ def upgrade() -> None:
         op.f("ix_deals_agency_id_stage_stage_changed_at"),
         "deals",
         ["agency_id", "stage", "stage_changed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "imported_rows",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("fingerprint", sa.String(), nullable=True),
+        sa.Column("property_id", sa.String(), nullable=True),
+        sa.Column("client_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "client_id"],
+            ["clients.agency_id", "clients.id"],
+            name=op.f("fk_imported_rows_agency_id_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_imported_rows_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_imported_rows_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_imported_rows")),
+    )
+    op.create_index(
+        op.f("ix_imported_rows_agency_id_client_id"),
+        "imported_rows",
+        ["agency_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_imported_rows_agency_id_fingerprint"),
+        "imported_rows",
+        ["agency_id", "fingerprint"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_imported_rows_agency_id_property_id"),
+        "imported_rows",
+        ["agency_id", "property_id"],
         unique=False,
     )
     op.create_table(

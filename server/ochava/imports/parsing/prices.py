@@ -1,0 +1,148 @@
+"""Reads amounts and decides their currency."""
+
+import re
+from decimal import Decimal
+
+from ochava.core.amounts import parse_amount, parse_currency
+from ochava.core.money import Currency, round_amount
+from ochava.core.text import fold_text
+from ochava.imports.headers import find_header_currency
+from ochava.imports.parsing.row import ParsingContext, Row, RowError
+from ochava.properties.enums import Operation
+
+CURRENCY_FIELDS = {
+    "salePrice": ("saleCurrency", "currency"),
+    "rentPrice": ("rentCurrency", "currency"),
+    "buildingFee": ("buildingFeeCurrency",),
+    "alternatePrice": (),
+}
+FEE_WORDS = r"(?:expensas?|exp|gastos? comun(?:es)?|gastos|g\.? ?c|ggcc|maintenance)\.?"
+# Words around an amount that do not change it.
+QUALIFIER_PATTERN = re.compile(
+    r"(?:/ ?|\b(?:por|al|x|per) )(?:mes|month|mo)\b|\b(?:mensual(?:es)?|monthly|negociables?"
+    r"|conversables?|precio|valor|aprox(?:imad[oa]s?)?|iva incluido)\b\.?|:"
+)
+SURCHARGE_PATTERN = re.compile(rf"(?:\+|\bmas\b) ?(?:iva|(?P<fee>[^+]*\b{FEE_WORDS}[^+]*))$")
+FEE_LABEL_PATTERN = re.compile(rf"\b(?:de )?{FEE_WORDS}(?![a-z])")
+STARTING_PRICE_PATTERN = re.compile(r"^(?:desde|a partir de|from)\b")
+NO_PRICE_PATTERN = re.compile(
+    r"(?:a |bajo |por )?(?:consult\w*|convenir|confirmar|definir|tasar)|sin|(?:price )?on request"
+)
+MONTHLY_PERIODS = ("mensual", "mes", "monthly", "month", "total")
+LOCAL_SIGN_PATTERN = re.compile(r"\$ ?[\d.,\s-]+|[\d.,\s]+\$")
+# A spreadsheet's arithmetic leaves long fractions; a person's typing does not.
+COMPUTED_DECIMAL_PLACES = 5
+
+
+def read_declared_currency(context: ParsingContext, row: Row, field: str) -> Currency | None:
+    """Return the currency that the header of `field` or the row's currency column gives."""
+    local_currency = context.caller.local_currency
+    header_marker = find_header_currency(context.headers_by_field.get(field, ""))
+    currency_fields = CURRENCY_FIELDS.get(field, ("currency",))
+    currency_field = next(filter(row.get, currency_fields), None)
+    # A bare "$" in a header only says that the column holds money.
+    if currency_field and header_marker in ("", "$"):
+        source_field, text = currency_field, row.get(currency_field)
+    else:
+        source_field, text = field, header_marker
+    try:
+        return parse_currency(text, local_currency)
+    except ValueError as error:
+        raise RowError(source_field, code="import_unknown_currency", message=str(error)) from error
+
+
+def read_amount(
+    context: ParsingContext, row: Row, field: str, text: str
+) -> tuple[Decimal, Currency | None] | None:
+    """Return None for no amount, which portals also write as 0."""
+    text = QUALIFIER_PATTERN.sub(" ", text).strip()
+    if NO_PRICE_PATTERN.fullmatch(text):
+        return None
+    try:
+        parsed = parse_amount(text, context.caller.local_currency)
+    except ValueError as error:
+        message = f"{row.get(field)[:100]!r} is not one amount in a known currency."
+        raise RowError(field, code="import_invalid_amount", message=message) from error
+    if parsed is None or parsed.amount == 0:
+        return None
+
+    declared_currency = read_declared_currency(context, row, field)
+    if declared_currency and (parsed.currency is None or LOCAL_SIGN_PATTERN.fullmatch(text)):
+        return parsed.amount, declared_currency
+    has_header_currency = find_header_currency(context.headers_by_field.get(field, ""))
+    if declared_currency not in (None, parsed.currency) and not has_header_currency:
+        raise RowError(
+            field,
+            code="import_currency_conflict",
+            message=f"The amount is in {parsed.currency}, but the row says {declared_currency}.",
+        )
+    return parsed.amount, parsed.currency
+
+
+def choose_default_currency(
+    context: ParsingContext, row: Row, field: str, operation: Operation
+) -> Currency:
+    if context.defaults.currency:
+        return context.defaults.currency
+    if "currency" in context.headers_by_field:
+        raise RowError(
+            "currency",
+            code="import_currency_required",
+            message="The row has an amount without a currency, and defaults.currency is not set.",
+        )
+    row.warn(field, code="import_currency_assumed")
+    agency = context.agency
+    is_sale = operation is Operation.SALE
+    return agency.default_sale_currency if is_sale else agency.default_rent_currency
+
+
+def round_computed_amount(amount: Decimal, currency: Currency) -> Decimal:
+    is_computed = -int(amount.as_tuple().exponent) >= COMPUTED_DECIMAL_PLACES
+    return round_amount(amount, currency) if is_computed and amount.adjusted() < 15 else amount
+
+
+def read_price_cell(
+    context: ParsingContext, row: Row, field: str
+) -> tuple[Decimal, Currency | None] | None:
+    if not row.get(field):
+        return None
+    text = SURCHARGE_PATTERN.sub("", fold_text(row.get(field)[:200]))
+    return read_amount(context, row, field, STARTING_PRICE_PATTERN.sub("", text))
+
+
+def read_price(
+    context: ParsingContext, row: Row, operation: Operation
+) -> tuple[str, Decimal | None, Currency | None]:
+    """Return the field that holds the price of `operation`, the price and its currency."""
+    operation_field = "salePrice" if operation is Operation.SALE else "rentPrice"
+    for field in (operation_field, "price", "alternatePrice"):
+        if (price := read_price_cell(context, row, field)) is None:
+            continue
+        if STARTING_PRICE_PATTERN.match(fold_text(row.get(field))):
+            row.warn(field, code="import_starting_price")
+        period = fold_text(row.get("pricePeriod"))
+        if operation is Operation.RENT and period and period not in MONTHLY_PERIODS:
+            row.warn("pricePeriod", code="import_price_not_monthly")
+        currency = price[1] or choose_default_currency(context, row, field, operation)
+        return field, round_computed_amount(price[0], currency), currency
+    return "price", None, None
+
+
+def read_building_fee(
+    context: ParsingContext, row: Row, price_field: str
+) -> tuple[Decimal | None, Currency | None]:
+    """Read the fee's own column, or else the "+ $ 80.000 expensas" of the price."""
+    source_field, text = "buildingFee", fold_text(row.get("buildingFee")[:200])
+    if not text and (surcharge := SURCHARGE_PATTERN.search(fold_text(row.get(price_field)[:200]))):
+        source_field, text = price_field, surcharge["fee"] or ""
+    if not re.search(r"\d", text):
+        return None, None
+    try:
+        fee = read_amount(context, row, "buildingFee", FEE_LABEL_PATTERN.sub("", text).lstrip("+"))
+    except RowError:
+        row.warn_unreadable(source_field)
+        return None, None
+    if fee is None:
+        return None, None
+    currency = fee[1] or context.caller.local_currency
+    return round_computed_amount(fee[0], currency), currency
