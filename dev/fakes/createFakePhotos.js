@@ -27,6 +27,7 @@ export function createFakePhotos() {
     pickLogo: pickPhoto,
     takeWithCamera: pickPhoto,
     createUploadPart: async (uri) => decodeDataUri(uri),
+    readStoredBase64: async (url) => (url.startsWith("data:") ? url.split(",")[1] : null),
     deleteFile: async (uri) => void photos.deletedUris.push(uri),
     clearCache: async () => void (photos.cacheClearCount += 1),
   };

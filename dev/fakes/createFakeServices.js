@@ -49,6 +49,7 @@ export function createFakeServices({ apiUrl, ...overrides } = {}) {
       sharePdf: recordCalls("sharePdf"),
       createPdf: recordCalls("createPdf", "file:///cache/document.pdf"),
     },
+    mail: { isAvailable: async () => true, openDraft: recordCalls("openDraft", true) },
     haptics: {
       notifySuccess: recordCalls("notifySuccess"),
       notifyError: recordCalls("notifyError"),

@@ -3,7 +3,7 @@ async function findRecord(app, url) {
   return items[0];
 }
 
-const pressText = (app, text) => app.page.getByText(text).last().click();
+const openOverdueItem = (app) => app.page.getByText("Martín Sosa").first().click();
 
 export default [
   { name: "day", open: (app) => app.navigate("Agenda") },
@@ -16,11 +16,11 @@ export default [
   },
   { name: "empty", role: "newAdmin", open: (app) => app.navigate("Agenda") },
   { name: "overdue", open: (app) => app.navigate("Overdue") },
-  { name: "item-sheet", open: (app) => pressText(app, "Martín Sosa") },
+  { name: "item-sheet", open: openOverdueItem },
   {
     name: "reschedule",
     async open(app) {
-      await pressText(app, "Martín Sosa");
+      await openOverdueItem(app);
       await app.pressTranslated("agenda.actions.reschedule");
     },
   },

@@ -12,6 +12,8 @@ export const areas = {
   more: { es: require("./es/more.json"), en: require("./en/more.json") },
   navigation: { es: require("./es/navigation.json"), en: require("./en/navigation.json") },
   news: { es: require("./es/news.json"), en: require("./en/news.json") },
+  ownerReport: { es: require("./es/ownerReport.json"), en: require("./en/ownerReport.json") },
+  sheets: { es: require("./es/sheets.json"), en: require("./en/sheets.json") },
   timeline: { es: require("./es/timeline.json"), en: require("./en/timeline.json") },
   today: { es: require("./es/today.json"), en: require("./en/today.json") },
   rentals: { es: require("./es/rentals.json"), en: require("./en/rentals.json") },

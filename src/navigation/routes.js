@@ -8,6 +8,7 @@ import authRoutes from "../screens/auth/routes";
 import callRoutes from "../screens/calls/routes";
 import clientRoutes from "../screens/clients/routes";
 import newsRoutes from "../screens/news/routes";
+import ownerReportRoutes from "../screens/ownerReport/routes";
 import propertyRoutes from "../screens/properties/routes";
 import settingsRoutes from "../screens/settings/routes";
 import unsentChangesRoutes from "../screens/unsentChanges/routes";
@@ -27,6 +28,7 @@ export const signedInRoutes = [
   ...costRoutes,
   ...dealRoutes,
   ...newsRoutes,
+  ...ownerReportRoutes,
   ...propertyRoutes,
   ...settingsRoutes,
   ...signboardRoutes,

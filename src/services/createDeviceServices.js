@@ -7,6 +7,7 @@ import { contacts } from "./contacts";
 import DatePicker from "./DatePicker";
 import { haptics } from "./haptics";
 import { links } from "./links";
+import { mail } from "./mail";
 import { network } from "./network";
 import { photos } from "./photos";
 import { printing } from "./printing";
@@ -31,6 +32,7 @@ export function createDeviceServices() {
     clipboard,
     sharing,
     printing,
+    mail,
     reminders,
     haptics,
     datePicker: { Picker: DatePicker },

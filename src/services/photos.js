@@ -81,6 +81,13 @@ export const photos = {
     return { uri: file.uri, name: file.name, type };
   },
 
+  /** Reads a queued photo, or the server path `url` if it has been displayed. Otherwise null. */
+  async readStoredBase64(url) {
+    if (!url.startsWith("/")) return getPhotoFile(url).base64();
+    const cachePath = await Image.getCachePathAsync(url);
+    return cachePath && new File(`file://${cachePath}`).base64();
+  },
+
   async deleteFile(uri) {
     const file = getPhotoFile(uri);
     if (file.exists) file.delete();

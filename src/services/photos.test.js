@@ -7,7 +7,11 @@ import { photos } from "./photos";
 
 jest.mock("expo-file-system", () => require("../../tests/support/fileSystemMock"));
 jest.mock("expo-image", () => ({
-  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+  Image: {
+    clearDiskCache: jest.fn(),
+    clearMemoryCache: jest.fn(),
+    getCachePathAsync: async (key) => (key === "/photos/seen" ? "/cache/images/1" : null),
+  },
 }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -108,4 +112,13 @@ test("clears the image caches in memory and on disk", async () => {
 
   expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
   expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ["/photos/seen", "anBlZw=="],
+  ["/photos/unseen", null],
+])("reads %s from the image cache as %s", async (url, expected) => {
+  fileContents.set("file:///cache/images/1", "jpeg");
+
+  await expect(photos.readStoredBase64(url)).resolves.toBe(expected);
 });

@@ -29,6 +29,10 @@ export class File extends Directory {
     fileContents.set(this.uri, content);
   }
 
+  async base64() {
+    return btoa(fileContents.get(this.uri));
+  }
+
   delete() {
     if (!fileContents.delete(this.uri)) throw new Error(`File does not exist: ${this.uri}`);
   }

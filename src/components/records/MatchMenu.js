@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDismissMatch } from "../../api/matches";
+import { useRecordSheetDelivery } from "../../api/sheets";
 import { useLocale } from "../../i18n/LocaleContext";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { useServices } from "../../services/ServicesContext";
@@ -26,7 +27,11 @@ export default function MatchMenu({ match }) {
   });
   const whatsAppUrl =
     isOpen && client.phones.map((phone) => buildWhatsAppUrl(phone, country, message)).find(Boolean);
-  const [openUrl] = useAction(links.openUrl);
+  const recordDelivery = useRecordSheetDelivery();
+  const [sendOffer] = useAction(async () => {
+    await links.openUrl(whatsAppUrl);
+    await recordDelivery({ property, client, channel: "whatsApp" });
+  });
   const [dismissMatch] = useAction(useDismissMatch(), {
     confirmation: {
       title: t("properties.matches.dismissTitle"),
@@ -57,7 +62,7 @@ export default function MatchMenu({ match }) {
           whatsAppUrl && {
             icon: "logo-whatsapp",
             label: t("properties.matches.offer"),
-            onPress: () => openUrl(whatsAppUrl),
+            onPress: sendOffer,
           },
           {
             icon: "person-outline",

@@ -1,7 +1,7 @@
 import { joinParts } from "../../utils/text";
 
 /** The side of an entry that the timeline of `subject` does not already name. */
-export function getCounterpart({ clientName, propertyAddress }, subject) {
+function getCounterpart({ clientName, propertyAddress }, subject) {
   return subject === "client" ? propertyAddress : clientName;
 }
 
@@ -24,5 +24,13 @@ export function describeVisit(entry, { t, subject }) {
     title: name ? t(titleKey, { name }) : t("agenda.types.visit"),
     detail: joinParts([outcome && t(`agenda.outcomes.${outcome}`), feedback]),
     recordType: "agendaItem",
+  };
+}
+
+export function describeSheetDelivery(entry, { t, subject }) {
+  return {
+    icon: "paper-plane-outline",
+    title: t(`sheets.channels.${entry.details.channel}`),
+    detail: getCounterpart(entry, subject),
   };
 }

@@ -1,4 +1,4 @@
-import { describeCall, describeVisit } from "./describeActivity";
+import { describeCall, describeSheetDelivery, describeVisit } from "./describeActivity";
 import { describePriceChange } from "./describePriceChange";
 import { describeAppraisal, describeDealStage, describeSignMove } from "./describeSalesEvents";
 
@@ -13,6 +13,8 @@ const TIMELINE_KINDS = {
   call: describeCall,
 
   visit: describeVisit,
+
+  sheetSent: describeSheetDelivery,
 
   appraisal: describeAppraisal,
 

@@ -45,6 +45,7 @@ export default function AgendaItemFields({ control, original }) {
       <ChipsField
         control={control}
         name="type"
+        wrap={false}
         options={buildOptions(t, "agenda.types", AGENDA_TYPES)}
       />
       <DateField required control={control} name="date" label={t("agenda.fields.date")} />

@@ -35,7 +35,7 @@ export default function AgendaRow({ item, actions, showsDate = false }) {
         showsDate && capitalizeText(formatDay(item.start)),
         item.done && item.outcome && t(`agenda.outcomes.${item.outcome}`),
         formatLocation(item),
-        item.memberId !== member?.id && item.memberName,
+        item.memberId !== member?.id && item.memberName?.split(" ")[0],
       ])}
       onPress={() => actions.openItem(item)}
       action={

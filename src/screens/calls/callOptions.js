@@ -1,4 +1,4 @@
-export const CALL_DIRECTIONS = ["out", "in"];
+export const CALL_DIRECTIONS = ["in", "out"];
 
 const RESULT_PRESETS = ["interested", "wantsVisit", "askedForDetails", "noAnswer", "notInterested"];
 

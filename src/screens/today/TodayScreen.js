@@ -5,6 +5,7 @@ import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import ExpiringReservationsSection from "../deals/ExpiringReservationsSection";
+import FailedMailSection from "../sheets/FailedMailSection";
 import AgendaSections from "./AgendaSections";
 import FirstRunPrompt from "./FirstRunPrompt";
 import FirstStepsSection from "./FirstStepsSection";
@@ -34,6 +35,7 @@ export default function TodayScreen() {
           {(today) => (
             <>
               {isFirstRun ? <FirstRunPrompt /> : <TodayStats counts={{ ...today, ...agenda }} />}
+              <FailedMailSection today={today} />
               <AgendaSections agenda={agenda} isFirstRun={isFirstRun} />
               <ExpiringReservationsSection today={today} />
               <FirstStepsSection today={today} />

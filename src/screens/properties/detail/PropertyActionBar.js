@@ -1,22 +1,22 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import ActionBar from "../../../components/common/ActionBar";
 import Button from "../../../components/common/Button";
-import useAction from "../../../components/modals/useAction";
-import usePropertyText from "../../../components/records/usePropertyText";
-import { useServices } from "../../../services/ServicesContext";
+import SendSheetMenu from "../../sheets/SendSheetMenu";
 import ChangeStatusButton from "./ChangeStatusButton";
 
 export default function PropertyActionBar({ property }) {
   const { t } = useTranslation();
-  const { sharing } = useServices();
-  const { formatListing } = usePropertyText();
-  const [shareListing] = useAction(() => sharing.shareText(formatListing(property)));
+  const [isSending, setIsSending] = useState(false);
 
   return (
-    <ActionBar>
-      <ChangeStatusButton property={property} />
-      <Button icon="share-outline" title={t("properties.detail.share")} onPress={shareListing} />
-    </ActionBar>
+    <>
+      <ActionBar>
+        <ChangeStatusButton property={property} />
+        <Button icon="share-outline" title={t("sheets.send")} onPress={() => setIsSending(true)} />
+      </ActionBar>
+      {isSending && <SendSheetMenu property={property} onClose={() => setIsSending(false)} />}
+    </>
   );
 }

@@ -1,0 +1,3 @@
+import OwnerReportScreen from "./OwnerReportScreen";
+
+export default [{ name: "OwnerReport", component: OwnerReportScreen, permission: "sales" }];
