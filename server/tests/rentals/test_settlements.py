@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import get_error, get_field_errors
+from tests.support.records import create_client
 from tests.support.rentals import (
     add_line,
     create_charge,
