@@ -2,6 +2,7 @@ from functools import partial
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from sqlalchemy import Engine
 
 from ochava.accounts.sessions import authenticate_member
@@ -15,6 +16,7 @@ from ochava.geocoding.address_tables import open_address_database
 from ochava.jobs import schedule_jobs
 from ochava.routers import ROUTERS
 from ochava.settings import Settings
+from ochava.website.pages.rendering import STATIC_DIRECTORY
 
 
 async def get_health() -> dict[str, str]:
@@ -38,6 +40,7 @@ def create_api() -> FastAPI:
     app.add_api_route("/health", get_health)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app
 
 

@@ -31,10 +31,14 @@ import ochava.rentals.payments.router
 import ochava.rentals.settlements.models
 import ochava.rentals.settlements.router
 import ochava.search.router
+import ochava.sharing.router
 import ochava.sheets.router
 import ochava.signboards.router
 import ochava.timeline.router
 import ochava.today.router
+import ochava.website.feed_router
+import ochava.website.pages.router
+import ochava.website.router
 
 ROUTERS = (
     ochava.accounts.auth_router.router,
@@ -74,4 +78,9 @@ ROUTERS = (
     ochava.search.router.router,
     ochava.timeline.router.router,
     ochava.today.router.router,
+    ochava.sharing.router.router,
+    ochava.website.feed_router.router,
+    ochava.website.pages.router.router,
+    ochava.website.router.link_router,
+    ochava.website.router.router,
 )

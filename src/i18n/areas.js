@@ -14,6 +14,8 @@ export const areas = {
   news: { es: require("./es/news.json"), en: require("./en/news.json") },
   ownerReport: { es: require("./es/ownerReport.json"), en: require("./en/ownerReport.json") },
   sheets: { es: require("./es/sheets.json"), en: require("./en/sheets.json") },
+  sharing: { es: require("./es/sharing.json"), en: require("./en/sharing.json") },
+  website: { es: require("./es/website.json"), en: require("./en/website.json") },
   timeline: { es: require("./es/timeline.json"), en: require("./en/timeline.json") },
   today: { es: require("./es/today.json"), en: require("./en/today.json") },
   rentals: { es: require("./es/rentals.json"), en: require("./en/rentals.json") },

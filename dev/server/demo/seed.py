@@ -3,7 +3,17 @@
 from fastapi.testclient import TestClient
 from sqlalchemy import Engine
 
-from dev.server.demo import agenda, clients, expenses, properties, rentals, sales, staff
+from dev.server.demo import (
+    agenda,
+    clients,
+    expenses,
+    partners,
+    properties,
+    rentals,
+    sales,
+    staff,
+    website,
+)
 from dev.server.demo.client import DemoAgency, DemoClock
 from ochava.app import create_app
 from ochava.settings import Settings
@@ -19,6 +29,8 @@ STEPS = (
     agenda.seed_agenda,
     expenses.seed_expenses,
     properties.seed_latest_listings,
+    partners.seed_partners,
+    website.seed_website,
 )
 
 

@@ -7,6 +7,7 @@ from ochava.core.context import AgencyContext, apply_changes
 from ochava.core.database import run_after_commit
 from ochava.core.errors import FieldError
 from ochava.properties.photo_files import PhotoFiles
+from ochava.sharing.notifications import mark_partners_changed
 
 
 def update_agency(context: AgencyContext, body: AgencyUpdate) -> Agency:
@@ -20,6 +21,7 @@ def update_agency(context: AgencyContext, body: AgencyUpdate) -> Agency:
             code="default_currency_disabled",
             message="enabledCurrencies must include every default currency.",
         )
+    mark_partners_changed(context, "partnerships")
     return agency
 
 
@@ -29,4 +31,5 @@ def replace_logo(context: AgencyContext, file_key: str | None, photo_directory: 
         previous_files = PhotoFiles(photo_directory, agency.id, agency.logo_file_key)
         run_after_commit(context.session, previous_files.delete)
     agency.logo_file_key = file_key
+    mark_partners_changed(context, "partnerships")
     return agency

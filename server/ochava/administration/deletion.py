@@ -21,12 +21,14 @@ from ochava.core.errors import ConflictError, FieldError
 from ochava.core.models import Base
 from ochava.core.text import fold_text
 from ochava.mail.models import MailMessage
+from ochava.sharing.partnerships import revoke_all_partnerships
 
 DELETED_MEMBER_NAME = "—"
 
 
 def delete_agency(context: AgencyContext, photo_directory: Path) -> None:
     session = context.session
+    revoke_all_partnerships(context)
     # Rows of one table may reference each other.
     session.connection().exec_driver_sql("PRAGMA defer_foreign_keys = ON")
     for table in reversed(Base.metadata.sorted_tables):

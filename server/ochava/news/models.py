@@ -12,6 +12,10 @@ class NewsKind(StrEnum):
     NEW_PROPERTY = "newProperty"
     PRICE_CHANGE = "priceChange"
     NEW_MATCH = "newMatch"
+    INQUIRY = "inquiry"
+    SHARE_RECEIVED = "shareReceived"
+    PARTNERSHIP_REQUEST = "partnershipRequest"
+    PARTNERSHIP_ACCEPTED = "partnershipAccepted"
     RENT_DUE = "rentDue"
     LEASE_ENDING = "leaseEnding"
     RENT_ADJUSTMENT = "rentAdjustment"
@@ -21,6 +25,8 @@ class NewsRefType(StrEnum):
     IMPORT = "import"
     PROPERTY = "property"
     CLIENT = "client"
+    PARTNERSHIP = "partnership"
+    SHARED_PROPERTY = "sharedProperty"
     LEASE = "lease"
 
 

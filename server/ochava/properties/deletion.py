@@ -10,6 +10,8 @@ from ochava.news.service import delete_news
 from ochava.properties.models import Property
 from ochava.properties.photos import get_photo_files
 from ochava.rentals.guards import validate_property_has_no_lease
+from ochava.sharing.access import is_visible_to_partners
+from ochava.sharing.notifications import retract_share
 from ochava.signboards.moves import return_signboards
 from ochava.timeline.service import unlink_property_events
 
@@ -23,4 +25,6 @@ def delete_property(context: AgencyContext, record: Property, photo_directory: P
     unlink_property_activity(context, record.id)
     unlink_property_events(context, record.id)
     delete_news(context, record.id)
+    if is_visible_to_partners(record):
+        retract_share(context, record)
     context.delete(record)

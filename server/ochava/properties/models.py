@@ -4,7 +4,7 @@ from decimal import Decimal
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from ochava.accounts.models import Member
+from ochava.accounts.models import Agency, Member
 from ochava.clients.models import Client
 from ochava.core.models import TenantRecord, tenant_foreign_key, tenant_index, tenant_key
 from ochava.core.money import Currency
@@ -48,6 +48,10 @@ class Property(TenantRecord):
         tenant_index("reference_number", *FILTER_COLUMNS),
         # Answers a search within a radius without reading the table.
         tenant_index("lat", "lng", "location_precision", *FILTER_COLUMNS),
+        # These three give the order of partners' lists, of a search with partners, and of the feed.
+        tenant_index("shared"),
+        tenant_index(),
+        tenant_index("publish_web", "status", "reference_number", "zone_key", "zone"),
         Index(
             "ix_properties_located",
             *("agency_id", "reference_number", "lat", "lng"),
@@ -86,6 +90,7 @@ class Property(TenantRecord):
     updated_at: Mapped[datetime]
     description: Mapped[str | None]
 
+    agency: Mapped[Agency] = relationship(viewonly=True)
     owner: Mapped[Client | None] = relationship(viewonly=True)
     agent: Mapped[Member | None] = relationship(viewonly=True)
     photos: Mapped[list[Photo]] = relationship(viewonly=True, order_by=Photo.position)

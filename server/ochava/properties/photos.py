@@ -9,6 +9,8 @@ from ochava.core.errors import ConflictError
 from ochava.properties.models import Photo, Property
 from ochava.properties.photo_files import PhotoFiles
 from ochava.properties.schemas import MAX_PHOTO_COUNT
+from ochava.sharing.access import is_visible_to_partners
+from ochava.sharing.notifications import notify_partners
 
 
 def get_photo_files(photo_directory: Path, photo: Photo) -> PhotoFiles:
@@ -21,6 +23,7 @@ def store_order(context: AgencyContext, record: Property, photos: Sequence[Photo
     record.cover_photo_id = photos[0].id if photos else None
     record.updated_at = context.now
     context.session.expire(record, ["photos"])
+    notify_partners(context, record, was_visible=is_visible_to_partners(record))
 
 
 def add_photo(

@@ -20,6 +20,8 @@ from ochava.properties.transitions import (
     is_status_compatible,
 )
 from ochava.rentals.guards import validate_no_active_lease
+from ochava.sharing.access import is_visible_to_partners
+from ochava.sharing.notifications import notify_partners
 
 # An appraisal that never got a price can still be withdrawn.
 STATUSES_WITH_OPTIONAL_PRICE = (PropertyStatus.APPRAISAL, PropertyStatus.WITHDRAWN)
@@ -75,6 +77,7 @@ def create_property(context: AgencyContext, body: PropertyCreate) -> Property:
     context.add(record)
     history.record_creation(context, record)
     match_property(context, record)
+    notify_partners(context, record, was_visible=False)
     return record
 
 
@@ -98,6 +101,7 @@ def update_property(context: AgencyContext, record: Property, body: PropertyUpda
     if body.operation not in (None, record.operation):
         validate_no_open_deal(context, record.id)
     link_people(context, body)
+    was_visible = is_visible_to_partners(record)
     previous_price, previous_currency = record.price, record.currency
     excluded_fields = {"at", "previous_price", "previous_currency"}
     apply_changes(record, body.model_dump(exclude_unset=True, exclude=excluded_fields))
@@ -113,6 +117,7 @@ def update_property(context: AgencyContext, record: Property, body: PropertyUpda
             at=context.resolve_event_time(body.at),
         )
     match_property(context, record)
+    notify_partners(context, record, was_visible=was_visible)
 
 
 def change_status(
@@ -125,9 +130,11 @@ def change_status(
         )
     if status == PropertyStatus.AVAILABLE:
         validate_no_active_lease(context, record.id)
+    was_visible = is_visible_to_partners(record)
     previous_status, record.status = record.status, status
     prepare_property(context, record)
     changed_at = context.resolve_event_time(at)
     history.record_status(context, record, previous_status, changed_at)
     cancel_obsolete_offers(context, record, changed_at)
     match_property(context, record)
+    notify_partners(context, record, was_visible=was_visible)

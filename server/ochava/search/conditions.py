@@ -4,20 +4,27 @@ from math import cos, radians
 
 from sqlalchemy import ColumnElement, Float, case, or_, type_coerce
 
-from ochava.core.context import AgencyContext
+from ochava.core.context import MemberContext
 from ochava.core.geo import KM_PER_LATITUDE_DEGREE
+from ochava.core.permissions import Permission
 from ochava.matching.condition import build_radius_condition
 from ochava.properties.enums import PropertyType
 from ochava.properties.models import Property
 from ochava.properties.queries import build_property_filters
 from ochava.search.schemas import AppliedFilters, SearchQuery
+from ochava.sharing.search import build_own_or_received_condition
 
 # A circle is slightly wider on its polar side than at its center's latitude.
 BOUNDING_BOX_MARGIN = 1.1
 
 
-def build_search_scope(context: AgencyContext) -> ColumnElement[bool]:
+def build_search_scope(context: MemberContext, query: SearchQuery) -> ColumnElement[bool]:
     """Return which properties a search ranges over."""
+    if query.include_partners:
+        context.require_permission(Permission.SALES)
+    # A filter on a private field would reveal that field of a partner's property.
+    if query.include_partners and not (query.owner_client_id or query.agent_id):
+        return build_own_or_received_condition(context)
     return Property.agency_id == context.agency_id
 
 

@@ -6,6 +6,7 @@ from ochava.core.money import Currency
 from ochava.core.pagination import Page
 from ochava.core.schemas import Area, Count, Latitude, Longitude, Number, ResponseSchema
 from ochava.interests.schemas import RadiusKm
+from ochava.listings.schemas import Listing
 from ochava.properties.enums import Operation, PropertyType
 from ochava.properties.schemas import PropertyQuery, PropertySummary
 
@@ -27,6 +28,9 @@ class SearchQuery(PropertyQuery):
     lng: Longitude | None = None
     radius_km: RadiusKm | None = None
     order: SearchOrder = SearchOrder.RELEVANCE
+    include_partners: bool = Field(
+        default=False, description="Add what partners share. Those results have `agency`."
+    )
 
 
 class FilterValues(ResponseSchema):
@@ -51,7 +55,7 @@ class AppliedFilters(FilterValues):
     ignored_text: list[str] = Field(default=[], description="What could not be searched.")
 
 
-class SearchPage(Page[PropertySummary]):
+class SearchPage(Page[PropertySummary | Listing]):
     filters: ParsedFilters = Field(description="As parsed from q; null where q is silent.")
     applied_filters: AppliedFilters = Field(
         description="q and the parameters combined, with the currency of an amount filled in."

@@ -3,7 +3,7 @@ from typing import Any
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Integer, Select, SQLColumnExpression, String, func, select, type_coerce
 
-from ochava.core.context import AgencyContext
+from ochava.core.context import AgencyContext, MemberContext
 from ochava.core.errors import FieldError
 from ochava.core.pagination import Page, paginate
 from ochava.properties.models import Property
@@ -25,6 +25,7 @@ from ochava.search.text_index import (
     paginate_by_rank,
 )
 from ochava.search.text_query import TextQuery
+from ochava.sharing.search import replace_partner_results
 
 
 def combine_filters(
@@ -57,7 +58,8 @@ def get_area(query: SearchQuery) -> tuple[float, float, float] | None:
 
 def build_sort_key(query: SearchQuery) -> list[SQLColumnExpression[Any]]:
     if query.order is SearchOrder.RELEVANCE:
-        return [Property.reference_number]
+        # Reference numbers repeat across agencies.
+        return [Property.row_id if query.include_partners else Property.reference_number]
     if query.order is SearchOrder.DISTANCE and (area := get_area(query)):
         return [conditions.build_distance_key(*area[:2]), Property.row_id]
     # Prices in different currencies are not comparable, so each currency is its own run.
@@ -85,11 +87,12 @@ def fetch_page(
     )
 
 
-def search_properties(context: AgencyContext, query: SearchQuery) -> SearchPage:
+def search_properties(context: MemberContext, query: SearchQuery) -> SearchPage:
     parsed = parse_query(query.q, context.local_currency)
     filters = combine_filters(context, query, parsed)
     statement = select(Property).where(
-        conditions.build_search_scope(context), *conditions.build_filter_conditions(query, filters)
+        conditions.build_search_scope(context, query),
+        *conditions.build_filter_conditions(query, filters),
     )
     if area := get_area(query):
         statement = statement.where(*conditions.build_area_conditions(*area))
@@ -99,7 +102,9 @@ def search_properties(context: AgencyContext, query: SearchQuery) -> SearchPage:
         filters.ignored_text += text_query.ignored_terms
     page = fetch_page(context, statement, text_query, query)
     return SearchPage(
-        items=page.items,
+        items=replace_partner_results(context, page.items)
+        if query.include_partners
+        else [*page.items],
         next_cursor=page.next_cursor,
         total_count=page.total_count,
         filters=ParsedFilters.model_validate(parsed),

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from ochava.core.countries import Country
 from ochava.core.formatting import format_money, format_number
 from ochava.core.vocabulary import get_terms
+from ochava.listings.schemas import Listing
 from ochava.properties.enums import Operation, PropertyType
 from ochava.properties.models import Property
 
@@ -16,7 +17,7 @@ class Fact:
 
 
 @dataclass(frozen=True)
-class Listing:
+class ListingText:
     reference_number: int
     heading: str
     location: str
@@ -44,7 +45,7 @@ def format_operation(operation: Operation, country: Country) -> str:
     return "venta" if operation == Operation.SALE else get_terms(country).rent
 
 
-def list_facts(record: Property) -> list[Fact]:
+def list_facts(record: Property | Listing) -> list[Fact]:
     figures = (
         (record.rooms, "ambiente", "ambientes"),
         (record.bedroom_count, "dormitorio", "dormitorios"),
@@ -59,7 +60,7 @@ def list_facts(record: Property) -> list[Fact]:
     ]
 
 
-def describe_listing(record: Property, country: Country) -> Listing:
+def describe_listing(record: Property | Listing, country: Country) -> ListingText:
     price, building_fee = "Consultar precio", None
     if record.price and record.currency:
         price = format_money(record.price, record.currency, country)
@@ -67,7 +68,7 @@ def describe_listing(record: Property, country: Country) -> Listing:
         amount = format_money(record.building_fee, record.building_fee_currency, country)
         building_fee = f"{get_terms(country).building_fee.capitalize()} {amount}"
     type_name = format_property_type(record.type, country)
-    return Listing(
+    return ListingText(
         reference_number=record.reference_number,
         heading=f"{type_name} en {format_operation(record.operation, country)}",
         location=", ".join(part for part in (record.address, record.zone) if part),

@@ -6,7 +6,7 @@ from pathlib import Path
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
 from ochava.accounts.models import Agency, Member
-from ochava.sheets.listing import Listing
+from ochava.sheets.listing import ListingText
 
 TEMPLATES = Environment(
     loader=PackageLoader("ochava.sheets"),
@@ -18,7 +18,12 @@ TEMPLATES = Environment(
 
 
 def build_sheet_message(
-    listing: Listing, *, agency: Agency, sender: Member, text: str | None, photo_paths: list[Path]
+    listing: ListingText,
+    *,
+    agency: Agency,
+    sender: Member,
+    text: str | None,
+    photo_paths: list[Path],
 ) -> EmailMessage:
     paths_by_content_id = {f"photo-{index}@ochava": path for index, path in enumerate(photo_paths)}
     contact_details = (agency.phone, agency.email, agency.licence_number)

@@ -14,6 +14,7 @@ from ochava.properties.models import Property
 
 class TimelineKind(StrEnum):
     NOTE = "note"
+    INQUIRY = "inquiry"
     CLIENT_CREATED = "clientCreated"
     STAGE_CHANGE = "stageChange"
     APPRAISAL = "appraisal"

@@ -236,6 +236,10 @@ def upgrade() -> None:
                 "newProperty",
                 "priceChange",
                 "newMatch",
+                "inquiry",
+                "shareReceived",
+                "partnershipRequest",
+                "partnershipAccepted",
                 "rentDue",
                 "leaseEnding",
                 "rentAdjustment",
@@ -251,6 +255,8 @@ def upgrade() -> None:
                 "import",
                 "property",
                 "client",
+                "partnership",
+                "sharedProperty",
                 "lease",
                 name="newsreftype",
                 native_enum=False,
@@ -292,6 +298,64 @@ def upgrade() -> None:
         ["agency_id", "ref_id"],
         unique=False,
     )
+    op.create_table(
+        "partnerships",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("inviter_id", sa.String(), nullable=False),
+        sa.Column("invitee_id", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "revoked",
+                name="partnershipstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invitee_id"],
+            ["agencies.id"],
+            name=op.f("fk_partnerships_invitee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"],
+            ["agencies.id"],
+            name=op.f("fk_partnerships_inviter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_partnerships")),
+        sa.UniqueConstraint("id", name=op.f("uq_partnerships_id")),
+    )
+    op.create_index(
+        op.f("ix_partnerships_invitee_id"), "partnerships", ["invitee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_partnerships_inviter_id"), "partnerships", ["inviter_id"], unique=False
+    )
+    op.create_table(
+        "websites",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("key_hash", sa.String(), nullable=True),
+        sa.Column("key_created_at", sa.DateTime(), nullable=True),
+        sa.Column("catalog_enabled", sa.Boolean(), nullable=False),
+        sa.Column("slug", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"], name=op.f("fk_websites_agency_id")),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_websites")),
+        sa.UniqueConstraint("id", name=op.f("uq_websites_id")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_websites_key_hash")),
+        sa.UniqueConstraint("slug", name=op.f("uq_websites_slug")),
+    )
+    op.create_index(op.f("ix_websites_agency_id"), "websites", ["agency_id"], unique=True)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.String(), nullable=False),
@@ -736,6 +800,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "agency_id", name=op.f("uq_properties_id_agency_id")),
         sa.UniqueConstraint("id", name=op.f("uq_properties_id")),
     )
+    op.create_index(op.f("ix_properties_agency_id"), "properties", ["agency_id"], unique=False)
     op.create_index(
         op.f(
             "ix_properties_agency_id_lat_lng_location_precision_operation_type_status_currency_price_rooms_bedroom_count"
@@ -763,6 +828,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_properties_agency_id_publish_web_status_reference_number_zone_key_zone"),
+        "properties",
+        ["agency_id", "publish_web", "status", "reference_number", "zone_key", "zone"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_properties_agency_id_reference_number"),
         "properties",
         ["agency_id", "reference_number"],
@@ -785,6 +856,9 @@ def upgrade() -> None:
             "bedroom_count",
         ],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_properties_agency_id_shared"), "properties", ["agency_id", "shared"], unique=False
     )
     op.create_index(
         op.f("ix_properties_agency_id_status_reference_number"),
@@ -1505,6 +1579,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "property_links",
+        sa.Column("row_id", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agency_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("property_id", sa.String(), nullable=False),
+        sa.Column("token", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id", "property_id"],
+            ["properties.agency_id", "properties.id"],
+            name=op.f("fk_property_links_agency_id_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["agency_id"], ["agencies.id"], name=op.f("fk_property_links_agency_id")
+        ),
+        sa.PrimaryKeyConstraint("row_id", name=op.f("pk_property_links")),
+        sa.UniqueConstraint("id", name=op.f("uq_property_links_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_property_links_token")),
+    )
+    op.create_index(
+        op.f("ix_property_links_agency_id_property_id"),
+        "property_links",
+        ["agency_id", "property_id"],
+        unique=True,
+    )
+    op.create_table(
         "property_price_changes",
         sa.Column("row_id", sa.Integer(), nullable=False),
         sa.Column("id", sa.String(), nullable=False),
@@ -1696,6 +1797,7 @@ def upgrade() -> None:
             "kind",
             sa.Enum(
                 "note",
+                "inquiry",
                 "clientCreated",
                 "stageChange",
                 "appraisal",
