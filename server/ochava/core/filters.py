@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func
 
 
 def build_equality_filters(
@@ -26,5 +26,5 @@ def build_ranked_filters(
 
 
 def build_json_contains(array: SQLColumnExpression[Any], value: Any) -> ColumnElement[bool]:
-    elements = func.json_each(array).table_valued("value")
-    return select(elements).where(elements.c.value == value).correlate_except(elements).exists()
+    """Test a JSON array of strings. Searching its text is several times faster than json_each."""
+    return func.instr(array, func.json_quote(value)) > 0

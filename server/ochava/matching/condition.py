@@ -2,10 +2,12 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, false, func, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, false, func, literal, or_
 
+from ochava.core.columns import MoneyColumn
 from ochava.core.filters import build_json_contains
 from ochava.core.geo import KM_PER_LATITUDE_DEGREE
+from ochava.core.money import MAX_AMOUNT
 from ochava.interests.models import Interest
 from ochava.properties.enums import LocationPrecision, PropertyStatus
 from ochava.properties.models import Property
@@ -39,9 +41,11 @@ MATCH_CONDITION = and_(
     Property.status == PropertyStatus.AVAILABLE,
     Property.operation == Interest.operation,
     Property.currency == Interest.currency,
-    Property.owner_client_id.is_distinct_from(Interest.client_id),
-    or_(Interest.min_price.is_(None), Property.price >= Interest.min_price),
-    or_(Interest.max_price.is_(None), Property.price <= Interest.max_price),
+    # Unlike "bound IS NULL OR ...", this form is a range of the properties' price index.
+    Property.price.between(
+        func.coalesce(Interest.min_price, 0),
+        func.coalesce(Interest.max_price, literal(MAX_AMOUNT, MoneyColumn)),
+    ),
     build_minimum_condition(Property.rooms, Interest.min_rooms),
     build_minimum_condition(Property.bedroom_count, Interest.min_bedrooms),
     build_minimum_condition(Property.covered_m2, Interest.min_covered_m2),
@@ -54,4 +58,5 @@ MATCH_CONDITION = and_(
         build_json_contains(Interest.zone_keys, Property.zone_key),
         build_radius_condition(Interest.center_lat, Interest.center_lng, Interest.radius_km),
     ),
+    Property.owner_client_id.is_distinct_from(Interest.client_id),
 )

@@ -46,6 +46,11 @@ class Property(TenantRecord):
         tenant_index("zone_key", "zone"),
         # Gives the list its order and answers its filters without reading the table.
         tenant_index("reference_number", *FILTER_COLUMNS),
+        # Answers the matcher without reading the table.
+        tenant_index(
+            *("status", "operation", "currency", "price", "type", "zone_key", "rooms"),
+            *("bedroom_count", "covered_m2", "lat", "lng", "location_precision", "owner_client_id"),
+        ),
         # Answers a search within a radius without reading the table.
         tenant_index("lat", "lng", "location_precision", *FILTER_COLUMNS),
         # These three give the order of partners' lists, of a search with partners, and of the feed.

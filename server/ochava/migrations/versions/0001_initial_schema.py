@@ -861,6 +861,29 @@ def upgrade() -> None:
         op.f("ix_properties_agency_id_shared"), "properties", ["agency_id", "shared"], unique=False
     )
     op.create_index(
+        op.f(
+            "ix_properties_agency_id_status_operation_currency_price_type_zone_key_rooms_bedroom_count_covered_m2_lat_lng_location_precision_owner_client_id"
+        ),
+        "properties",
+        [
+            "agency_id",
+            "status",
+            "operation",
+            "currency",
+            "price",
+            "type",
+            "zone_key",
+            "rooms",
+            "bedroom_count",
+            "covered_m2",
+            "lat",
+            "lng",
+            "location_precision",
+            "owner_client_id",
+        ],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_properties_agency_id_status_reference_number"),
         "properties",
         ["agency_id", "status", "reference_number"],
