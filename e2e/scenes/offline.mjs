@@ -29,7 +29,30 @@ async function openRejectedWrite(app) {
   await app.navigate("UnsentChanges");
 }
 
+/** Opens offline the oldest record, which is beyond the first page that the phone has cached. */
+function defineCompactDetailScene(resource, routeName, idName) {
+  return {
+    name: `compact-${resource}`,
+    async open(app) {
+      const { items } = await app.callApi("GET", `/${resource}/compact`);
+      await app.setFaults({ offline: true });
+      await app.navigate(routeName, { [idName]: items.at(-1).id });
+    },
+  };
+}
+
 export default [
+  defineCompactDetailScene("clients", "ClientDetail", "clientId"),
+  defineCompactDetailScene("properties", "PropertyDetail", "propertyId"),
+  {
+    name: "search",
+    async open(app) {
+      await app.navigate("Clients");
+      await app.setFaults({ offline: true });
+      await app.fill(await app.translate("clients.list.searchPlaceholder"), "ar");
+      await app.waitForIdle();
+    },
+  },
   {
     name: "banner",
     async open(app) {

@@ -1,6 +1,7 @@
 import { insertRecord, mergeRecords, removeRecords } from "../offline/effects";
 import { matchesSearchQuery } from "../utils/matchesSearchQuery";
 import { matchesEqualFilters } from "./core/listOverlay";
+import { useCompactListFallback, useCompactRecordFallback } from "./core/useCompactFallback";
 import { useCompactRecord } from "./core/useCompactRecord";
 import { useListQuery } from "./core/useListQuery";
 import { useRecordQuery } from "./core/useRecordQuery";
@@ -35,6 +36,15 @@ export function useClients(filters, { enabled } = {}) {
   return useListQuery({ resource, url: "/clients", filters, enabled, matchesFilters });
 }
 
+/** Like `useClients`, but offline it also searches the compact list, whose items lack fields. */
+export function useClientsWithFallback(filters) {
+  return useCompactListFallback(useClients(filters), {
+    list: COMPACT_CLIENTS,
+    filters,
+    matchesFilters,
+  });
+}
+
 export function useCompactClients() {
   return useListQuery(COMPACT_CLIENTS);
 }
@@ -47,6 +57,15 @@ export function useCompactClient(id) {
 /** @returns {import("./types").RecordQuery<"ClientResponse">} */
 export function useClient(id) {
   return useRecordQuery({ resource, id, listDefaults: CLIENT_DEFAULTS });
+}
+
+/** Like `useClient`, with `compactRecord` when that is all that the phone has offline. */
+export function useClientWithFallback(id) {
+  const query = useClient(id);
+  return {
+    ...query,
+    compactRecord: useCompactRecordFallback(query, { list: COMPACT_CLIENTS, id }),
+  };
 }
 
 /** Other clients with one of these phones or this e-mail address. */

@@ -2,8 +2,10 @@ import { useMemo } from "react";
 
 import { mergeRecords, removeRecords } from "../offline/effects";
 import { matchesSearchQuery } from "../utils/matchesSearchQuery";
+import { getAllowedStatuses } from "../utils/properties";
 import { useCompactClient } from "./clients";
 import { matchesEqualFilters } from "./core/listOverlay";
+import { useCompactListFallback, useCompactRecordFallback } from "./core/useCompactFallback";
 import { useCompactRecord } from "./core/useCompactRecord";
 import { useListQuery } from "./core/useListQuery";
 import { useRecordQuery } from "./core/useRecordQuery";
@@ -19,8 +21,7 @@ import { COMPACT_PROPERTIES } from "./prefetchedLists";
 
 const resource = "properties";
 
-// Only the server knows the allowed transitions, so none is offered until it has answered.
-const DETAIL_DEFAULTS = { photos: [], owner: null, agentName: null, allowedStatuses: [] };
+const DETAIL_DEFAULTS = { photos: [], owner: null, agentName: null, allowedStatuses: null };
 
 export function matchesPropertySearch(property, query) {
   const { address, unitNumber, zone, referenceNumber } = property;
@@ -31,10 +32,16 @@ function matchesFilters(property, { q, minPrice, maxPrice, hasLocation, ...filte
   return (
     matchesEqualFilters(property, filters) &&
     matchesPropertySearch(property, q) &&
-    (minPrice === undefined || property.price >= minPrice) &&
-    (maxPrice === undefined || property.price <= maxPrice) &&
+    (minPrice === undefined || (property.price ?? -Infinity) >= minPrice) &&
+    (maxPrice === undefined || (property.price ?? Infinity) <= maxPrice) &&
     (hasLocation === undefined || hasLocation === (property.lat != null))
   );
+}
+
+/** The server's list is absent from list items, and does not account for queued writes. */
+function addAllowedStatuses(property) {
+  if (property.allowedStatuses && !property.isPending) return property;
+  return { ...property, allowedStatuses: getAllowedStatuses(property) };
 }
 
 function deriveFields({ photos }) {
@@ -45,6 +52,15 @@ function deriveFields({ photos }) {
 export function useProperties(filters, { enabled } = {}) {
   const url = "/properties";
   return useListQuery({ resource, url, filters, enabled, matchesFilters, deriveFields });
+}
+
+/** Like `useProperties`, but offline it also searches the compact list, whose items lack fields. */
+export function usePropertiesWithFallback(filters) {
+  return useCompactListFallback(useProperties(filters), {
+    list: COMPACT_PROPERTIES,
+    filters,
+    matchesFilters,
+  });
 }
 
 export function useCompactProperties() {
@@ -65,10 +81,19 @@ export function useProperty(id) {
     Boolean(property) && property.ownerClientId !== (property.owner?.id ?? null);
   const owner = useCompactClient(hasStaleOwner ? property.ownerClientId : undefined) ?? null;
   const data = useMemo(
-    () => (hasStaleOwner ? { ...property, owner } : property),
+    () => property && addAllowedStatuses(hasStaleOwner ? { ...property, owner } : property),
     [hasStaleOwner, property, owner],
   );
   return { ...query, data };
+}
+
+/** Like `useProperty`, with `compactRecord` when that is all that the phone has offline. */
+export function usePropertyWithFallback(id) {
+  const query = useProperty(id);
+  return {
+    ...query,
+    compactRecord: useCompactRecordFallback(query, { list: COMPACT_PROPERTIES, id }),
+  };
 }
 
 export function useCreateProperty() {
@@ -116,7 +141,7 @@ export function useChangePropertyStatus() {
       body: { status },
       sendsEventTime: true,
       label: property.address,
-      preview: { status, allowedStatuses: [] },
+      preview: { status, allowedStatuses: null },
     }),
   );
 }

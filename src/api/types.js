@@ -21,6 +21,7 @@
  * @property {() => Promise<void>} refresh
  * @property {() => void} loadMore
  * @property {boolean} isLoadingMore
+ * @property {(item: object) => void} reportVisibleItem Selects the pages that a refetch covers.
  */
 
 /**

@@ -20,3 +20,18 @@ export const PROPERTY_STATUSES = [
 export function getDefaultCurrency(agency, operation) {
   return operation === "rent" ? agency.defaultRentCurrency : agency.defaultSaleCurrency;
 }
+
+const NEXT_STATUSES = {
+  appraisal: ["available", "withdrawn"],
+  available: ["reserved", "withdrawn"],
+  reserved: ["sold", "rented", "available", "withdrawn"],
+  sold: ["withdrawn"],
+  rented: ["available", "withdrawn"],
+  withdrawn: ["available"],
+};
+
+/** The server's rule, for use offline. test-vectors/status-transitions.json keeps both equal. */
+export function getAllowedStatuses({ status, operation }) {
+  const incompatibleStatus = operation === "sale" ? "rented" : "sold";
+  return NEXT_STATUSES[status].filter((nextStatus) => nextStatus !== incompatibleStatus);
+}

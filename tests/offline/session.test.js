@@ -62,6 +62,14 @@ test("a role without the permission gets the code forbidden", async () => {
   await expect(request).rejects.toMatchObject({ status: 403, code: "forbidden" });
 });
 
+test("signing out clears the downloaded photos", async () => {
+  const { runtime, services } = await startSignedIn();
+
+  await runtime.signOut();
+
+  expect(services.photos.cacheClearCount).toBe(1);
+});
+
 test("signing out leaves no token and no cached record on the device", async () => {
   const { runtime, services } = await startSignedIn();
   await waitFor(() => expect(services.storage.entries.size).toBeGreaterThan(1));

@@ -1,8 +1,10 @@
+from collections import defaultdict
+
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import selectinload
 
 from ochava.clients.models import Client, clients_fts
-from ochava.clients.schemas import ClientContact, ClientQuery, ClientResponse
+from ochava.clients.schemas import ClientCompact, ClientQuery, ClientResponse, InterestCompact
 from ochava.clients.search import build_fts_query, get_short_terms, join_fts_matches
 from ochava.core.context import AgencyContext
 from ochava.core.filters import build_equality_filters, build_json_contains
@@ -47,13 +49,30 @@ def list_clients(context: AgencyContext, query: ClientQuery) -> Page[ClientRespo
     )
 
 
-def list_compact_clients(context: AgencyContext) -> list[ClientContact]:
-    statement = (
-        context.select(Client)
-        .with_only_columns(Client.id, Client.name, Client.phones, Client.email)
-        .order_by(Client.row_id.desc())
-        .limit(COMPACT_LIST_SIZE)
+def list_compact_clients(context: AgencyContext) -> list[ClientCompact]:
+    recent_clients = context.select(Client).order_by(Client.row_id.desc()).limit(COMPACT_LIST_SIZE)
+    interests = (
+        context.select(Interest)
+        .with_only_columns(
+            Interest.client_id, Interest.id, Interest.operation, Interest.types, Interest.active
+        )
+        .where(Interest.client_id.in_(recent_clients.with_only_columns(Client.id)))
+        .order_by(Interest.client_id, Interest.row_id)
+    )
+    interests_by_client_id = defaultdict(list)
+    for row in context.session.execute(interests).mappings():
+        interests_by_client_id[row["client_id"]].append(InterestCompact.model_validate(row))
+
+    clients = recent_clients.with_only_columns(
+        Client.id,
+        Client.name,
+        Client.phones,
+        Client.email,
+        Client.roles,
+        Client.stage,
+        Client.agent_id,
     )
     return [
-        ClientContact.model_validate(row) for row in context.session.execute(statement).mappings()
+        ClientCompact.model_validate({**row, "interests": interests_by_client_id[row["id"]]})
+        for row in context.session.execute(clients).mappings()
     ]

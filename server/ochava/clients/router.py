@@ -5,6 +5,7 @@ from fastapi import Query
 from ochava.clients import deletion, queries, service
 from ochava.clients.models import Client
 from ochava.clients.schemas import (
+    ClientCompact,
     ClientContact,
     ClientCreate,
     ClientQuery,
@@ -28,7 +29,7 @@ def list_clients(context: Context, query: Annotated[ClientQuery, Query()]) -> Pa
 
 
 @router.get("/clients/compact")
-def list_compact_clients(context: Context) -> ItemList[ClientContact]:
+def list_compact_clients(context: Context) -> ItemList[ClientCompact]:
     return ItemList(items=queries.list_compact_clients(context))
 
 

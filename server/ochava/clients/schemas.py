@@ -67,6 +67,22 @@ class ClientContact(ResponseSchema):
     email: str | None
 
 
+class InterestCompact(ResponseSchema):
+    id: str
+    operation: Operation
+    types: list[PropertyType]
+    active: bool
+
+
+class ClientCompact(ClientContact):
+    """What the app needs to search, filter and call offline."""
+
+    roles: list[ClientRole]
+    stage: ClientStage
+    agent_id: str | None
+    interests: list[InterestCompact]
+
+
 class ClientResponse(ClientContact):
     roles: list[ClientRole]
     stage: ClientStage

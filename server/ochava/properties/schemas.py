@@ -107,6 +107,7 @@ class PropertyCompact(ResponseSchema):
     price: Number | None
     currency: Currency | None
     owner_client_id: str | None
+    agent_id: str | None
 
 
 class PropertySummary(PropertyCompact):
@@ -123,7 +124,6 @@ class PropertySummary(PropertyCompact):
     description: str | None
     publish_web: bool
     shared: bool
-    agent_id: str | None
     cover_thumbnail_url: str | None
     match_count: int
     created_at: datetime

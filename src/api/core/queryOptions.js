@@ -1,3 +1,5 @@
+import { findSkippedPage } from "./refetchWindow";
+
 const UNPERSISTED_GC_TIME_MS = 5 * 60_000;
 
 /** Drops unset filters, so that equal requests share one cache entry. */
@@ -31,7 +33,8 @@ export function getListQueryOptions(api, list) {
   const params = removeEmptyFilters(filters);
   return {
     queryKey: ["list", resource, url, params],
-    queryFn: ({ pageParam }) =>
+    queryFn: ({ client, queryKey, pageParam }) =>
+      findSkippedPage(client.getQueryData(queryKey), pageParam) ??
       fetchSnapshot(api, { url, params: { ...params, cursor: pageParam } }),
     ...(staleTime && { staleTime }),
     initialPageParam: null,

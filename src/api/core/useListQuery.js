@@ -5,6 +5,7 @@ import { isAccessError } from "../../offline/cachePersistence";
 import { buildListItems } from "./listOverlay";
 import { getListQueryOptions, removeEmptyFilters } from "./queryOptions";
 import { useQueryContext } from "./useQueryContext";
+import { useRefetchWindow } from "./useRefetchWindow";
 
 /**
  * Reads a paged `{items, nextCursor}` route, with queued writes overlaid. Declare the function
@@ -24,15 +25,17 @@ export function useListQuery(list) {
   const { resource, matchesFilters, deriveFields, compare, enabled = true } = list;
   const { api, queryClient, entries, observerOptions } = useQueryContext(list);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const queryOptions = getListQueryOptions(api, list);
   const query = useInfiniteQuery(
     {
-      ...getListQueryOptions(api, list),
+      ...queryOptions,
       ...observerOptions,
       // Results stay on screen while the user types the next letter.
       placeholderData: (previousData) => (list.filters?.q ? previousData : undefined),
     },
     queryClient,
   );
+  const reportVisibleItem = useRefetchWindow(query, queryOptions.queryKey, observerOptions);
 
   const isLoading = observerOptions.enabled && query.isPending;
   const isHidden = !enabled || isLoading || isAccessError(query.error);
@@ -71,5 +74,6 @@ export function useListQuery(list) {
     refresh,
     loadMore,
     isLoadingMore: query.isFetchingNextPage,
+    reportVisibleItem,
   };
 }

@@ -87,6 +87,9 @@ export default function PagedList({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
+      onViewableItemsChanged={({ viewableItems: [first] }) =>
+        first?.item && query.reportVisibleItem?.(first.item)
+      }
       onRefresh={refresh}
       refreshing={Boolean(isRefreshing)}
       {...listProps}

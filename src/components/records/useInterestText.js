@@ -42,7 +42,8 @@ export default function useInterestText() {
     );
     return joinParts([
       t(`clients.operations.${interest.operation}`),
-      priceLimit ?? interest.zones.join(", "),
+      // An interest of the compact list has no prices and no zones.
+      priceLimit ?? interest.zones?.join(", "),
     ]);
   }
 

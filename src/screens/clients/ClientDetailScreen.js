@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useClient } from "../../api/clients";
+import { useClientWithFallback } from "../../api/clients";
 import Card from "../../components/common/Card";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
@@ -13,6 +13,7 @@ import ClientActions from "./detail/ClientActions";
 import ClientIdentity from "./detail/ClientIdentity";
 import ClientInfoSection from "./detail/ClientInfoSection";
 import ClientStage from "./detail/ClientStage";
+import CompactClientDetail from "./detail/CompactClientDetail";
 import DeleteClientButton from "./detail/DeleteClientButton";
 import InterestsSection from "./detail/InterestsSection";
 import MatchedPropertiesSection from "./detail/MatchedPropertiesSection";
@@ -21,12 +22,16 @@ import OwnedPropertiesSection from "./detail/OwnedPropertiesSection";
 export default function ClientDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clientId } = route.params;
-  const query = useClient(clientId);
+  const query = useClientWithFallback(clientId);
   const editAction = {
     icon: "create-outline",
     label: t("common.edit"),
     onPress: () => navigation.push("ClientForm", { clientId }),
   };
+
+  if (query.compactRecord) {
+    return <CompactClientDetail client={query.compactRecord} onRetry={query.refresh} />;
+  }
 
   return (
     <Screen

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useClients } from "../../api/clients";
+import { useClientsWithFallback } from "../../api/clients";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingButton from "../../components/common/FloatingButton";
 import PagedList from "../../components/common/PagedList";
 import Screen from "../../components/common/Screen";
 import SearchField from "../../components/common/SearchField";
+import TruncatedListNotice from "../../components/records/TruncatedListNotice";
 import useFormatters from "../../i18n/useFormatters";
 import useDebouncedValue from "../../utils/useDebouncedValue";
 import ClientFilters from "./list/ClientFilters";
@@ -18,7 +19,7 @@ export default function ClientsScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");
   const [filters, setFilters] = useState({});
   const activeFilters = { ...filters, q: useDebouncedValue(searchText.trim()) };
-  const query = useClients(activeFilters);
+  const query = useClientsWithFallback(activeFilters);
   const openForm = () => navigation.navigate("ClientForm", {});
 
   function clearFilters() {
@@ -40,7 +41,12 @@ export default function ClientsScreen({ navigation }) {
     >
       <PagedList
         query={query}
-        header={<ClientFilters filters={filters} onChange={setFilters} />}
+        header={
+          <>
+            <ClientFilters filters={filters} onChange={setFilters} />
+            <TruncatedListNotice query={query} />
+          </>
+        }
         title={t("clients.list.count", {
           count: query.totalCount,
           formattedCount: formatCount(query.totalCount),

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useProperties } from "../../api/properties";
+import { usePropertiesWithFallback } from "../../api/properties";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingButton from "../../components/common/FloatingButton";
 import PagedList from "../../components/common/PagedList";
 import Screen from "../../components/common/Screen";
 import SearchField from "../../components/common/SearchField";
+import TruncatedListNotice from "../../components/records/TruncatedListNotice";
 import useDebouncedValue from "../../utils/useDebouncedValue";
 import PropertyCard from "./list/PropertyCard";
 import PropertyFilters from "./list/PropertyFilters";
@@ -16,7 +17,7 @@ export default function PropertiesScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");
   const [filters, setFilters] = useState({});
   const activeFilters = { ...filters, q: useDebouncedValue(searchText.trim()) };
-  const query = useProperties(activeFilters);
+  const query = usePropertiesWithFallback(activeFilters);
   const openForm = () => navigation.navigate("PropertyForm");
 
   function clearFilters() {
@@ -39,7 +40,12 @@ export default function PropertiesScreen({ navigation }) {
       <PagedList
         variant="cards"
         query={query}
-        header={<PropertyFilters filters={filters} onChange={setFilters} />}
+        header={
+          <>
+            <PropertyFilters filters={filters} onChange={setFilters} />
+            <TruncatedListNotice query={query} />
+          </>
+        }
         renderItem={({ item }) => <PropertyCard property={item} />}
         isFiltered={Object.values(activeFilters).some(Boolean)}
         onClearFilters={clearFilters}

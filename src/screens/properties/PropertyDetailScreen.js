@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, StyleSheet } from "react-native";
 
-import { useProperty } from "../../api/properties";
+import { usePropertyWithFallback } from "../../api/properties";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
@@ -11,6 +11,7 @@ import TimelineSection from "../../components/records/TimelineSection";
 import AgendaSection from "../agenda/AgendaSection";
 import CallsSection from "../calls/CallsSection";
 import CostsSection from "../costs/CostsSection";
+import CompactPropertyDetail from "./detail/CompactPropertyDetail";
 import DescriptionSection from "./detail/DescriptionSection";
 import FactsSection from "./detail/FactsSection";
 import LocationSection from "./detail/LocationSection";
@@ -25,10 +26,13 @@ import SummaryCard from "./detail/SummaryCard";
 
 export default function PropertyDetailScreen({ route }) {
   const { t } = useTranslation();
-  const query = useProperty(route.params.propertyId);
+  const query = usePropertyWithFallback(route.params.propertyId);
   const [scrollY] = useState(() => new Animated.Value(0));
   const property = query.data;
 
+  if (query.compactRecord) {
+    return <CompactPropertyDetail property={query.compactRecord} onRetry={query.refresh} />;
+  }
   if (!property) {
     return (
       <Screen title={t("properties.detail.title")}>

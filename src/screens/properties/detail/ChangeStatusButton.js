@@ -30,8 +30,7 @@ export default function ChangeStatusButton({ property }) {
 
   function openSheet() {
     if (dealGuard.isHeldByDeal) dealGuard.offerBindingDeal();
-    else if (property.allowedStatuses.length > 0) setIsOpen(true);
-    else showToast(t("properties.status.awaitingSync"), "pending");
+    else setIsOpen(true);
   }
 
   async function selectStatus(status) {

@@ -1,0 +1,21 @@
+import { Linking } from "react-native";
+
+import { links } from "./links";
+
+test("hands a URL to the system unchanged", async () => {
+  await links.openUrl("tel:+541155550101");
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith("tel:+541155550101");
+});
+
+test("rejects when no app handles the URL", async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL"));
+
+  await expect(links.openUrl("mailto:ana@example.com")).rejects.toThrow("Unable to open URL");
+});
+
+test("opens the app's system settings", async () => {
+  await links.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
