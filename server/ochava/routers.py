@@ -30,6 +30,7 @@ import ochava.rentals.leases.router
 import ochava.rentals.payments.router
 import ochava.rentals.settlements.models
 import ochava.rentals.settlements.router
+import ochava.reports.router
 import ochava.search.router
 import ochava.sharing.router
 import ochava.sheets.router
@@ -74,6 +75,8 @@ ROUTERS = (
     ochava.rentals.payments.router.router,
     ochava.rentals.settlements.router.router,
     ochava.sheets.router.router,
+    ochava.reports.router.catalog_router,
+    ochava.reports.router.router,
     ochava.signboards.router.router,
     ochava.search.router.router,
     ochava.timeline.router.router,

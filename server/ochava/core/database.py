@@ -13,6 +13,8 @@ from ochava.core.changes import ChangeBroker
 
 # Requests wait here rather than inside worker threads, where they would exhaust the pool.
 MAX_CONCURRENT_READS = 8
+# Reports scan whole tables. With their own bound, they never make another read wait.
+MAX_CONCURRENT_LONG_READS = 2
 
 ResultT = TypeVar("ResultT")
 
@@ -37,12 +39,13 @@ class Database:
         self.engine = engine
         self.changes = ChangeBroker()
         self._read_semaphore = asyncio.Semaphore(MAX_CONCURRENT_READS)
+        self._long_read_semaphore = asyncio.Semaphore(MAX_CONCURRENT_LONG_READS)
         self._write_lock = asyncio.Lock()
 
     @asynccontextmanager
-    async def begin_read(self) -> AsyncIterator[Session]:
+    async def begin_read(self, *, is_long: bool = False) -> AsyncIterator[Session]:
         """Yield a session whose queries all see one snapshot. Query it from a worker thread."""
-        async with self._read_semaphore:
+        async with self._long_read_semaphore if is_long else self._read_semaphore:
             with Session(self.engine, autoflush=False) as session:
                 session.connection().exec_driver_sql("BEGIN")
                 yield session

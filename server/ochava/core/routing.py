@@ -34,10 +34,12 @@ def read_idempotent_request(request: Request, content: bytes) -> IdempotentReque
     return IdempotentRequest(key, hashlib.sha256(request_line + content).digest())
 
 
-async def execute_read(request: Request, handle: ContextHandler) -> Response:
+async def execute_read(
+    request: Request, handle: ContextHandler, *, is_long: bool = False
+) -> Response:
     runtime = await get_runtime(request)
     token = get_access_token(request)
-    async with runtime.database.begin_read() as session:
+    async with runtime.database.begin_read(is_long=is_long) as session:
         return await handle(await run_in_threadpool(runtime.authenticate, session, token))
 
 
@@ -76,6 +78,8 @@ async def authorize_request(request: Request, permission: Permission) -> MemberC
 class TenantRoute(APIRoute):
     """Runs the endpoint in a transaction, with the caller's `Context`."""
 
+    has_long_reads = False
+
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         run_endpoint = super().get_route_handler()
 
@@ -85,14 +89,20 @@ class TenantRoute(APIRoute):
                 return await run_endpoint(request)
 
             if request.method == "GET":
-                return await execute_read(request, handle)
+                return await execute_read(request, handle, is_long=self.has_long_reads)
             # Reading the body first keeps a slow sender from holding the write lock.
             return await execute_write(request, handle, content=await request.body())
 
         return handle_request
 
 
-def create_tenant_router(permission: Permission, *, tag: str) -> APIRouter:
+class LongReadRoute(TenantRoute):
+    has_long_reads = True
+
+
+def create_tenant_router(
+    permission: Permission, *, tag: str, route_class: type[TenantRoute] = TenantRoute
+) -> APIRouter:
     return APIRouter(
-        route_class=TenantRoute, tags=[tag], dependencies=[Depends(require_permission(permission))]
+        route_class=route_class, tags=[tag], dependencies=[Depends(require_permission(permission))]
     )

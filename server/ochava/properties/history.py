@@ -21,6 +21,12 @@ from ochava.timeline.service import record_event
 def record_status(
     context: AgencyContext, record: Property, previous_status: PropertyStatus | None, at: datetime
 ) -> None:
+    # A cancelled reservation does not restart the days on the market.
+    if record.status is PropertyStatus.AVAILABLE and previous_status not in (
+        None,
+        PropertyStatus.RESERVED,
+    ):
+        record.relisted_at = at
     context.add(
         PropertyStatusChange(
             property_id=record.id,

@@ -92,6 +92,8 @@ class Property(TenantRecord):
     cover_photo_id: Mapped[str | None]
     # Matches that are not dismissed. Maintained by database triggers on matches.
     match_count: Mapped[int] = mapped_column(default=0)
+    # When it last came on the market, unless that was on its creation.
+    relisted_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
     description: Mapped[str | None]
 

@@ -22,6 +22,7 @@ class IdsWithDefault(dict):
 def build_request(random, route, ids):
     operation, case = OPERATIONS[route], CASES[route]
     method, path = fill_placeholders(route, IdsWithDefault(ids)).split()
+    path = path.format_map(IdsWithDefault(case.path))
     parameters = [item for item in operation.get("parameters", []) if item["in"] == "query"]
     query_schemas = {item["name"]: item["schema"] for item in parameters}
     query = mutate_fields(random, fill_placeholders(case.query, ids), query_schemas, ids)

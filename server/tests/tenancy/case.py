@@ -14,6 +14,8 @@ class Case:
     permission: Permission | None = Permission.RECORDS
     body: dict | None = None
     query: dict = field(default_factory=dict)
+    # Path parameters that are not ids of records.
+    path: dict = field(default_factory=dict)
     files: dict | None = None
     # For a route that skips unknown ids in its body instead of refusing them.
     ignores_unknown_ids: bool = False

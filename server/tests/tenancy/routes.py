@@ -75,7 +75,7 @@ def fill_placeholders(template, ids):
 
 def send_case(api, route, ids, extra_query=None):
     case = CASES[route]
-    method, path = fill_placeholders(route, ids).split()
+    method, path = fill_placeholders(route, ids).format(**case.path).split()
     return api.request(
         method,
         path,

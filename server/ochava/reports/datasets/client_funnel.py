@@ -1,0 +1,59 @@
+"""One row per lead and stage that the lead has reached or passed."""
+
+from dataclasses import replace
+
+from sqlalchemy import and_, case, func, literal, select, union_all
+
+from ochava.clients.models import Client, ClientStage, ClientStageChange
+from ochava.core.permissions import Permission
+from ochava.reports.datasets.clients import IS_CLOSED, IS_LEAD, IS_LOST
+from ochava.reports.dates import TimestampBasis
+from ochava.reports.definitions import AGENCY_ID, Dataset, Filter
+from ochava.reports.fields import define_choice, define_count, define_rate
+
+STAGES = [stage for stage in ClientStage if stage is not ClientStage.LOST]
+RANKS = {stage: rank for rank, stage in enumerate(STAGES)}
+
+furthest_past_rank = (
+    select(func.max(case(RANKS, value=ClientStageChange.stage, else_=0)))
+    .where(ClientStageChange.agency_id == AGENCY_ID, ClientStageChange.client_id == Client.id)
+    .scalar_subquery()
+)
+# A lost lead counts up to the furthest stage of its history.
+leads = (
+    select(
+        Client.agency_id,
+        Client.created_at,
+        Client.agent_id,
+        case(
+            (IS_LOST, func.coalesce(furthest_past_rank, 0)), else_=case(RANKS, value=Client.stage)
+        ).label("rank"),
+        IS_CLOSED.label("is_closed"),
+    )
+    .where(IS_LEAD)
+    .subquery()
+)
+stages = union_all(
+    *(
+        select(literal(stage.value).label("stage"), literal(rank).label("rank"))
+        for stage, rank in RANKS.items()
+    )
+).subquery()
+rows = (
+    select(leads, stages.c.stage).join_from(leads, stages, stages.c.rank <= leads.c.rank).subquery()
+)
+
+COUNT = replace(define_count("clients"), has_total=False)
+DATASET = Dataset(
+    rows,
+    Permission.RECORDS,
+    TimestampBasis("registrationDate", rows.c.created_at),
+    COUNT,
+    filters={Filter.AGENT: rows.c.agent_id},
+)
+
+STAGE = define_choice("clientStage", rows.c.stage, STAGES, is_ordinal=True)
+
+CLOSING_RATE = replace(define_rate("closingRate", rows.c.is_closed), has_total=False)
+IS_FIRST_STAGE = rows.c.stage == ClientStage.NEW
+CONVERSION = define_rate("conversion", and_(IS_FIRST_STAGE, rows.c.is_closed), IS_FIRST_STAGE)

@@ -1,0 +1,11 @@
+from tests.tenancy.case import Case
+
+# tests/reports/test_catalog.py checks the scope and the permission of every report.
+CASES = {
+    "GET /reports": Case(),
+    "GET /reports/{id}": Case(path={"id": "stock-without-photos"}),
+}
+
+
+def create_records(_api, _marker):
+    return {}
