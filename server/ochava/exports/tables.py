@@ -24,7 +24,7 @@ EXCLUDED_COLUMN_PATTERN = re.compile(r"(.*_)?(hash|digest|token|secret|password|
 DERIVED_COLUMNS = {
     *("row_id", "agency_id", "search_text", "match_count", "property_count", "cover_photo_id"),
     *("permission", "news_read_at", "last_active_on", "effective_end", "oldest_unpaid_due_on"),
-    *("announced_end", "announced_adjustment_on", "is_announced", "is_renewed"),
+    *("announced_end", "announced_adjustment_on", "is_announced", "is_renewed", "relisted_at"),
     *("last_reference_number", "last_receipt_number", "last_statement_number"),
 }
 

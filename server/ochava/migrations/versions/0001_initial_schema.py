@@ -781,6 +781,7 @@ def upgrade() -> None:
         sa.Column("agent_id", sa.String(), nullable=True),
         sa.Column("cover_photo_id", sa.String(), nullable=True),
         sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("relisted_at", sa.DateTime(), nullable=True),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.Column("description", sa.String(), nullable=True),
         sa.ForeignKeyConstraint(

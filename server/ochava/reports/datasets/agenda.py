@@ -35,14 +35,13 @@ FOLLOW_UPS = Dataset(
     FOLLOW_UP_COUNT,
     where=[AgendaItem.type == AgendaItemType.CALL],
     filters={Filter.AGENT: AgendaItem.member_id},
-    record=("client", AgendaItem.client_id),
+    record=("agendaItem", AgendaItem.id),
 )
 VISIT_COUNT = define_count("visits")
 COMPLETED_VISITS = replace(
     FOLLOW_UPS,
     count=VISIT_COUNT,
     where=[AgendaItem.type == AgendaItemType.VISIT, AgendaItem.done],
-    record=("property", AgendaItem.property_id),
 )
 
 IS_OPEN = ~AgendaItem.done

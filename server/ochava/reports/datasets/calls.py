@@ -23,7 +23,7 @@ DATASET = Dataset(
     DATE,
     COUNT,
     filters={Filter.AGENT: Call.member_id, Filter.DIRECTION: Call.direction},
-    record=("client", Call.client_id),
+    record=("call", Call.id),
 )
 
 HAS_PROPERTY = Call.property_id.is_not(None)
