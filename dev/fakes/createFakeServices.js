@@ -1,3 +1,4 @@
+import { createFakeDocumentPicker } from "./createFakeDocumentPicker";
 import { createFakeNetwork } from "./createFakeNetwork";
 import { createFakePhotos } from "./createFakePhotos";
 import { createFakeReminders } from "./createFakeReminders";
@@ -41,6 +42,7 @@ export function createFakeServices({ apiUrl, ...overrides } = {}) {
     photos: createFakePhotos(),
     contacts: createFakeContacts(),
     reminders: createFakeReminders(),
+    documentPicker: createFakeDocumentPicker(),
     links: { openUrl: recordCalls("openUrl"), openSettings: recordCalls("openSettings") },
     clipboard: { copyText: recordCalls("copyText") },
     sharing: { shareText: recordCalls("shareText"), shareFile: recordCalls("shareFile") },

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createFakeServices } from "../fakes/createFakeServices";
 import BrowserDatePicker from "./BrowserDatePicker";
+import { chooseFiles } from "./chooseFiles";
 import { pickPhotoFiles } from "./pickPhotoFiles";
 
 function downloadFile({ name, mimeType, text, bytes }) {
@@ -24,6 +25,13 @@ function addEffect(fakeMethod, effect) {
   };
 }
 
+async function pickDocument(fakePicker) {
+  const [file] = await chooseFiles();
+  if (!file) return null;
+  fakePicker.setFile(file.name, file);
+  return fakePicker.pickFile();
+}
+
 /** The fake services, with browser implementations of those that a user interacts with. */
 export function createPreviewServices(apiUrl) {
   const fakes = createFakeServices({ apiUrl });
@@ -38,6 +46,7 @@ export function createPreviewServices(apiUrl) {
       pickLogo: pickPhotoFiles,
       takeWithCamera: pickPhotoFiles,
     },
+    documentPicker: { ...fakes.documentPicker, pickFile: () => pickDocument(fakes.documentPicker) },
     sharing: { ...fakes.sharing, shareFile: addEffect(fakes.sharing.shareFile, downloadFile) },
     printing: {
       ...fakes.printing,

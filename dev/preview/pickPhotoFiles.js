@@ -1,15 +1,7 @@
+import { chooseFiles } from "./chooseFiles";
+
 // Smaller than on a phone, because a queued photo is a data URI in localStorage (about 5 MB).
 const MAX_EDGE_PIXELS = 800;
-
-function chooseFiles() {
-  return new Promise((resolve) => {
-    const input = document.createElement("input");
-    Object.assign(input, { type: "file", accept: "image/*", multiple: true });
-    input.addEventListener("change", () => resolve([...input.files]));
-    input.addEventListener("cancel", () => resolve([]));
-    input.click();
-  });
-}
 
 async function convertToPhoto(file) {
   const bitmap = await createImageBitmap(file);
@@ -22,6 +14,7 @@ async function convertToPhoto(file) {
 }
 
 export async function pickPhotoFiles() {
-  const photos = await Promise.all((await chooseFiles()).map(convertToPhoto));
+  const files = await chooseFiles({ accept: "image/*", multiple: true });
+  const photos = await Promise.all(files.map(convertToPhoto));
   return { status: photos.length > 0 ? "picked" : "cancelled", photos };
 }

@@ -7,6 +7,7 @@ import agendaRoutes from "../screens/agenda/routes";
 import authRoutes from "../screens/auth/routes";
 import callRoutes from "../screens/calls/routes";
 import clientRoutes from "../screens/clients/routes";
+import importRoutes from "../screens/imports/routes";
 import newsRoutes from "../screens/news/routes";
 import ownerReportRoutes from "../screens/ownerReport/routes";
 import propertyRoutes from "../screens/properties/routes";
@@ -27,6 +28,7 @@ export const signedInRoutes = [
   ...clientRoutes,
   ...costRoutes,
   ...dealRoutes,
+  ...importRoutes,
   ...newsRoutes,
   ...ownerReportRoutes,
   ...propertyRoutes,

@@ -5,6 +5,7 @@ import { resolveApiUrl } from "./apiUrl";
 import { clipboard } from "./clipboard";
 import { contacts } from "./contacts";
 import DatePicker from "./DatePicker";
+import { documentPicker } from "./documentPicker";
 import { haptics } from "./haptics";
 import { links } from "./links";
 import { mail } from "./mail";
@@ -28,6 +29,7 @@ export function createDeviceServices() {
     network,
     photos,
     contacts,
+    documentPicker,
     links,
     clipboard,
     sharing,

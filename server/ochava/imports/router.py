@@ -1,5 +1,6 @@
 import hashlib
 from typing import Annotated
+from urllib.parse import unquote
 
 from anyio.to_thread import run_sync
 from fastapi import APIRouter, Form, Query, Request, Response, UploadFile
@@ -48,7 +49,8 @@ async def create_import(
     upload = await run_sync(
         read_upload, content, resource_type, parse_options(options), limiter=PARSER_LIMITER
     )
-    job = await run_sync(build_job, upload, file.filename or "")
+    # React Native percent-encodes the name.
+    job = await run_sync(build_job, upload, unquote(file.filename or ""))
 
     def insert_job(context: MemberContext) -> Response:
         context.add(job)

@@ -34,6 +34,18 @@ export const moreSections = [
         Sheet: InviteSheet,
         permission: "administration",
       },
+      {
+        textPrefix: "imports.entry",
+        icon: "download-outline",
+        route: "Import",
+        permission: "administration",
+      },
+      {
+        textPrefix: "imports.exportEntry",
+        icon: "share-outline",
+        route: "Export",
+        permission: "administration",
+      },
     ],
   },
   {

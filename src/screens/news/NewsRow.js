@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,11 +14,18 @@ export default function NewsRow({ entry, showsClockTime = false }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const openRecord = useOpenRecord();
-  const { icon, tone, title, detail, hidesTime } = describeNewsEntry(entry, { t, ...formatters });
+  const navigation = useNavigation();
+  const description = describeNewsEntry(entry, { t, ...formatters });
+  const { icon, tone, title, detail, hidesTime, destination } = description;
   const formatTime = showsClockTime ? formatters.formatTime : formatters.formatRelativeTime;
   // Non-breaking spaces keep "hace 20 min" on one line.
   const time = formatTime(entry.date).replaceAll(" ", "\u00a0");
   const subtitle = joinParts([detail, !hidesTime && time]);
+
+  function openEntry() {
+    if (destination) navigation.navigate(...destination);
+    else openRecord(entry.refType, entry.refId);
+  }
 
   return (
     <ListRow
@@ -27,9 +35,7 @@ export default function NewsRow({ entry, showsClockTime = false }) {
       subtitle={subtitle}
       right={entry.unread && <View style={styles.unreadDot} />}
       accessibilityLabel={joinParts([title, subtitle, entry.unread && t("news.unread")], ", ")}
-      onPress={
-        canOpenRecord(entry.refType) ? () => openRecord(entry.refType, entry.refId) : undefined
-      }
+      onPress={destination || canOpenRecord(entry.refType) ? openEntry : undefined}
     />
   );
 }

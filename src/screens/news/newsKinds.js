@@ -1,10 +1,11 @@
 import { describePriceChange } from "../../components/records/describePriceChange";
 import { joinParts } from "../../utils/text";
+import { describeImportNews } from "../imports/importText";
 
 /**
  * Each function takes a news entry and `{t, ...formatters}`, and returns
  * `{icon, tone?, title, detail, hidesTime?}`. `hidesTime` is for a detail that fills the line. The
- * row opens the record of `refType` and `refId`.
+ * row opens the record of `refType` and `refId`, or a `destination` (arguments of `navigate`).
  */
 const NEWS_KINDS = {
   newProperty: ({ details }, { t, formatMoney }) => ({
@@ -33,6 +34,7 @@ const NEWS_KINDS = {
 };
 
 export function describeNewsEntry(entry, context) {
+  if (entry.refType === "import") return describeImportNews(entry, context);
   // A newer server may send a kind that this version of the app does not know.
   const description = NEWS_KINDS[entry.kind]?.(entry, context);
   return description ?? { icon: "notifications-outline", title: context.t("news.unknownKind") };

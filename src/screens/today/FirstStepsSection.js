@@ -5,8 +5,14 @@ import { usePermittedItems } from "../../navigation/usePermittedItems";
 import EntryList from "../more/EntryList";
 import InviteSheet from "../more/InviteSheet";
 
-/** Entries of EntryList. A step is hidden once its `doneField` of GET /today is true. */
+/** Entries of EntryList. A step with a `doneField` is hidden once GET /today has it true. */
 const FIRST_STEPS = [
+  {
+    textPrefix: "imports.entry",
+    icon: "download-outline",
+    route: "Import",
+    permission: "administration",
+  },
   {
     textPrefix: "today.firstSteps.addClient",
     icon: "person-add-outline",
