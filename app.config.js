@@ -3,6 +3,7 @@ const { withEntitlementsPlist } = require("expo/config-plugins");
 const brandColors = require("./assets/brandColors.json");
 
 const APPLICATION_ID = "app.ochava.mobile";
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
 
 /** Reminders are local, but expo-notifications always requests the push entitlement. */
 function withoutPushEntitlement(config) {
@@ -40,6 +41,7 @@ module.exports = {
       "android.permission.WRITE_CONTACTS",
     ],
   },
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
   // Each `false` removes a permission that the plugin would otherwise declare.
   plugins: [
     // Plugins modify native files in reverse order, so this one runs last.
@@ -68,6 +70,7 @@ module.exports = {
       },
     ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: brandColors.building }],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

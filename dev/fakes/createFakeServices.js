@@ -1,9 +1,11 @@
 import { createFakeDocumentPicker } from "./createFakeDocumentPicker";
+import { createFakeLocation } from "./createFakeLocation";
 import { createFakeNetwork } from "./createFakeNetwork";
 import { createFakePhotos } from "./createFakePhotos";
 import { createFakeReminders } from "./createFakeReminders";
 import { createFakeStorage } from "./createFakeStorage";
 import FakeDatePicker from "./FakeDatePicker";
+import FakeMap from "./FakeMap";
 
 function createFakeContacts() {
   const contacts = {
@@ -44,6 +46,12 @@ export function createFakeServices({ apiUrl, ...overrides } = {}) {
     reminders: createFakeReminders(),
     documentPicker: createFakeDocumentPicker(),
     links: { openUrl: recordCalls("openUrl"), openSettings: recordCalls("openSettings") },
+    location: createFakeLocation(),
+    map: {
+      isAvailable: true,
+      View: FakeMap,
+      buildDirectionsUrl: (destination) => `maps:?daddr=${encodeURIComponent(destination)}`,
+    },
     clipboard: { copyText: recordCalls("copyText") },
     sharing: { shareText: recordCalls("shareText"), shareFile: recordCalls("shareFile") },
     printing: {

@@ -19,6 +19,7 @@ export const areas = {
   timeline: { es: require("./es/timeline.json"), en: require("./en/timeline.json") },
   today: { es: require("./es/today.json"), en: require("./en/today.json") },
   rentals: { es: require("./es/rentals.json"), en: require("./en/rentals.json") },
+  search: { es: require("./es/search.json"), en: require("./en/search.json") },
   settings: { es: require("./es/settings.json"), en: require("./en/settings.json") },
   common: { es: require("./es/common.json"), en: require("./en/common.json") },
   auth: { es: require("./es/auth.json"), en: require("./en/auth.json") },

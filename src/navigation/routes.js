@@ -12,6 +12,7 @@ import newsRoutes from "../screens/news/routes";
 import ownerReportRoutes from "../screens/ownerReport/routes";
 import propertyRoutes from "../screens/properties/routes";
 import settingsRoutes from "../screens/settings/routes";
+import searchRoutes from "../screens/search/routes";
 import unsentChangesRoutes from "../screens/unsentChanges/routes";
 import TabNavigator from "./TabNavigator";
 
@@ -34,5 +35,6 @@ export const signedInRoutes = [
   ...propertyRoutes,
   ...settingsRoutes,
   ...signboardRoutes,
+  ...searchRoutes,
   ...unsentChangesRoutes,
 ];

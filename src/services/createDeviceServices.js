@@ -9,6 +9,8 @@ import { documentPicker } from "./documentPicker";
 import { haptics } from "./haptics";
 import { links } from "./links";
 import { mail } from "./mail";
+import { location } from "./location";
+import { map } from "./map";
 import { network } from "./network";
 import { photos } from "./photos";
 import { printing } from "./printing";
@@ -31,6 +33,8 @@ export function createDeviceServices() {
     contacts,
     documentPicker,
     links,
+    location,
+    map,
     clipboard,
     sharing,
     printing,

@@ -12,10 +12,15 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
-jest.mock("expo-constants", () => ({ expoConfig: { hostUri: "192.168.0.12:8081" } }));
+jest.mock("expo-constants", () => ({
+  ExecutionEnvironment: {},
+  expoConfig: { hostUri: "192.168.0.12:8081" },
+}));
 jest.mock("expo-contacts", () => ({}));
 jest.mock("expo-image-manipulator", () => ({ SaveFormat: {} }));
 jest.mock("expo-mail-composer", () => ({}));
+jest.mock("expo-location", () => ({}));
+jest.mock("react-native-maps", () => ({}));
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "deviceOnly",

@@ -23,6 +23,8 @@ export const colors = {
   avatar: "#4D4D4D",
   backdrop: "rgba(0, 0, 0, 0.55)",
   photoOverlay: "rgba(14, 29, 29, 0.72)",
+  mapBackground: "#E4E9E6",
+  mapArea: "rgba(55, 116, 115, 0.16)",
   transparent: "transparent",
 };
 

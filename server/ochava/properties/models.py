@@ -62,6 +62,11 @@ class Property(TenantRecord):
             *("agency_id", "reference_number", "lat", "lng"),
             sqlite_where=text("lat IS NOT NULL"),
         ),
+        Index(
+            "ix_properties_unlocated",
+            *("agency_id", "lat", "reference_number"),
+            sqlite_where=text("lat IS NULL"),
+        ),
     )
 
     reference_number: Mapped[int]

@@ -3,7 +3,7 @@ from sqlalchemy.orm import joinedload
 
 from ochava.core.context import AgencyContext
 from ochava.core.filters import build_equality_filters
-from ochava.core.pagination import COMPACT_LIST_SIZE, Page, paginate
+from ochava.core.pagination import COMPACT_LIST_SIZE, MAX_TOTAL_COUNT, Page, paginate
 from ochava.properties.models import Property
 from ochava.properties.schemas import (
     PropertyCompact,
@@ -11,7 +11,8 @@ from ochava.properties.schemas import (
     PropertyQuery,
     PropertySummary,
 )
-from ochava.search.text_index import interpret_text, paginate_by_rank
+from ochava.search.paging import paginate_ranking
+from ochava.search.text_index import interpret_text, rank_by_text
 
 MAX_ZONE_COUNT = 1_000
 
@@ -39,7 +40,10 @@ def build_property_filters(query: PropertyQuery) -> list[ColumnElement[bool]]:
 def list_properties(context: AgencyContext, query: PropertyQuery) -> Page[PropertySummary]:
     statement = context.select(Property).where(*build_property_filters(query))
     if text_query := interpret_text(context, statement, query.q):
-        return paginate_by_rank(context, statement, text_query, query, schema=PropertySummary)
+        ranking = rank_by_text(statement, text_query)
+        return paginate_ranking(
+            context.session, ranking, query, schema=PropertySummary, max_count=MAX_TOTAL_COUNT
+        )
     return paginate(
         context.session,
         statement,

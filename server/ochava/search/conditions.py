@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, Float, case, or_, type_coerce
 from ochava.core.context import MemberContext
 from ochava.core.geo import KM_PER_LATITUDE_DEGREE
 from ochava.core.permissions import Permission
-from ochava.matching.condition import build_radius_condition
 from ochava.properties.enums import PropertyType
 from ochava.properties.models import Property
 from ochava.properties.queries import build_property_filters
@@ -31,7 +30,7 @@ def build_search_scope(context: MemberContext, query: SearchQuery) -> ColumnElem
 def build_filter_conditions(
     query: SearchQuery, filters: AppliedFilters
 ) -> list[ColumnElement[bool]]:
-    list_fields = {"operation", "currency", "min_price", "max_price"}
+    list_fields = {"operation", "status", "currency", "min_price", "max_price"}
     conditions = build_property_filters(
         query.model_copy(
             update={"type": None, **filters.model_dump(include=list_fields, by_alias=False)}
@@ -62,10 +61,6 @@ def build_bounding_box(lat: float, lng: float, radius_km: float) -> list[ColumnE
         Property.lat.between(lat - lat_span, lat + lat_span),
         Property.lng.between(lng - lng_span, lng + lng_span),
     ]
-
-
-def build_area_conditions(lat: float, lng: float, radius_km: float) -> list[ColumnElement[bool]]:
-    return [*build_bounding_box(lat, lng, radius_km), build_radius_condition(lat, lng, radius_km)]
 
 
 def build_distance_key(lat: float, lng: float) -> ColumnElement[float]:

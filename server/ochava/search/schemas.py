@@ -7,8 +7,10 @@ from ochava.core.pagination import Page
 from ochava.core.schemas import Area, Count, Latitude, Longitude, Number, ResponseSchema
 from ochava.interests.schemas import RadiusKm
 from ochava.listings.schemas import Listing
-from ochava.properties.enums import Operation, PropertyType
+from ochava.properties.enums import Operation, PropertyStatus, PropertyType
 from ochava.properties.schemas import PropertyQuery, PropertySummary
+
+MAX_RESULT_COUNT = 100
 
 
 class SearchOrder(StrEnum):
@@ -27,6 +29,11 @@ class SearchQuery(PropertyQuery):
     lat: Latitude | None = None
     lng: Longitude | None = None
     radius_km: RadiusKm | None = None
+    prefer_available: bool = Field(
+        default=False,
+        description="Default status to available, unless the search is text alone, which looks "
+        "up a known property.",
+    )
     order: SearchOrder = SearchOrder.RELEVANCE
     include_partners: bool = Field(
         default=False, description="Add what partners share. Those results have `agency`."
@@ -50,12 +57,14 @@ class ParsedFilters(FilterValues):
 
 class AppliedFilters(FilterValues):
     min_bathrooms: int | None
+    status: PropertyStatus | None = None
     zones: list[str] = Field(default=[], description="The agency's zones that the text names.")
     terms: list[str] = Field(default=[], description="The other words that were searched.")
     ignored_text: list[str] = Field(default=[], description="What could not be searched.")
 
 
 class SearchPage(Page[PropertySummary | Listing]):
+    total_count: int | None = Field(description=f"First page only; at most {MAX_RESULT_COUNT}.")
     filters: ParsedFilters = Field(description="As parsed from q; null where q is silent.")
     applied_filters: AppliedFilters = Field(
         description="q and the parameters combined, with the currency of an amount filled in."

@@ -5,14 +5,17 @@ from sqlalchemy import Integer, Select, SQLColumnExpression, String, func, selec
 
 from ochava.core.context import AgencyContext, MemberContext
 from ochava.core.errors import FieldError
-from ochava.core.pagination import Page, paginate
+from ochava.matching.condition import build_radius_condition
+from ochava.properties.enums import PropertyStatus
 from ochava.properties.models import Property
 from ochava.properties.schemas import PropertySummary
 from ochava.search import conditions
 from ochava.search.currency import infer_currency
+from ochava.search.paging import Ranking, paginate_ranking
 from ochava.search.parser.query import parse_query
 from ochava.search.parser.result import ParsedQuery
 from ochava.search.schemas import (
+    MAX_RESULT_COUNT,
     AppliedFilters,
     ParsedFilters,
     SearchOrder,
@@ -22,7 +25,7 @@ from ochava.search.schemas import (
 from ochava.search.text_index import (
     interpret_text,
     join_text_matches,
-    paginate_by_rank,
+    rank_by_text,
 )
 from ochava.search.text_query import TextQuery
 from ochava.sharing.search import replace_partner_results
@@ -38,6 +41,9 @@ def combine_filters(
     amount = filters.max_price or filters.min_price
     if amount and filters.currency is None:
         filters.currency = infer_currency(context, filters.operation, amount)
+    has_filters = query.lat is not None or any(filters.model_dump().values())
+    if query.prefer_available and (has_filters or not parsed.residual_query):
+        filters.status = filters.status or PropertyStatus.AVAILABLE
     filters.ignored_text = list(parsed.unsupported_phrases)
     return filters
 
@@ -70,37 +76,35 @@ def build_sort_key(query: SearchQuery) -> list[SQLColumnExpression[Any]]:
     ]
 
 
-def fetch_page(
-    context: AgencyContext, statement: Select[Any], text_query: TextQuery | None, query: SearchQuery
-) -> Page[PropertySummary]:
+def build_ranking(
+    statement: Select[Any], text_query: TextQuery | None, query: SearchQuery
+) -> Ranking:
     if text_query and query.order is SearchOrder.RELEVANCE:
-        return paginate_by_rank(context, statement, text_query, query, schema=PropertySummary)
+        return rank_by_text(statement, text_query)
     if text_query:
         statement = join_text_matches(statement, text_query.build_expression())
-    return paginate(
-        context.session,
-        statement,
-        query,
-        schema=PropertySummary,
-        order_by=build_sort_key(query),
-        descending=query.order in (SearchOrder.RELEVANCE, SearchOrder.HIGHEST_PRICE),
-    )
+    is_descending = query.order in (SearchOrder.RELEVANCE, SearchOrder.HIGHEST_PRICE)
+    return Ranking([statement], build_sort_key(query), descending=is_descending)
 
 
 def search_properties(context: MemberContext, query: SearchQuery) -> SearchPage:
     parsed = parse_query(query.q, context.local_currency)
     filters = combine_filters(context, query, parsed)
-    statement = select(Property).where(
-        conditions.build_search_scope(context, query),
-        *conditions.build_filter_conditions(query, filters),
-    )
+    statement = select(Property).where(conditions.build_search_scope(context, query))
+    filter_conditions = conditions.build_filter_conditions(query, filters)
     if area := get_area(query):
-        statement = statement.where(*conditions.build_area_conditions(*area))
+        # The cheapest test goes first, and the exact distance last.
+        bounding_box = conditions.build_bounding_box(*area)
+        filter_conditions = [*bounding_box, *filter_conditions, build_radius_condition(*area)]
+    statement = statement.where(*filter_conditions)
     text_query = interpret_text(context, statement, parsed.residual_query or "", is_relaxed=True)
     if text_query:
         filters.zones, filters.terms = list(text_query.zones), list(text_query.terms)
         filters.ignored_text += text_query.ignored_terms
-    page = fetch_page(context, statement, text_query, query)
+    ranking = build_ranking(statement, text_query, query)
+    page = paginate_ranking(
+        context.session, ranking, query, schema=PropertySummary, max_count=MAX_RESULT_COUNT
+    )
     return SearchPage(
         items=replace_partner_results(context, page.items)
         if query.include_partners

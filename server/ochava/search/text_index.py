@@ -1,18 +1,14 @@
 """Reads the property FTS index. `GET /search` and `GET /properties?q=` both go through it."""
 
 from collections.abc import Sequence
-from typing import Any, TypeVar
+from typing import Any
 
 from sqlalchemy import Integer, Select, column, table, text
 
 from ochava.core.context import AgencyContext
-from ochava.core.errors import FieldError
-from ochava.core.pagination import MAX_TOTAL_COUNT, Page, PageQuery, count_rows, paginate
-from ochava.core.schemas import ResponseSchema
 from ochava.properties.models import Property
+from ochava.search.paging import Ranking
 from ochava.search.text_query import TextQuery, list_text_queries, relax_text_query
-
-ItemT = TypeVar("ItemT", bound=ResponseSchema)
 
 properties_fts = table("properties_fts", column("rowid", Integer), column("properties_fts"))
 
@@ -68,54 +64,12 @@ def filter_by_text(context: AgencyContext, statement: Select[Any], search_text: 
     return join_text_matches(statement, text_query.build_expression()) if text_query else statement
 
 
-def split_cursor(cursor: str | None, rank_count: int) -> tuple[int, str | None]:
-    if not cursor:
-        return 0, None
-    rank, _, rank_cursor = cursor.partition(".")
-    if rank not in map(str, range(rank_count)):
-        raise FieldError("cursor", code="invalid", message="The cursor is malformed.")
-    return int(rank), rank_cursor or None
-
-
-def paginate_by_rank(
-    context: AgencyContext,
-    statement: Select[Any],
-    text_query: TextQuery,
-    query: PageQuery,
-    *,
-    schema: type[ItemT],
-) -> Page[ItemT]:
-    """Return a page of matches, by rank and then the newest first.
+def rank_by_text(statement: Select[Any], text_query: TextQuery) -> Ranking:
+    """Rank matches by the column that matched, and then the newest first.
 
     Each rank is its own FTS query in index order, so a page reads only its own rows. bm25() would
     score every match, with statistics that include other agencies' properties.
     """
     expressions = text_query.build_ranked_expressions()
-    first_rank, rank_cursor = split_cursor(query.cursor, len(expressions))
-    items: list[ItemT] = []
-    next_cursor = None
-    total_count = 0
-    for rank in range(first_rank, len(expressions)):
-        matches = join_text_matches(statement, expressions[rank])
-        if len(items) < query.limit:
-            rank_query = PageQuery(limit=query.limit - len(items), cursor=rank_cursor)
-            page = paginate(
-                context.session,
-                matches,
-                rank_query,
-                schema=schema,
-                order_by=[properties_fts.c.rowid],
-            )
-            items += page.items
-            total_count += page.total_count or 0
-            next_cursor = f"{rank}.{page.next_cursor}" if page.next_cursor else None
-            rank_cursor = None
-        elif next_cursor is None or (not query.cursor and total_count < MAX_TOTAL_COUNT):
-            row_count = count_rows(context.session, matches, limit=MAX_TOTAL_COUNT)
-            total_count += row_count
-            next_cursor = next_cursor or (f"{rank}." if row_count else None)
-    return Page(
-        items=items,
-        next_cursor=next_cursor,
-        total_count=None if query.cursor else min(total_count, MAX_TOTAL_COUNT),
-    )
+    statements = [join_text_matches(statement, expression) for expression in expressions]
+    return Ranking(statements, order_by=[properties_fts.c.rowid])

@@ -163,3 +163,10 @@ def test_land_is_measured_by_total_area(api):
     create_property(api, address="Plot", type="land", totalM2=600)
 
     assert search_addresses(api, "terreno 500 m2") == ["Plot"]
+
+
+@pytest.mark.parametrize(("q", "expected"), [("depto yerbal", []), ("yerbal", ["Yerbal 780"])])
+def test_prefer_available_applies_unless_the_search_is_text_alone(api, q, expected):
+    create_property(api, address="Yerbal 780", status="appraisal")
+
+    assert search_addresses(api, q, preferAvailable=True) == expected

@@ -17,6 +17,7 @@ import { useRefetchWindow } from "./useRefetchWindow";
  * @param {object} [list.filters] Query parameters.
  * @param {boolean} [list.enabled]
  * @param {boolean} [list.persist] False for data that must not be stored on the device.
+ * @param {boolean} [list.keepsPreviousResults] True to show them while other filters load.
  * @param {Function} [list.matchesFilters] Whether a record with queued changes is in the list.
  * @param {Function} [list.deriveFields] Fields to recompute on a record with queued changes.
  * @param {Function} [list.compare] The list's order, when new records do not come first.
@@ -31,7 +32,8 @@ export function useListQuery(list) {
       ...queryOptions,
       ...observerOptions,
       // Results stay on screen while the user types the next letter.
-      placeholderData: (previousData) => (list.filters?.q ? previousData : undefined),
+      placeholderData: (previousData) =>
+        list.filters?.q || list.keepsPreviousResults ? previousData : undefined,
     },
     queryClient,
   );
@@ -68,8 +70,10 @@ export function useListQuery(list) {
     items,
     totalCount,
     isComplete: !isHidden && Boolean(pages) && !query.hasNextPage,
+    firstPage: isHidden ? undefined : pages?.[0].body,
     isLoading,
     error: hasContent || !observerOptions.enabled ? null : query.error,
+    hasPreviousResults: query.isPlaceholderData,
     isRefreshing,
     refresh,
     loadMore,

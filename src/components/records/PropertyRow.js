@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { radii, spacing } from "../../styles/theme";
+import { joinParts } from "../../utils/text";
 import AppText from "../common/AppText";
 import PendingMark from "../common/PendingMark";
 import Touchable from "../common/Touchable";
@@ -13,10 +14,11 @@ const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * A property with its thumbnail, for a RowGroup or a PagedList. It opens the property unless
- * `onPress` is given. `right` replaces the status badge, `note` adds a line, and `action` is a
+ * `onPress` is given. `right` replaces the status badge, `detail` follows the size, `note` adds a line,
+ * and `action` is a
  * control beside the row.
  */
-export default function PropertyRow({ property, right, note, action, onPress }) {
+export default function PropertyRow({ property, right, detail, note, action, onPress }) {
   const openRecord = useOpenRecord();
   const { formatAddress, formatPrice, formatSize, formatTypeAndOperation } = usePropertyText();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
@@ -43,7 +45,7 @@ export default function PropertyRow({ property, right, note, action, onPress }) 
           </View>
           <AppText numberOfLines={2}>{formatAddress(property)}</AppText>
           <AppText variant="caption" color="secondaryText">
-            {formatSize(property) || formatTypeAndOperation(property)}
+            {joinParts([formatSize(property) || formatTypeAndOperation(property), detail])}
           </AppText>
           {Boolean(note) && (
             <AppText variant="caption" color="primary" bold numberOfLines={2}>

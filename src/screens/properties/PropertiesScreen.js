@@ -6,35 +6,29 @@ import EmptyState from "../../components/common/EmptyState";
 import FloatingButton from "../../components/common/FloatingButton";
 import PagedList from "../../components/common/PagedList";
 import Screen from "../../components/common/Screen";
-import SearchField from "../../components/common/SearchField";
 import TruncatedListNotice from "../../components/records/TruncatedListNotice";
-import useDebouncedValue from "../../utils/useDebouncedValue";
+import { useServices } from "../../services/ServicesContext";
+import SearchLauncher from "../search/SearchLauncher";
 import PropertyCard from "./list/PropertyCard";
 import PropertyFilters from "./list/PropertyFilters";
 
 export default function PropertiesScreen({ navigation }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
+  const { map } = useServices();
   const [filters, setFilters] = useState({});
-  const activeFilters = { ...filters, q: useDebouncedValue(searchText.trim()) };
-  const query = usePropertiesWithFallback(activeFilters);
+  const query = usePropertiesWithFallback(filters);
   const openForm = () => navigation.navigate("PropertyForm");
-
-  function clearFilters() {
-    setSearchText("");
-    setFilters({});
-  }
+  const mapAction = {
+    icon: "map-outline",
+    label: t("search.showMap"),
+    onPress: () => navigation.navigate("Search", { showsMap: true }),
+  };
 
   return (
     <Screen
       title={t("properties.list.title")}
-      headerContent={
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t("properties.list.searchPlaceholder")}
-        />
-      }
+      headerActions={map.isAvailable ? [mapAction] : []}
+      headerContent={<SearchLauncher />}
       floatingButton={<FloatingButton label={t("properties.list.add")} onPress={openForm} />}
     >
       <PagedList
@@ -47,8 +41,8 @@ export default function PropertiesScreen({ navigation }) {
           </>
         }
         renderItem={({ item }) => <PropertyCard property={item} />}
-        isFiltered={Object.values(activeFilters).some(Boolean)}
-        onClearFilters={clearFilters}
+        isFiltered={Object.values(filters).some((value) => value != null)}
+        onClearFilters={() => setFilters({})}
         emptyState={
           <EmptyState
             icon="home-outline"

@@ -903,6 +903,13 @@ def upgrade() -> None:
         unique=False,
         sqlite_where=sa.text("lat IS NOT NULL"),
     )
+    op.create_index(
+        "ix_properties_unlocated",
+        "properties",
+        ["agency_id", "lat", "reference_number"],
+        unique=False,
+        sqlite_where=sa.text("lat IS NULL"),
+    )
     op.create_table(
         "statements",
         sa.Column("row_id", sa.Integer(), nullable=False),

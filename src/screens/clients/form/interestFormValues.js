@@ -10,6 +10,9 @@ const EMPTY_INTEREST = {
   minBedrooms: null,
   minCoveredM2: null,
   zones: [],
+  centerLat: null,
+  centerLng: null,
+  radiusKm: null,
   active: true,
 };
 

@@ -14,7 +14,7 @@ import LocationFields from "./LocationFields";
 const STATUSES_WITH_OPTIONAL_PRICE = ["appraisal", "withdrawn"];
 
 /** `property` is the record being edited, if any. */
-export default function BasicFields({ form, property }) {
+export default function BasicFields({ form, property, propertyPin }) {
   const { t } = useTranslation();
   const { control } = form;
   const isPriceOptional = STATUSES_WITH_OPTIONAL_PRICE.includes(property?.status);
@@ -34,7 +34,7 @@ export default function BasicFields({ form, property }) {
         wrap={false}
         options={buildOptions(t, "common.propertyTypes", PROPERTY_TYPES)}
       />
-      <LocationFields form={form} />
+      <LocationFields form={form} propertyPin={propertyPin} />
       <AmountField
         control={control}
         name="price"

@@ -13,6 +13,7 @@ import PhotosField from "./PhotosField";
 import PriceConflictSheet from "./PriceConflictSheet";
 import { buildPropertyFields, buildPropertyFormValues } from "./propertyValues";
 import PublishingFields from "./PublishingFields";
+import usePropertyPin from "./usePropertyPin";
 import useSaveWithPhotos from "./useSaveWithPhotos";
 
 export default function EditPropertyForm({ property, photosOnly = false }) {
@@ -23,6 +24,7 @@ export default function EditPropertyForm({ property, photosOnly = false }) {
   // Changes are computed against the record as it was on opening, so a colleague's edits survive.
   const [original] = useState(property);
   const form = useForm({ defaultValues: buildPropertyFormValues(original, session) });
+  const propertyPin = usePropertyPin(form, { enabled: !photosOnly });
   const [conflict, setConflict] = useState(null);
 
   async function resolvePriceConflict(fields) {
@@ -61,7 +63,7 @@ export default function EditPropertyForm({ property, photosOnly = false }) {
       subtitle={original.address}
       onSubmit={submit}
     >
-      {!photosOnly && <BasicFields form={form} property={original} />}
+      {!photosOnly && <BasicFields form={form} property={original} propertyPin={propertyPin} />}
       {!photosOnly && <FeatureFields control={form.control} />}
       <PhotosField control={form.control} name="photos" />
       {!photosOnly && <PublishingFields control={form.control} status={original.status} />}

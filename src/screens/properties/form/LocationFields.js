@@ -6,11 +6,17 @@ import Chip from "../../../components/common/Chip";
 import ChipRow from "../../../components/common/ChipRow";
 import FieldRow from "../../../components/forms/FieldRow";
 import TextField from "../../../components/forms/TextField";
+import CurrentPositionButton from "../../../components/location/CurrentPositionButton";
+import PositionNotice from "../../../components/location/PositionNotice";
+import useCurrentPosition from "../../../components/location/useCurrentPosition";
 import { matchesSearchQuery } from "../../../utils/matchesSearchQuery";
+import PinField from "./PinField";
 
 const MAX_SUGGESTION_COUNT = 5;
+// A phone that shares only its approximate location is off by more than this.
+const MAX_EXACT_ACCURACY_METERS = 100;
 
-export default function LocationFields({ form }) {
+export default function LocationFields({ form, propertyPin }) {
   const { t } = useTranslation();
   const { control, setValue } = form;
   const zone = useWatch({ control, name: "zone" });
@@ -20,6 +26,10 @@ export default function LocationFields({ form }) {
     zone && !zones.includes(zone)
       ? zones.filter((name) => matchesSearchQuery([name], zone)).slice(0, MAX_SUGGESTION_COUNT)
       : [];
+  const currentPosition = useCurrentPosition((position, accuracyMeters) => {
+    const precision = accuracyMeters > MAX_EXACT_ACCURACY_METERS ? "locality" : "exact";
+    propertyPin.placePin({ ...position, precision });
+  });
 
   return (
     <>
@@ -31,7 +41,10 @@ export default function LocationFields({ form }) {
         placeholder={t("properties.fields.addressPlaceholder")}
         maxLength={200}
         required
+        right={<CurrentPositionButton currentPosition={currentPosition} />}
       />
+      <PositionNotice currentPosition={currentPosition} />
+      <PinField propertyPin={propertyPin} />
       <FieldRow>
         <TextField
           control={control}

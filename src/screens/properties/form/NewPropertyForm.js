@@ -13,6 +13,7 @@ import FeatureFields, { FEATURE_FIELD_NAMES } from "./FeatureFields";
 import PhotosField from "./PhotosField";
 import { buildPropertyFields, buildPropertyFormValues } from "./propertyValues";
 import PublishingFields from "./PublishingFields";
+import usePropertyPin from "./usePropertyPin";
 import useSaveWithPhotos from "./useSaveWithPhotos";
 
 const STEP_COUNT = 3;
@@ -26,6 +27,7 @@ export default function NewPropertyForm({ initialValues }) {
   const form = useForm({
     defaultValues: buildPropertyFormValues(initialValues, { agency, member }),
   });
+  const propertyPin = usePropertyPin(form);
   const [step, setStep] = useState(1);
   // Set once the property exists, so that a retry after a failed photo does not create another.
   const createdPropertyRef = useRef(null);
@@ -72,7 +74,7 @@ export default function NewPropertyForm({ initialValues }) {
         setStep(step - 1);
       }}
     >
-      {step === 1 && <BasicFields form={form} />}
+      {step === 1 && <BasicFields form={form} propertyPin={propertyPin} />}
       {step === 2 && <FeatureFields control={form.control} />}
       {isLastStep && <PhotosField control={form.control} name="photos" />}
       {isLastStep && <PublishingFields control={form.control} />}

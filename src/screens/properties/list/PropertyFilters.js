@@ -50,6 +50,12 @@ export default function PropertyFilters({ filters, onChange }) {
         isSelected={Boolean(filters.agentId)}
         onPress={() => updateFilters({ agentId: filters.agentId ? null : member.id })}
       />
+      <Chip
+        label={t("properties.detail.noLocation")}
+        accessibilityRole="checkbox"
+        isSelected={filters.hasLocation === false}
+        onPress={() => updateFilters({ hasLocation: filters.hasLocation === false ? null : false })}
+      />
       {isPriceSheetOpen && (
         <PriceRangeSheet
           filters={filters}

@@ -1,0 +1,3 @@
+import SearchScreen from "./SearchScreen";
+
+export default [{ name: "Search", component: SearchScreen }];
