@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ES_MODULE_PACKAGES = [
   "react-native",
   "@react-native",
@@ -25,6 +27,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   globalSetup: "<rootDir>/tests/support/startFakeApi.js",
   globalTeardown: "<rootDir>/tests/support/stopFakeApi.js",
+  // The default is one worker on two cores, and more than the one fake API can serve on many.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     createProject("ios", ["<rootDir>/{src,dev,tests}/**/*.test.js"]),

@@ -1,16 +1,18 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
+// These helpers never poll with getBy*, which formats the whole element tree at every miss.
+
 const PRESSABLE_ROLE = /^(button|tab|link|radio|checkbox|switch|menuitem|combobox)$/;
 
 // A sheet or dialog renders after the screen that it covers, so the last match is the top one.
-function findTopmost(getElements) {
-  return waitFor(() => getElements().at(-1));
+async function selectTopmost(elementsPromise) {
+  return (await elementsPromise).at(-1);
 }
 
 /** Presses the enabled control with this accessible name or text, once it appears. */
 export async function press(name) {
-  const control = await findTopmost(() =>
-    screen.getAllByRole(PRESSABLE_ROLE, { name, disabled: false }),
+  const control = await selectTopmost(
+    screen.findAllByRole(PRESSABLE_ROLE, { name, disabled: false }),
   );
   // Not fireEventAsync, which awaits the handler: it may be waiting for a confirmation dialog.
   await act(async () => {
@@ -20,10 +22,10 @@ export async function press(name) {
 
 /** Replaces the text of the input with this label, once it appears. */
 export async function typeInto(label, text) {
-  const input = await findTopmost(() => {
-    const inputs = screen.getAllByLabelText(label).filter(({ type }) => type === "TextInput");
+  const input = await waitFor(() => {
+    const inputs = screen.queryAllByLabelText(label).filter(({ type }) => type === "TextInput");
     if (inputs.length === 0) throw new Error(`No TextInput has the label ${label}`);
-    return inputs;
+    return inputs.at(-1);
   });
   await fireEventAsync.changeText(input, text);
 }
@@ -34,7 +36,7 @@ export async function fillForm(textsByLabel) {
 }
 
 export function waitForText(text) {
-  return findTopmost(() => screen.getAllByText(text));
+  return selectTopmost(screen.findAllByText(text));
 }
 
 export function waitForNoText(text) {
