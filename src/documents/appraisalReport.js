@@ -2,15 +2,11 @@ import { colors } from "../styles/theme";
 import { formatPricePerM2, getAreaField, getMeanPricePerM2 } from "../utils/appraisals";
 import { joinParts } from "../utils/text";
 import { html } from "./html";
-import { renderDocument, renderTable } from "./layout";
+import { renderDocument, renderSignature, renderTable } from "./layout";
 
 const styles = `
   .bar { width: 80pt; height: 5pt; margin-top: 5pt; border-radius: 3pt; background: ${colors.divider}; }
   .bar div { height: 100%; border-radius: 3pt; background: ${colors.primary}; }
-  .signature {
-    width: 200pt; margin: 54pt 0 0 auto; padding-top: 4pt; text-align: center; break-inside: avoid;
-    border-top: 0.5pt solid ${colors.text};
-  }
 `;
 
 /** The factors of the suggested value, as `{label, value}` lines. `text` is `{t, ...formatters}`. */
@@ -93,9 +89,6 @@ export function renderAppraisalReport({ appraisal, property, agency, apiUrl }, t
         html`<h2>${t("appraisals.fields.notes")}</h2>
           <p class="multiline">${appraisal.notes}</p>`
       }
-      <div class="signature">
-        ${appraisal.memberName}
-        <div class="muted">${agency.name}</div>
-      </div>`,
+      ${renderSignature(appraisal.memberName, agency.name)}`,
   });
 }

@@ -54,3 +54,11 @@ export function renderDocument({ agency, apiUrl, title, subtitle, body, footer, 
       </html>`,
   );
 }
+
+/** A line to sign on, with `name` and `caption` below it. */
+export function renderSignature(name, caption) {
+  return html`<div class="signature">
+    ${name}
+    <div class="muted">${caption}</div>
+  </div>`;
+}

@@ -11,6 +11,7 @@ import importRoutes from "../screens/imports/routes";
 import newsRoutes from "../screens/news/routes";
 import ownerReportRoutes from "../screens/ownerReport/routes";
 import propertyRoutes from "../screens/properties/routes";
+import rentalRoutes from "../screens/rentals/routes";
 import settingsRoutes from "../screens/settings/routes";
 import searchRoutes from "../screens/search/routes";
 import unsentChangesRoutes from "../screens/unsentChanges/routes";
@@ -33,6 +34,7 @@ export const signedInRoutes = [
   ...newsRoutes,
   ...ownerReportRoutes,
   ...propertyRoutes,
+  ...rentalRoutes,
   ...settingsRoutes,
   ...signboardRoutes,
   ...searchRoutes,

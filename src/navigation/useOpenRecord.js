@@ -8,6 +8,7 @@ const RECORD_ROUTES = {
   call: (id) => ["Call", { callId: id }],
   client: (id) => ["ClientDetail", { clientId: id }],
   deal: (id) => ["DealDetail", { dealId: id }],
+  lease: (id) => ["LeaseDetail", { leaseId: id }],
   signboard: (id) => ["SignboardDetail", { signboardId: id }],
   property: (id) => ["PropertyDetail", { propertyId: id }],
 };

@@ -38,5 +38,9 @@ export const documentStyles = `
   th { font-size: 9pt; background: ${colors.primaryTint}; color: ${colors.primaryText}; }
   .number { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .total td { font-weight: 700; border-top: 1pt solid ${colors.text}; border-bottom: 0; }
+  .signature {
+    width: 45%; margin: 56pt 0 0 auto; padding-top: 4pt; break-inside: avoid;
+    border-top: 0.5pt solid ${colors.text}; text-align: center;
+  }
   footer { margin-top: 20pt; font-size: 8.5pt; }
 `;

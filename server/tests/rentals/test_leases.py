@@ -233,8 +233,8 @@ def test_future_end_keeps_billing_until_its_date(api):
 def test_deposit_is_refunded_once(api):
     path = f"/leases/{end_lease(api, create_lease(api, deposit=1_000))['id']}/deposit-refund"
 
-    assert api.create(path)["depositRefundedOn"] == "2025-03-10"
-    assert get_error(api.post(path)) == (409, "no_deposit_to_refund")
+    assert api.create(path, {})["depositRefundedOn"] == "2025-03-10"
+    assert get_error(api.post(path, {})) == (409, "no_deposit_to_refund")
 
 
 def test_lease_without_payments_can_be_deleted(api):

@@ -14,6 +14,7 @@ import Skeleton from "./Skeleton";
 /**
  * Renders a list query with paging, pull to refresh and every state. `variant` is "rows" (one
  * grouped card) or "cards". `getGroupTitle(item)` starts a labelled card wherever it changes.
+ * `heading` replaces the label that `title` gives.
  */
 export default function PagedList({
   query,
@@ -21,6 +22,7 @@ export default function PagedList({
   variant = "rows",
   header,
   title,
+  heading = Boolean(title) && <SectionLabel title={title} />,
   getGroupTitle,
   emptyState,
   isFiltered = false,
@@ -73,7 +75,7 @@ export default function PagedList({
         <View style={!overlap && styles.topPadding}>
           {overlap && <HeaderOverlap />}
           {header && <View style={styles.header}>{header}</View>}
-          {Boolean(title) && visibleItems.length > 0 && <SectionLabel title={title} />}
+          {visibleItems.length > 0 && heading}
         </View>
       }
       ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}

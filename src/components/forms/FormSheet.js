@@ -11,6 +11,7 @@ export default function FormSheet({
   form,
   onSubmit,
   submitLabel,
+  isLoading = false,
   submitVariant,
   onClose,
   secondaryAction,
@@ -34,7 +35,7 @@ export default function FormSheet({
           <Button
             variant={submitVariant}
             title={submitLabel ?? t("common.save")}
-            isLoading={isSubmitting}
+            isLoading={isSubmitting || isLoading}
             onPress={onSubmit}
           />
           {secondaryAction}

@@ -1,4 +1,5 @@
 import { describeCall, describeSheetDelivery, describeVisit } from "./describeActivity";
+import { LEASE_TIMELINE_KINDS } from "./describeLeaseActivity";
 import { describePriceChange } from "./describePriceChange";
 import { describeAppraisal, describeDealStage, describeSignMove } from "./describeSalesEvents";
 
@@ -8,6 +9,8 @@ import { describeAppraisal, describeDealStage, describeSignMove } from "./descri
  * `subject` is "client" or "property": whose timeline shows the entry.
  */
 const TIMELINE_KINDS = {
+  ...LEASE_TIMELINE_KINDS,
+
   note: ({ details }) => ({ icon: "document-text-outline", title: details.text }),
 
   call: describeCall,

@@ -9,6 +9,7 @@ import TimelineSection from "../../components/records/TimelineSection";
 import AgendaSection from "../agenda/AgendaSection";
 import CallsSection from "../calls/CallsSection";
 import DealsSection from "../deals/DealsSection";
+import LeasesSection from "../rentals/leases/LeasesSection";
 import ClientActions from "./detail/ClientActions";
 import ClientIdentity from "./detail/ClientIdentity";
 import ClientInfoSection from "./detail/ClientInfoSection";
@@ -47,6 +48,7 @@ export default function ClientDetailScreen({ navigation, route }) {
                 <ClientStage client={client} />
               </Card>
               <DealsSection scope={{ clientId: client.id }} />
+              <LeasesSection clientId={client.id} />
               <InterestsSection client={client} />
               <MatchedPropertiesSection client={client} />
               <OwnedPropertiesSection client={client} />

@@ -1,3 +1,4 @@
+import { LEASE_NEWS_KINDS } from "../../components/records/describeLeaseActivity";
 import { describePriceChange } from "../../components/records/describePriceChange";
 import { joinParts } from "../../utils/text";
 import { describeImportNews } from "../imports/importText";
@@ -8,6 +9,8 @@ import { describeImportNews } from "../imports/importText";
  * row opens the record of `refType` and `refId`, or a `destination` (arguments of `navigate`).
  */
 const NEWS_KINDS = {
+  ...LEASE_NEWS_KINDS,
+
   newProperty: ({ details }, { t, formatMoney }) => ({
     icon: "home-outline",
     title: t("news.newProperty", { address: details.address }),

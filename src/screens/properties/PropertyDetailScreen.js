@@ -12,6 +12,7 @@ import AgendaSection from "../agenda/AgendaSection";
 import CallsSection from "../calls/CallsSection";
 import CostsSection from "../costs/CostsSection";
 import CompactPropertyDetail from "./detail/CompactPropertyDetail";
+import LeasesSection from "../rentals/leases/LeasesSection";
 import DescriptionSection from "./detail/DescriptionSection";
 import FactsSection from "./detail/FactsSection";
 import LocationSection from "./detail/LocationSection";
@@ -55,6 +56,7 @@ export default function PropertyDetailScreen({ route }) {
         <SummaryCard property={property} />
         <PropertyQuickActions property={property} />
         <NegotiationSections property={property} />
+        <LeasesSection property={property} />
         <MatchingClientsSection property={property} />
         <LocationSection property={property} />
         <AgendaSection propertyId={property.id} />

@@ -5,6 +5,7 @@ import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import ExpiringReservationsSection from "../deals/ExpiringReservationsSection";
+import RentalSections from "../rentals/today/RentalSections";
 import FailedMailSection from "../sheets/FailedMailSection";
 import AgendaSections from "./AgendaSections";
 import FirstRunPrompt from "./FirstRunPrompt";
@@ -38,6 +39,7 @@ export default function TodayScreen() {
               <FailedMailSection today={today} />
               <AgendaSections agenda={agenda} isFirstRun={isFirstRun} />
               <ExpiringReservationsSection today={today} />
+              {today.rentals && <RentalSections rentals={today.rentals} />}
               <FirstStepsSection today={today} />
               <NewsSection today={today} />
             </>

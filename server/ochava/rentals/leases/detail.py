@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from ochava.clients.schemas import ClientContact
 from ochava.core.context import AgencyContext
+from ochava.properties.enums import PropertyStatus
 from ochava.properties.models import Property
 from ochava.rentals.charges.billing import list_lease_charges
 from ochava.rentals.charges.differences import compute_unbilled_difference
@@ -14,6 +15,7 @@ from ochava.rentals.columns import LEASE_SUBJECT_COLUMNS, select_property_column
 from ochava.rentals.enums import LeaseStatus
 from ochava.rentals.indexes.missing import list_lease_missing_values
 from ochava.rentals.indexes.series import load_lease_series
+from ochava.rentals.leases.lifecycle import list_active_leases
 from ochava.rentals.leases.schemas import (
     AdjustmentResponse,
     InstallmentResponse,
@@ -61,6 +63,11 @@ def get_lease_detail(context: AgencyContext, lease: Lease) -> LeaseDetail:
         **subject._asdict(),
         tenant=ClientContact.model_validate(lease.tenant),
         owner=ClientContact.model_validate(lease.owner),
+        can_relist_property=(
+            lease.status == LeaseStatus.ENDED
+            and subject.property_status == PropertyStatus.RENTED
+            and not list_active_leases(context, lease.property_id)
+        ),
         overdue_balance=sum(
             (item.balance for item in charges if item.due_on < context.today), ZERO
         ),

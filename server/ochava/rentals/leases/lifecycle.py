@@ -15,6 +15,7 @@ from ochava.rentals.charges import billing
 from ochava.rentals.enums import ChargeKind, LeaseStatus
 from ochava.rentals.leases.schemas import LeaseEnd
 from ochava.rentals.models import Lease
+from ochava.rentals.periods import resolve_past_date
 from ochava.rentals.sync import sync_lease
 from ochava.timeline.models import TimelineKind
 from ochava.timeline.service import record_event
@@ -109,9 +110,9 @@ def end_lease(context: AgencyContext, lease: Lease, body: LeaseEnd) -> None:
     update_renewals(context, lease.property_id)
 
 
-def refund_deposit(context: AgencyContext, lease: Lease) -> None:
+def refund_deposit(context: AgencyContext, lease: Lease, refunded_on: date | None) -> None:
     if lease.status != LeaseStatus.ENDED or not lease.deposit or lease.deposit_refunded_on:
         raise ConflictError(
             code="no_deposit_to_refund", message="Only an ended lease refunds its deposit, once."
         )
-    lease.deposit_refunded_on = context.today
+    lease.deposit_refunded_on = resolve_past_date(refunded_on, context.today, field="refundedOn")

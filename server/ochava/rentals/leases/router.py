@@ -9,6 +9,7 @@ from ochava.core.routing import create_tenant_router
 from ochava.rentals.leases import lifecycle, queries, service
 from ochava.rentals.leases.detail import get_lease_detail, preview_schedule
 from ochava.rentals.leases.schemas import (
+    DepositRefund,
     LeaseCreate,
     LeaseDetail,
     LeaseEnd,
@@ -65,9 +66,9 @@ def end_lease(context: Context, lease_id: str, body: LeaseEnd) -> LeaseDetail:
 
 
 @router.post("/leases/{lease_id}/deposit-refund")
-def refund_deposit(context: Context, lease_id: str) -> LeaseDetail:
+def refund_deposit(context: Context, lease_id: str, body: DepositRefund) -> LeaseDetail:
     lease = context.get(Lease, lease_id)
-    lifecycle.refund_deposit(context, lease)
+    lifecycle.refund_deposit(context, lease, body.refunded_on)
     return get_lease_detail(context, lease)
 
 

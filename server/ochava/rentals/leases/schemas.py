@@ -74,6 +74,10 @@ class LeaseEnd(RequestSchema):
     penalty: Amount | None = None
 
 
+class DepositRefund(RequestSchema):
+    refunded_on: CalendarDate | None = None
+
+
 class LeaseQuery(PageQuery):
     status: LeaseStatus | None = None
     property_id: Id | None = None
@@ -146,6 +150,7 @@ class LeaseDetail(LeaseRecord):
     tenant: ClientContact
     owner: ClientContact
     property_status: PropertyStatus
+    can_relist_property: bool
     overdue_balance: Number
     unbilled_adjustment: Number = Field(description="Negative when it is in the tenant's favour.")
     has_payments: bool

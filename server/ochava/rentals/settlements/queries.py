@@ -123,6 +123,7 @@ def get_draft_statement(context: AgencyContext, key: DraftKey) -> StatementConte
     owner = context.get(Client, key.owner_client_id)
     drafts = load_settlements(context, build_draft_filter(owner.id, key.currency))
     return StatementContent(
+        owner_client_id=owner.id,
         owner=ClientContact.model_validate(owner),
         currency=key.currency,
         settlements=drafts,

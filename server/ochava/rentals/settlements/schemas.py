@@ -117,6 +117,7 @@ class StatementSummary(StatementRecord):
 
 
 class StatementContent(Totals):
+    owner_client_id: str
     owner: ClientContact
     settlements: list[SettlementResponse]
 

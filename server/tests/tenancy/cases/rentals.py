@@ -19,7 +19,7 @@ CASES = {
     "PATCH /leases/{lease_id}": Case(RENTALS, body=PARTIES),
     "POST /leases/{lease_id}/activate": Case(RENTALS),
     "POST /leases/{lease_id}/end": Case(RENTALS, body={}),
-    "POST /leases/{lease_id}/deposit-refund": Case(RENTALS),
+    "POST /leases/{lease_id}/deposit-refund": Case(RENTALS, body={}),
     "DELETE /leases/{lease_id}": Case(RENTALS),
     "GET /charges": Case(RENTALS),
     "GET /charges/grid": Case(RENTALS),

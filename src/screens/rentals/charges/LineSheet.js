@@ -1,0 +1,58 @@
+import { useForm, useWatch } from "react-hook-form";
+
+import { useCreateChargeLine } from "../../../api/charges";
+import AmountField from "../../../components/forms/AmountField";
+import ChipsField from "../../../components/forms/ChipsField";
+import FormSheet from "../../../components/forms/FormSheet";
+import TextField from "../../../components/forms/TextField";
+import useSubmit from "../../../components/forms/useSubmit";
+import { buildOptions } from "../../../i18n/buildOptions";
+import { formatChargeTitle } from "../../../utils/rentals";
+import useTextContext from "../useTextContext";
+
+export default function LineSheet({ charge, onClose }) {
+  const context = useTextContext();
+  const { t } = context;
+  const createLine = useCreateChargeLine();
+  const form = useForm({ defaultValues: { kind: "buildingFee", concept: "", amount: null } });
+  const { control } = form;
+  const isOther = useWatch({ control, name: "kind" }) === "other";
+  const submitLine = useSubmit(
+    form,
+    (values) => createLine(charge, { ...values, concept: isOther ? values.concept : null }),
+    { successMessage: t("common.saved"), onSuccess: onClose },
+  );
+
+  return (
+    <FormSheet
+      title={t("rentals.charge.addLine")}
+      subtitle={formatChargeTitle(charge, context)}
+      form={form}
+      onSubmit={submitLine}
+      onClose={onClose}
+    >
+      <ChipsField
+        control={control}
+        name="kind"
+        options={buildOptions(t, "rentals.lineKinds", ["buildingFee", "other"])}
+      />
+      {isOther && (
+        <TextField
+          control={control}
+          name="concept"
+          label={t("rentals.fields.concept")}
+          maxLength={200}
+          required
+        />
+      )}
+      <AmountField
+        control={control}
+        name="amount"
+        label={t("rentals.fields.amount")}
+        hint={t("rentals.charge.lineHint")}
+        currency={charge.currency}
+        required
+      />
+    </FormSheet>
+  );
+}

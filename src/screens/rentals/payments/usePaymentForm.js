@@ -1,0 +1,50 @@
+import { useEffect, useRef } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { useQuote } from "../../../api/charges";
+import useFormatters from "../../../i18n/useFormatters";
+import { useIsOnline } from "../../../offline/DataContext";
+
+/** Fills `name` with `suggestion` whenever it changes, until the user types another value. */
+function useSuggestedValue(form, name, suggestion) {
+  const previousRef = useRef(form.getValues(name));
+  useEffect(() => {
+    if (form.getValues(name) === previousRef.current) form.setValue(name, suggestion);
+    previousRef.current = suggestion;
+  }, [form, name, suggestion]);
+}
+
+/** The payment form of `charge`, with the balance that the server quotes for the chosen date. */
+export default function usePaymentForm(charge) {
+  const { getToday } = useFormatters();
+  const isOnline = useIsOnline();
+  const form = useForm({
+    defaultValues: {
+      amount: charge.balance,
+      paidOn: getToday(),
+      method: "transfer",
+      waiveInterest: false,
+      exchangeRate: null,
+    },
+  });
+  const [paidOn, waiveInterest] = useWatch({
+    control: form.control,
+    name: ["paidOn", "waiveInterest"],
+  });
+  const { data: quote, isLoading } = useQuote(charge, paidOn);
+  const quotedBalance = waiveInterest ? quote?.balanceWithoutInterest : quote?.balance;
+  const balance = quotedBalance ?? charge.balance;
+  useSuggestedValue(form, "amount", balance);
+  useSuggestedValue(form, "exchangeRate", quote?.exchangeRate ?? null);
+
+  const canBearInterest = charge.dailyLateInterestPct > 0 && paidOn > charge.dueOn;
+  const isInterestUnknown = canBearInterest && !quote;
+  return {
+    form,
+    quote,
+    balance,
+    waiveInterest,
+    isInterestUnknown,
+    isAwaitingQuote: isInterestUnknown && isLoading && isOnline,
+  };
+}

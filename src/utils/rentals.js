@@ -1,0 +1,31 @@
+import { joinParts } from "./text";
+
+export const INDEX_NAMES = ["ICL", "IPC", "UF", "UI"];
+export const PAYMENT_METHODS = ["transfer", "cash", "other"];
+
+/** UF and UI are units of account: their rent is paid and settled in pesos. */
+export const PESOS_BY_UNIT = { CLF: "CLP", UYI: "UYU" };
+
+export function toPeriod(date) {
+  return date.slice(0, 7);
+}
+
+export function formatLeaseAddress({ propertyAddress, unitNumber }) {
+  return joinParts([propertyAddress, unitNumber], ", ");
+}
+
+export function formatDocumentNumber(number) {
+  return String(number).padStart(6, "0");
+}
+
+export function formatChargeTitle({ kind, period }, { t, formatPeriod }) {
+  return t(`rentals.chargeTitles.${kind}`, { period: formatPeriod(period) });
+}
+
+export function formatLineTitle({ kind, concept }, t) {
+  return concept || t(`rentals.lineKinds.${kind}`);
+}
+
+export function isRentable({ operation, status }) {
+  return operation === "rent" && ["available", "reserved", "rented"].includes(status);
+}
