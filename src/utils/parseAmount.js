@@ -19,9 +19,16 @@ const THOUSAND_PATTERN = /^(?:k|mil|lucas?)(?![a-z])/;
 const MILLION_PATTERN = /^(?:m|millon|millones|palos?)(?![a-z0-9])/;
 const AMOUNT_PATTERN = /^(-?)([^\d-]*)(-?)(\d(?:[\d.,]| (?=\d{3}(?!\d)))*)(.*)$/;
 
-/** Parses a percentage, coordinate or index value, whose only separator is the decimal one. */
+// Both separators, as in a published UF value: 38.429,08.
+const GROUPED_DECIMAL_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?!\1)[.,]\d*$/;
+
+function removeGroupSeparators(text, separator) {
+  return text.replaceAll(separator, "");
+}
+
+/** Parses a percentage, coordinate or index value, in which a lone separator is the decimal one. */
 export function parseDecimal(text) {
-  const trimmedText = text.trim();
+  const trimmedText = text.trim().replace(GROUPED_DECIMAL_PATTERN, removeGroupSeparators);
   return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmedText)
     ? Number(trimmedText.replace(",", "."))
     : NaN;

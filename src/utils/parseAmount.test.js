@@ -11,7 +11,11 @@ describe("parseAmount", () => {
   });
 });
 
-test("parseDecimal never reads a separator as thousands", () => {
+test("parseDecimal never reads a lone separator as thousands", () => {
   expect(parseDecimal("9023.973")).toBe(9023.973);
   expect(parseDecimal("1,250")).toBe(1.25);
+});
+
+test("parseDecimal reads the last of two separators as the decimal one", () => {
+  expect(parseDecimal("38.429,08")).toBe(38429.08);
 });
