@@ -20,8 +20,8 @@ function renderPhotos([coverUri, ...otherUris]) {
     html`<div class="photos ${className}">
       ${uris.map((uri) => html`<img src="${uri}" alt="" />`)}
     </div>`;
-  if (otherUris.length === 0) return renderRow([coverUri], "cover only");
-  if (otherUris.length === 1) return renderRow([coverUri, ...otherUris], "cover");
+  if (otherUris.length === 0) return renderRow([coverUri], "cover");
+  if (otherUris.length === 1) return renderRow([coverUri, ...otherUris], "cover pair");
   return [renderRow([coverUri], "cover"), renderRow(otherUris, otherUris.length < 3 && "few")];
 }
 

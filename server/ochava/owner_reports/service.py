@@ -25,7 +25,7 @@ MAX_CALL_RESULT_COUNT = 20
 MAX_VISIT_COUNT = 6
 MAX_AD_COUNT = 4
 MAX_SIGNBOARD_COUNT = 2
-MAX_PRICE_CHANGE_COUNT = 4
+MAX_PRICE_CHANGE_COUNT = 3
 
 RowSelect = Select[*tuple[Any, ...]]
 RowT = TypeVar("RowT", bound=ResponseSchema)
