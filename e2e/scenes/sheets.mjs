@@ -18,6 +18,22 @@ export default [
     },
   },
   {
+    name: "failed-mail",
+    async open(app) {
+      const today = await app.callApi("GET", "/today");
+      const message = {
+        id: "failed",
+        recipient: "ana@example.com",
+        subject: "Departamento en venta: Gorriti 4820, Palermo",
+        createdAt: new Date().toISOString(),
+      };
+      const json = { ...today, failedMail: [message] };
+      await app.page.route("**/today", (route) => route.fulfill({ json }));
+      await app.callApi("POST", "/news/read", {});
+      await app.page.getByText(message.recipient).click();
+    },
+  },
+  {
     name: "owner-report",
     open: async (app) => app.navigate("OwnerReport", { propertyId: await findPropertyId(app) }),
   },

@@ -98,3 +98,40 @@ test("the owner's report has the feedback, and no client's name or typed result"
   expect(html).toMatch(/Para Raúl Giménez.*Cocina &lt;chica&gt;/s);
   expect(html).not.toMatch(/Ana|5555-0101/);
 });
+
+test("without SMTP settings the menu offers only the draft", async () => {
+  const { app } = await openProperty();
+  const availabilityRequests = [];
+  app.proxy.selectFault = ({ url }) =>
+    url === "/mail/availability" && availabilityRequests.push(url) && { enabled: false };
+
+  await press("Enviar ficha");
+
+  await waitFor(() => expect(availabilityRequests).not.toEqual([]));
+  await waitForText("Abrir en mi correo");
+  await waitForNoText("Enviar por correo");
+});
+
+test("an undelivered mail appears on Today, where it is retried", async () => {
+  const agency = await createAgency();
+  const today = await agency.api.get("/today");
+  const message = {
+    id: "m1",
+    recipient: "ana@example.com",
+    subject: "Ficha",
+    createdAt: "2025-03-10T15:00:00Z",
+  };
+  const { proxy } = await renderApp({ agency });
+  let failedMail = [message];
+  proxy.selectFault = ({ url }) => {
+    if (url === "/today") return { ...today, failedMail };
+    if (url !== "/mail/messages/m1/retry") return false;
+    failedMail = [];
+    return message;
+  };
+
+  await press(/^No llegó a ana@example.com/);
+  await press("Reintentar");
+
+  await waitForNoText("Correos que no llegaron");
+});

@@ -20,7 +20,7 @@ export default function ExpandableRows({ query, renderRow, emptyRow }) {
 
   return (
     <>
-      <QueryState query={query}>
+      <QueryState compact query={query}>
         {(items) => (
           <RowGroup>
             {items.length > 0 ? items.slice(0, rowCount).map(renderRow) : emptyRow}

@@ -1,17 +1,20 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../styles/theme";
+import ErrorRow from "./ErrorRow";
 import ErrorState from "./ErrorState";
 import Skeleton from "./Skeleton";
 
 /**
  * Calls `children` with the data of a record query, or with the items of a list query. Cached data
  * takes precedence over an error, unless the record was deleted or forbidden. `padded` adds the
- * screen's margins to the placeholder, for use as the direct child of a Screen.
+ * screen's margins to the placeholder, for use as the direct child of a Screen. `compact` is for one
+ * section of a screen: its placeholders are a single row.
  */
 export default function QueryState({
   query,
-  skeleton = <Skeleton count={3} />,
+  compact = false,
+  skeleton = <Skeleton count={compact ? 1 : 3} />,
   padded = false,
   children,
 }) {
@@ -20,9 +23,10 @@ export default function QueryState({
   const hasContent = items ? items.length > 0 || (!isLoading && !error) : data != null;
   if (hasContent && !isUnavailable) return children(items ?? data);
 
+  const ErrorView = compact ? ErrorRow : ErrorState;
   return (
     <View style={padded && styles.padded}>
-      {error ? <ErrorState error={error} onRetry={refresh} /> : skeleton}
+      {error ? <ErrorView error={error} onRetry={refresh} /> : skeleton}
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import ExpandableRows from "./ExpandableRows";
 import ListRow from "./ListRow";
-import RowGroup from "./RowGroup";
 import Section from "./Section";
 
 /**
@@ -22,7 +21,6 @@ export default function RecordSection({
   const isEmpty = query.items.length === 0;
   if (isEmpty && !query.error && (query.isLoading || !emptyHint || !onAdd)) return null;
 
-  const errorKey = query.error?.code === "network_error" ? "offlineTitle" : "errorTitle";
   return (
     <Section
       title={title}
@@ -30,25 +28,13 @@ export default function RecordSection({
       actionAccessibilityLabel={addLabel}
       onAction={!isEmpty || query.error ? onAdd : undefined}
     >
-      {query.error ? (
-        <RowGroup>
-          <ListRow
-            icon="refresh-outline"
-            tone="neutral"
-            title={t(`common.states.${errorKey}`)}
-            subtitle={t("common.retry")}
-            onPress={query.refresh}
-          />
-        </RowGroup>
-      ) : (
-        <ExpandableRows
-          query={query}
-          renderRow={renderRow}
-          emptyRow={
-            <ListRow hasChevron icon="add" title={addLabel} subtitle={emptyHint} onPress={onAdd} />
-          }
-        />
-      )}
+      <ExpandableRows
+        query={query}
+        renderRow={renderRow}
+        emptyRow={
+          <ListRow hasChevron icon="add" title={addLabel} subtitle={emptyHint} onPress={onAdd} />
+        }
+      />
       {children}
     </Section>
   );

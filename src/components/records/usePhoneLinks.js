@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { useLocale } from "../../i18n/LocaleContext";
 import { useServices } from "../../services/ServicesContext";
-import { useAgency } from "../../stores/session";
 import { buildCallUrl, buildWhatsAppUrl } from "../../utils/phones";
 import { showToast } from "../modals/toast";
 
@@ -9,7 +9,7 @@ import { showToast } from "../modals/toast";
 export default function usePhoneLinks() {
   const { t } = useTranslation();
   const { links } = useServices();
-  const { country } = useAgency();
+  const { country } = useLocale();
 
   async function openUrl(url) {
     try {

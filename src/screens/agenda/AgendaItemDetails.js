@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
@@ -40,7 +41,7 @@ export default function AgendaItemDetails({ item, actions }) {
 
   return (
     <>
-      <Card>
+      <Card style={styles.actions}>
         <QuickActions actions={quickActions} />
       </Card>
       {item.done && item.type === "visit" && (
@@ -73,3 +74,7 @@ export default function AgendaItemDetails({ item, actions }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: 0 },
+});

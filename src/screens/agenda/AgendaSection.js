@@ -2,9 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useAgendaItems } from "../../api/agenda";
-import ExpandableRows from "../../components/common/ExpandableRows";
-import ListRow from "../../components/common/ListRow";
-import Section from "../../components/common/Section";
+import RecordSection from "../../components/common/RecordSection";
 import AgendaRow from "./AgendaRow";
 import useAgendaActions from "./useAgendaActions";
 
@@ -16,20 +14,16 @@ export default function AgendaSection({ clientId, propertyId }) {
   const [actions, sheets] = useAgendaActions();
 
   return (
-    <Section
-      title={t("agenda.title")}
-      actionLabel={t("common.add")}
-      actionAccessibilityLabel={t("agenda.newTitle")}
-      onAction={() => navigation.push("AgendaItemForm", { clientId, propertyId })}
-    >
-      <ExpandableRows
+    <>
+      <RecordSection
+        title={t("agenda.title")}
         query={query}
         renderRow={(item) => <AgendaRow key={item.id} showsDate item={item} actions={actions} />}
-        emptyRow={
-          <ListRow icon="calendar-outline" tone="neutral" title={t("agenda.empty.section")} />
-        }
+        addLabel={t("agenda.newTitle")}
+        emptyHint={t("agenda.empty.section")}
+        onAdd={() => navigation.push("AgendaItemForm", { clientId, propertyId })}
       />
       {sheets}
-    </Section>
+    </>
   );
 }

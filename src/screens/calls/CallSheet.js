@@ -31,7 +31,7 @@ const DEFAULT_VALUES = {
   notes: "",
 };
 
-function ContactFields({ control, hasClient }) {
+function ContactFields({ control, showsPhone }) {
   const { t } = useTranslation();
   return (
     <>
@@ -41,7 +41,7 @@ function ContactFields({ control, hasClient }) {
         label={t("agenda.fields.client")}
         placeholder={t("agenda.fields.clientPlaceholder")}
       />
-      {!hasClient && (
+      {showsPhone && (
         <TextField
           control={control}
           name="phone"
@@ -69,11 +69,14 @@ export default function CallSheet({ call, defaults, onLogged, onClose }) {
     },
   });
   const { control } = form;
-  const [clientId, propertyId] = useWatch({ control, name: ["clientId", "propertyId"] });
+  const [clientId, propertyId, phone] = useWatch({
+    control,
+    name: ["clientId", "propertyId", "phone"],
+  });
   const names = useReferenceNames({ clientId, propertyId, memberId: original?.memberId });
 
   function saveCall({ date, time, ...fields }) {
-    const values = { ...fields, phone: fields.clientId ? null : fields.phone.trim() };
+    const values = { ...fields, phone: fields.phone.trim() };
     if (!original) return createCall({ ...values, at: defaults?.at }, names);
     const isMoved = date !== originalSchedule.date || time !== originalSchedule.time;
     const at = isMoved ? buildTimestamp(date, time) : original.at;
@@ -91,7 +94,9 @@ export default function CallSheet({ call, defaults, onLogged, onClose }) {
 
   // With the client already known, the one-tap fields come first.
   const isClientKnown = Boolean((original ?? defaults)?.clientId);
-  const contactFields = <ContactFields control={control} hasClient={Boolean(clientId)} />;
+  const contactFields = (
+    <ContactFields control={control} showsPhone={!clientId || Boolean(phone)} />
+  );
 
   return (
     <FormSheet

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCalls } from "../../api/calls";
-import { useReferenceNames } from "../../api/referenceNames";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingButton from "../../components/common/FloatingButton";
 import PagedList from "../../components/common/PagedList";
@@ -13,17 +12,14 @@ import CallFilters, { PERIOD_DAY_COUNTS } from "./CallFilters";
 import CallRow from "./CallRow";
 import CallSheet from "./CallSheet";
 
-/** Takes an optional `clientId` or `propertyId`. */
-export default function CallsScreen({ route }) {
+export default function CallsScreen() {
   const { t } = useTranslation();
   const { formatCount, formatLongDate, getToday } = useFormatters();
-  const scope = route.params ?? {};
-  const { clientName, propertyAddress } = useReferenceNames(scope);
   const [filters, setFilters] = useState({});
   const [isLogging, setIsLogging] = useState(false);
   const { period, ...fieldFilters } = filters;
   const from = period && addCalendarDays(getToday(), 1 - PERIOD_DAY_COUNTS[period]);
-  const query = useCalls({ ...scope, ...fieldFilters, from });
+  const query = useCalls({ ...fieldFilters, from });
   const countText =
     query.totalCount > 0 &&
     t("calls.count", { count: query.totalCount, formattedCount: formatCount(query.totalCount) });
@@ -31,7 +27,7 @@ export default function CallsScreen({ route }) {
   return (
     <Screen
       title={t("calls.title")}
-      subtitle={clientName ?? propertyAddress ?? countText}
+      subtitle={countText}
       floatingButton={
         <FloatingButton label={t("calls.newTitle")} onPress={() => setIsLogging(true)} />
       }
@@ -40,7 +36,7 @@ export default function CallsScreen({ route }) {
         query={query}
         header={<CallFilters filters={filters} onChange={setFilters} />}
         getGroupTitle={(call) => formatLongDate(call.at)}
-        renderItem={({ item }) => <CallRow call={item} scope={scope} />}
+        renderItem={({ item }) => <CallRow call={item} />}
         isFiltered={Object.values(filters).some(Boolean)}
         onClearFilters={() => setFilters({})}
         emptyState={
@@ -54,7 +50,7 @@ export default function CallsScreen({ route }) {
           />
         }
       />
-      {isLogging && <CallSheet defaults={scope} onClose={() => setIsLogging(false)} />}
+      {isLogging && <CallSheet onClose={() => setIsLogging(false)} />}
     </Screen>
   );
 }

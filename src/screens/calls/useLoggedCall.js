@@ -22,7 +22,12 @@ export default function useLoggedCall() {
   }, [isDialing]);
 
   async function startCall(phone, { onLogged, ...references }) {
-    const defaults = { ...references, phone, direction: "out", at: new Date().toISOString() };
+    const defaults = {
+      ...references,
+      phone: references.clientId ? null : phone,
+      direction: "out",
+      at: new Date().toISOString(),
+    };
     setCall({ defaults, onLogged, hasReturned: false });
     if (!(await dialPhone(phone))) setCall(null);
   }

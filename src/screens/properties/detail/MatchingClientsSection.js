@@ -6,7 +6,6 @@ import ListRow from "../../../components/common/ListRow";
 import QueryState from "../../../components/common/QueryState";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
-import Skeleton from "../../../components/common/Skeleton";
 import MatchRow from "../../../components/records/MatchRow";
 import useMarkSeenOnLeave from "../../../components/records/useMarkSeenOnLeave";
 import useFormatters from "../../../i18n/useFormatters";
@@ -31,7 +30,7 @@ export default function MatchingClientsSection({ property }) {
       actionLabel={t("properties.matches.seeAll")}
       onAction={query.items.length > 0 && (() => navigation.push("Matches", scope))}
     >
-      <QueryState query={query} skeleton={<Skeleton count={1} />}>
+      <QueryState compact query={query}>
         {(matches) => (
           <RowGroup>
             {matches.slice(0, MAX_ROW_COUNT).map((match) => (
