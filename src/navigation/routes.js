@@ -14,6 +14,8 @@ import propertyRoutes from "../screens/properties/routes";
 import rentalRoutes from "../screens/rentals/routes";
 import settingsRoutes from "../screens/settings/routes";
 import searchRoutes from "../screens/search/routes";
+import sharingRoutes from "../screens/sharing/routes";
+import websiteRoutes from "../screens/website/routes";
 import unsentChangesRoutes from "../screens/unsentChanges/routes";
 import TabNavigator from "./TabNavigator";
 
@@ -38,5 +40,7 @@ export const signedInRoutes = [
   ...settingsRoutes,
   ...signboardRoutes,
   ...searchRoutes,
+  ...sharingRoutes,
   ...unsentChangesRoutes,
+  ...websiteRoutes,
 ];

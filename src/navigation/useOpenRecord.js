@@ -10,6 +10,8 @@ const RECORD_ROUTES = {
   deal: (id) => ["DealDetail", { dealId: id }],
   lease: (id) => ["LeaseDetail", { leaseId: id }],
   signboard: (id) => ["SignboardDetail", { signboardId: id }],
+  partnership: () => ["Sharing", { tab: "partners" }],
+  sharedProperty: (id) => ["SharedProperty", { propertyId: id }],
   property: (id) => ["PropertyDetail", { propertyId: id }],
 };
 

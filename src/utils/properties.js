@@ -35,3 +35,12 @@ export function getAllowedStatuses({ status, operation }) {
   const incompatibleStatus = operation === "sale" ? "rented" : "sold";
   return NEXT_STATUSES[status].filter((nextStatus) => nextStatus !== incompatibleStatus);
 }
+
+/** Only the listing of another agency names its agency. */
+export function isPartnerProperty(property) {
+  return Boolean(property.agency);
+}
+
+export function isOnMarket({ status }) {
+  return status === "available" || status === "reserved";
+}

@@ -4,3 +4,4 @@ export { seedClient, seedProperty } from "./records";
 export { renderApp } from "./renderApp";
 export { openNewPropertyForm, openProperty, saveNewProperty } from "./properties";
 export { openSetting } from "./settings";
+export { dumpStorage, seedPartner, seedPartnerRequest } from "./sharing";

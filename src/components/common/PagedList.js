@@ -21,6 +21,7 @@ export default function PagedList({
   renderItem,
   variant = "rows",
   header,
+  footer,
   title,
   heading = Boolean(title) && <SectionLabel title={title} />,
   getGroupTitle,
@@ -80,7 +81,11 @@ export default function PagedList({
       }
       ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
       ListFooterComponent={
-        isLoadingMore ? <ActivityIndicator color={colors.primary} style={styles.footer} /> : null
+        isLoadingMore ? (
+          <ActivityIndicator color={colors.primary} style={styles.footer} />
+        ) : (
+          Boolean(footer) && <View style={styles.topMargin}>{footer}</View>
+        )
       }
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       keyboardDismissMode="on-drag"
@@ -101,6 +106,7 @@ export default function PagedList({
 
 const styles = StyleSheet.create({
   topPadding: { paddingTop: spacing.sm },
+  topMargin: { marginTop: spacing.lg },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   card: { paddingBottom: spacing.md },
   placeholder: { paddingTop: spacing.xs },

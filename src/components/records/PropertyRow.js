@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { radii, spacing } from "../../styles/theme";
 import { joinParts } from "../../utils/text";
+import { isPartnerProperty } from "../../utils/properties";
 import AppText from "../common/AppText";
 import PendingMark from "../common/PendingMark";
 import Touchable from "../common/Touchable";
@@ -22,6 +23,7 @@ export default function PropertyRow({ property, right, detail, note, action, onP
   const openRecord = useOpenRecord();
   const { formatAddress, formatPrice, formatSize, formatTypeAndOperation } = usePropertyText();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const recordType = isPartnerProperty(property) ? "sharedProperty" : "property";
   const statusBadge = property.status !== "available" && (
     <PropertyStatusBadge status={property.status} />
   );
@@ -29,7 +31,7 @@ export default function PropertyRow({ property, right, detail, note, action, onP
   return (
     <View style={styles.row}>
       <Touchable
-        onPress={onPress ?? (() => openRecord("property", property.id))}
+        onPress={onPress ?? (() => openRecord(recordType, property.id))}
         style={[styles.content, action && styles.contentBeforeAction]}
       >
         <RecordPhoto

@@ -5,17 +5,16 @@ import { usePhotoSource } from "../../api/photos";
 import { colors } from "../../styles/theme";
 import Icon from "../common/Icon";
 
-/**
- * A photo on the server or on the device, over an icon that shows until it has loaded. With
- * `persist={false}` it is not cached on disk.
- */
+// A partner's photos are not cached on disk, where they would outlast a revocation.
+const PARTNER_URL_PREFIX = "/shared/";
+
+/** A photo on the server or on the device, over an icon that shows until it has loaded. */
 export default function RecordPhoto({
   url,
   style,
   accessibilityLabel,
   placeholderIcon = "home-outline",
   contentFit = "cover",
-  persist = true,
 }) {
   const source = usePhotoSource(url);
   return (
@@ -29,7 +28,7 @@ export default function RecordPhoto({
       {source && (
         <Image
           source={source}
-          cachePolicy={persist ? "memory-disk" : "memory"}
+          cachePolicy={url.startsWith(PARTNER_URL_PREFIX) ? "memory" : "memory-disk"}
           contentFit={contentFit}
           recyclingKey={url}
           style={StyleSheet.absoluteFill}

@@ -34,3 +34,13 @@ export function describeSheetDelivery(entry, { t, subject }) {
     detail: getCounterpart(entry, subject),
   };
 }
+
+/** It repeats the contact as typed, which may differ from the client's. */
+export function describeInquiry(entry, { t, subject }) {
+  const { name, phone, email, message } = entry.details;
+  return {
+    icon: "globe-outline",
+    title: t("website.inquiry.timeline"),
+    detail: joinParts([subject === "client" && entry.propertyAddress, message, name, phone, email]),
+  };
+}

@@ -1,4 +1,9 @@
-import { describeCall, describeSheetDelivery, describeVisit } from "./describeActivity";
+import {
+  describeCall,
+  describeInquiry,
+  describeSheetDelivery,
+  describeVisit,
+} from "./describeActivity";
 import { LEASE_TIMELINE_KINDS } from "./describeLeaseActivity";
 import { describePriceChange } from "./describePriceChange";
 import { describeAppraisal, describeDealStage, describeSignMove } from "./describeSalesEvents";
@@ -14,6 +19,8 @@ const TIMELINE_KINDS = {
   note: ({ details }) => ({ icon: "document-text-outline", title: details.text }),
 
   call: describeCall,
+
+  inquiry: describeInquiry,
 
   visit: describeVisit,
 

@@ -10,6 +10,7 @@ import AgendaSection from "../agenda/AgendaSection";
 import CallsSection from "../calls/CallsSection";
 import DealsSection from "../deals/DealsSection";
 import LeasesSection from "../rentals/leases/LeasesSection";
+import PartnerMatchesSection from "../sharing/PartnerMatchesSection";
 import ClientActions from "./detail/ClientActions";
 import ClientIdentity from "./detail/ClientIdentity";
 import ClientInfoSection from "./detail/ClientInfoSection";
@@ -51,6 +52,7 @@ export default function ClientDetailScreen({ navigation, route }) {
               <LeasesSection clientId={client.id} />
               <InterestsSection client={client} />
               <MatchedPropertiesSection client={client} />
+              <PartnerMatchesSection clientId={client.id} />
               <OwnedPropertiesSection client={client} />
               <AgendaSection clientId={client.id} />
               <CallsSection clientId={client.id} />

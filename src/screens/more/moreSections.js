@@ -28,6 +28,13 @@ export const moreSections = [
   {
     titleKey: "more.sections.agency",
     entries: [
+      { textPrefix: "sharing", icon: "git-network-outline", route: "Sharing", permission: "sales" },
+      {
+        textPrefix: "website",
+        icon: "globe-outline",
+        route: "Website",
+        permission: "administration",
+      },
       {
         textPrefix: "more.entries.invite",
         icon: "people-outline",

@@ -2,6 +2,7 @@ import { LEASE_NEWS_KINDS } from "../../components/records/describeLeaseActivity
 import { describePriceChange } from "../../components/records/describePriceChange";
 import { joinParts } from "../../utils/text";
 import { describeImportNews } from "../imports/importText";
+import { SHARING_NEWS_KINDS } from "../sharing/sharingNews";
 
 /**
  * Each function takes a news entry and `{t, ...formatters}`, and returns
@@ -28,6 +29,15 @@ const NEWS_KINDS = {
       detail: joinParts([details.address, description.detail]),
     };
   },
+
+  inquiry: ({ details }, { t }) => ({
+    icon: "globe-outline",
+    tone: "attention",
+    title: t("website.inquiry.news", { name: details.clientName }),
+    detail: details.address,
+  }),
+
+  ...SHARING_NEWS_KINDS,
 
   newMatch: ({ refType, details }, { t }) => ({
     icon: "sparkles-outline",

@@ -8,6 +8,7 @@ import MatchRow from "../../components/records/MatchRow";
 import useMarkSeenOnLeave from "../../components/records/useMarkSeenOnLeave";
 import useFormatters from "../../i18n/useFormatters";
 import { spacing } from "../../styles/theme";
+import PartnerMatchesSection from "../sharing/PartnerMatchesSection";
 
 function getSubject({ propertyId, clientId }) {
   if (propertyId) return "client";
@@ -37,6 +38,7 @@ export default function MatchesScreen({ navigation, route }) {
           total: formatCount(query.totalCount),
         })}
         renderItem={({ item }) => <MatchRow match={item} subject={subject} />}
+        footer={clientId && <PartnerMatchesSection clientId={clientId} />}
         emptyState={
           <EmptyState
             icon="sparkles-outline"

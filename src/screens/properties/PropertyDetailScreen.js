@@ -11,6 +11,7 @@ import TimelineSection from "../../components/records/TimelineSection";
 import AgendaSection from "../agenda/AgendaSection";
 import CallsSection from "../calls/CallsSection";
 import CostsSection from "../costs/CostsSection";
+import PropertyLinkSection from "../website/PropertyLinkSection";
 import CompactPropertyDetail from "./detail/CompactPropertyDetail";
 import LeasesSection from "../rentals/leases/LeasesSection";
 import DescriptionSection from "./detail/DescriptionSection";
@@ -64,6 +65,7 @@ export default function PropertyDetailScreen({ route }) {
         <OwnerSection property={property} />
         <DescriptionSection property={property} />
         <FactsSection property={property} />
+        <PropertyLinkSection property={property} />
         <MarketingSections property={property} />
         <CostsSection property={property} />
         <TimelineSection propertyId={property.id} />

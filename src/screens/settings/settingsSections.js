@@ -19,7 +19,10 @@ export const settingsSections = [
   },
   {
     titleKey: "settings.sections.connections",
-    entries: [],
+    entries: [
+      { textPrefix: "website", icon: "globe-outline", route: "Website", permission },
+      { textPrefix: "sharing", icon: "git-network-outline", route: "Sharing", permission },
+    ],
   },
   {
     titleKey: "settings.sections.data",

@@ -20,6 +20,8 @@ export default function useSheetMessages({ property, client }) {
       subject: `${formatTypeAndOperation(property)}: ${formatAddress(property)}`,
       message: `${greeting} ${t("sheets.message.mail")}\n\n${signature}`,
     },
+    formatLinkMessage: (url) =>
+      `${greeting} ${t("sheets.message.chat")}\n\n${formatListing(property)}\n${url}\n\n${signature}`,
     chatMessage: `${greeting} ${t("sheets.message.chat")}\n\n${formatListing(property)}\n\n${signature}`,
   };
 }

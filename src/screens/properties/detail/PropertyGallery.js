@@ -6,8 +6,10 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Button from "../../../components/common/Button";
+import Icon from "../../../components/common/Icon";
 import RecordPhoto from "../../../components/records/RecordPhoto";
 import { colors, spacing } from "../../../styles/theme";
+import { isPartnerProperty } from "../../../utils/properties";
 import PhotoPager from "./PhotoPager";
 import PhotoViewer from "./PhotoViewer";
 
@@ -25,12 +27,16 @@ export default function PropertyGallery({ property }) {
   if (photos.length === 0 && !coverThumbnailUrl) {
     return (
       <View style={[styles.gallery, styles.empty, { height: top + EMPTY_HEIGHT }]}>
-        <Button
-          variant="inverse"
-          icon="camera-outline"
-          title={t("properties.photos.add")}
-          onPress={() => navigation.push("PropertyForm", { propertyId, photosOnly: true })}
-        />
+        {isPartnerProperty(property) ? (
+          <Icon name="home-outline" size={48} color="primaryMuted" />
+        ) : (
+          <Button
+            variant="inverse"
+            icon="camera-outline"
+            title={t("properties.photos.add")}
+            onPress={() => navigation.push("PropertyForm", { propertyId, photosOnly: true })}
+          />
+        )}
       </View>
     );
   }

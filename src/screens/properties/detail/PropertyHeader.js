@@ -1,44 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import AppText from "../../../components/common/AppText";
 import IconButton from "../../../components/common/IconButton";
 import ActionSheet from "../../../components/modals/ActionSheet";
-import { colors, spacing } from "../../../styles/theme";
+import GalleryHeader from "./GalleryHeader";
 import usePropertyMenuActions from "./usePropertyMenuActions";
 
-const FADE_SCROLL_RANGE = [80, 150];
-
-/** Floats over the gallery, and becomes the dark header as the gallery scrolls away. */
 export default function PropertyHeader({ property, scrollY }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const menuActions = usePropertyMenuActions(property);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const opacity = scrollY.interpolate({
-    inputRange: FADE_SCROLL_RANGE,
-    outputRange: [0, 1],
-    extrapolate: "clamp",
-  });
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.background, { opacity }]} />
-      <IconButton
-        icon="arrow-back"
-        tone="overlay"
-        label={t("common.back")}
-        onPress={() => navigation.goBack()}
-      />
-      <Animated.View aria-hidden style={[styles.title, { opacity }]}>
-        <AppText variant="row" bold color="inverseText" numberOfLines={1}>
-          {property.address}
-        </AppText>
-      </Animated.View>
+    <GalleryHeader title={property.address} scrollY={scrollY}>
       <IconButton
         icon="create-outline"
         tone="overlay"
@@ -57,23 +33,6 @@ export default function PropertyHeader({ property, scrollY }) {
         actions={menuActions}
         onClose={() => setIsMenuOpen(false)}
       />
-    </View>
+    </GalleryHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  background: { backgroundColor: colors.header },
-  title: { flex: 1 },
-});

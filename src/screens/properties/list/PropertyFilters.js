@@ -12,7 +12,8 @@ import PriceRangeSheet from "./PriceRangeSheet";
 
 const EMPTY_PRICE_RANGE = { minPrice: null, maxPrice: null, currency: null };
 
-export default function PropertyFilters({ filters, onChange }) {
+/** Status, agent and location apply only to the agency's own stock. `children` are further chips. */
+export default function PropertyFilters({ filters, onChange, hasStockFilters = true, children }) {
   const { t } = useTranslation();
   const { member } = useSession();
   const { formatPriceRange } = usePropertyText();
@@ -23,7 +24,9 @@ export default function PropertyFilters({ filters, onChange }) {
   const optionsByFilter = {
     operation: buildOptions(t, "common.operations", OPERATIONS),
     type: buildOptions(t, "common.propertyTypes", PROPERTY_TYPES),
-    status: buildOptions(t, "common.propertyStatuses", PROPERTY_STATUSES),
+    ...(hasStockFilters && {
+      status: buildOptions(t, "common.propertyStatuses", PROPERTY_STATUSES),
+    }),
   };
 
   return (
@@ -44,18 +47,25 @@ export default function PropertyFilters({ filters, onChange }) {
         onPress={() => setIsPriceSheetOpen(true)}
         onRemove={priceRangeText && (() => updateFilters(EMPTY_PRICE_RANGE))}
       />
-      <Chip
-        label={t("properties.filters.mine")}
-        accessibilityRole="checkbox"
-        isSelected={Boolean(filters.agentId)}
-        onPress={() => updateFilters({ agentId: filters.agentId ? null : member.id })}
-      />
-      <Chip
-        label={t("properties.detail.noLocation")}
-        accessibilityRole="checkbox"
-        isSelected={filters.hasLocation === false}
-        onPress={() => updateFilters({ hasLocation: filters.hasLocation === false ? null : false })}
-      />
+      {hasStockFilters && (
+        <>
+          <Chip
+            label={t("properties.filters.mine")}
+            accessibilityRole="checkbox"
+            isSelected={Boolean(filters.agentId)}
+            onPress={() => updateFilters({ agentId: filters.agentId ? null : member.id })}
+          />
+          <Chip
+            label={t("properties.detail.noLocation")}
+            accessibilityRole="checkbox"
+            isSelected={filters.hasLocation === false}
+            onPress={() =>
+              updateFilters({ hasLocation: filters.hasLocation === false ? null : false })
+            }
+          />
+        </>
+      )}
+      {children}
       {isPriceSheetOpen && (
         <PriceRangeSheet
           filters={filters}

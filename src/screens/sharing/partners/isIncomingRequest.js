@@ -1,0 +1,3 @@
+export default function isIncomingRequest({ status, direction }) {
+  return status === "pending" && direction === "incoming";
+}

@@ -1,0 +1,3 @@
+import WebsiteScreen from "./WebsiteScreen";
+
+export default [{ name: "Website", component: WebsiteScreen, permission: "administration" }];
