@@ -33,6 +33,7 @@ export default [
       await app.navigate("SharedProperty", { propertyId: property.id });
     },
   },
+  { name: "search", open: (app) => app.navigate("Search") },
   {
     name: "property-gone",
     open: (app) => app.navigate("SharedProperty", { propertyId: crypto.randomUUID() }),

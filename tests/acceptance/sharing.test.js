@@ -32,5 +32,7 @@ test("check 11: a partner sees a shared property read-only, without the owner's 
   await waitForText("USD 120.000");
   await waitForText("11 5555-0900");
   expect(screen.queryAllByText(/4444-7777|Raúl Dueño|9° Z/)).toEqual([]);
-  expect(screen.queryAllByRole("button", { name: /Editar|Cambiar estado|fotos/i })).toEqual([]);
+  expect(screen.queryAllByRole("button", { name: /Editar|Cambiar estado|fotos|Ubicar/i })).toEqual(
+    [],
+  );
 });

@@ -72,3 +72,19 @@ test("a partner's match is never stored, and closes when the partner revokes", a
   expect(storedText).toContain("Ana Núñez");
   expect(storedText).not.toMatch(/Nicaragua|5555-0900/);
 });
+
+test("search labels a partner's property, and can leave it out", async () => {
+  const agency = await createAgency();
+  await seedProperty(agency, { address: "Gorriti 4820" });
+  await seedProperty(await seedPartner(agency), { address: "Nicaragua 4632", shared: true });
+  await renderApp({ agency, role: "agent" });
+  await press("Propiedades");
+  await press(/^Buscar/);
+  await waitForText("De colega");
+  await waitForText("Nicaragua 4632");
+
+  await press("Incluir colegas");
+
+  await waitForNoText("Nicaragua 4632");
+  await waitForText("Gorriti 4820");
+});

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import Chip from "../../components/common/Chip";
@@ -41,6 +42,7 @@ function FilterEditor({ filter, search, onClose }) {
 
 /** The filters in force as removable chips, and below them the status and the unset ones. */
 export default function SearchFilters({ search }) {
+  const { t } = useTranslation();
   const [editedGroup, setEditedGroup] = useState(null);
   const filters = useFilterDefinitions(search);
   const editedFilter = filters.find(({ group }) => group === editedGroup);
@@ -75,6 +77,15 @@ export default function SearchFilters({ search }) {
     <View style={search.isStale && styles.stale}>
       <ChipRow wrap>{filters.filter(isWrapped).map(renderChip)}</ChipRow>
       <ChipRow>
+        {search.hasPartners && (
+          <Chip
+            label={t("sharing.search.include")}
+            icon={search.includesPartners ? "checkmark" : undefined}
+            accessibilityRole="checkbox"
+            isSelected={search.includesPartners}
+            onPress={() => search.setIncludesPartners(!search.includesPartners)}
+          />
+        )}
         {filters.filter((filter) => filter.title && !isWrapped(filter)).map(renderChip)}
       </ChipRow>
       {editedFilter && (

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { usePropertySearch } from "../../api/search";
+import { usePartnerAgencies } from "../../api/sharing";
 import { joinParts } from "../../utils/text";
 import useDebouncedValue from "../../utils/useDebouncedValue";
 
@@ -21,6 +22,8 @@ export default function useSearch({ isMapVisible }) {
   const [parametersByGroup, setParametersByGroup] = useState({});
   const [area, setArea] = useState(null);
   const [chosenOrder, setOrder] = useState(null);
+  const [includesPartners, setIncludesPartners] = useState(true);
+  const hasPartners = usePartnerAgencies().length > 0;
   const q = useDebouncedValue(text.trim());
   const parameters = Object.assign({}, ...Object.values(parametersByGroup));
   const order = chosenOrder ?? (area ? "distance" : "relevance");
@@ -28,6 +31,7 @@ export default function useSearch({ isMapVisible }) {
   const query = usePropertySearch({
     q,
     preferAvailable: true,
+    includePartners: hasPartners && includesPartners,
     ...parameters,
     lat: area?.lat,
     lng: area?.lng,
@@ -76,6 +80,9 @@ export default function useSearch({ isMapVisible }) {
     setArea: changeArea,
     order,
     setOrder,
+    hasPartners,
+    includesPartners,
+    setIncludesPartners,
     hasCriteria: Boolean(q || area) || Object.values(parameters).some(Boolean),
     clearSearch,
   };

@@ -12,6 +12,7 @@ import useAction from "../../../components/modals/useAction";
 import usePropertyText from "../../../components/records/usePropertyText";
 import { useServices } from "../../../services/ServicesContext";
 import { buildPinViewport, isPreciselyLocated } from "../../../utils/geo";
+import { isPartnerProperty } from "../../../utils/properties";
 import { joinParts } from "../../../utils/text";
 
 const APPROXIMATE_RADIUS_KM = 1;
@@ -33,7 +34,7 @@ export default function LocationSection({ property }) {
     <Section
       title={t("properties.detail.location")}
       actionLabel={t("search.pin.locate")}
-      onAction={isPrecise ? undefined : openForm}
+      onAction={isPrecise || isPartnerProperty(property) ? undefined : openForm}
     >
       <Card padded={false}>
         {lat != null && (
