@@ -29,13 +29,19 @@ async function openRejectedWrite(app) {
   await app.navigate("UnsentChanges");
 }
 
-/** Opens offline the oldest record, which is beyond the first page that the phone has cached. */
+/** Opens a record offline, after evicting the tab's first page so that only the compact list has it. */
 function defineCompactDetailScene(resource, routeName, idName) {
   return {
     name: `compact-${resource}`,
     async open(app) {
       const { items } = await app.callApi("GET", `/${resource}/compact`);
       await app.setFaults({ offline: true });
+      await app.page.evaluate((url) => {
+        const keys = Object.keys(localStorage).filter((key) => key.includes(`"${url}"`));
+        keys.forEach((key) => localStorage.removeItem(key));
+      }, `/${resource}`);
+      await app.page.reload();
+      await app.page.waitForFunction(() => globalThis.preview?.isReady());
       await app.navigate(routeName, { [idName]: items.at(-1).id });
     },
   };
@@ -49,7 +55,7 @@ export default [
     async open(app) {
       await app.navigate("Clients");
       await app.setFaults({ offline: true });
-      await app.fill(await app.translate("clients.list.searchPlaceholder"), "ar");
+      await app.fill(await app.translate("common.search"), "ar");
       await app.waitForIdle();
     },
   },

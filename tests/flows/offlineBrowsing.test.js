@@ -49,6 +49,20 @@ test("offline, a client is found by search and can be called", async () => {
   expect(screen.queryByLabelText("Editar")).toBeNull();
 });
 
+test("offline, the Properties tab searches in place", async () => {
+  const agency = await createAgency();
+  await seedProperty(agency, { address: "Honduras 5540" });
+  await seedProperty(agency, { address: "Gorriti 4820" });
+  await renderAppWithCompactLists(agency);
+  await press("Propiedades");
+  await waitForText(/Gorriti 4820/);
+
+  await typeInto("Buscar", "hondu");
+
+  await waitForNoText(/Gorriti 4820/);
+  await waitForText(/Honduras 5540/);
+});
+
 test("offline, a filtered property opens with its owner, and in full after reconnecting", async () => {
   const agency = await createAgency();
   const owner = await seedClient(agency);

@@ -61,7 +61,7 @@ test("a code that an admin issues sets a new password and signs in", async () =>
     Código: app.services.calls.copyText[0],
     "Contraseña nueva": NEW_PASSWORD,
   });
-  await press("Guardar y entrar");
+  await press("Guardar");
 
   await waitForText("Hola, Martín");
 });
@@ -73,7 +73,7 @@ test("with SMTP, a reset request announces the mail and refuses a wrong code", a
   await requestResetCode(admin.email);
   await waitForText(/el código ya va en camino/);
   await fillForm({ Código: "AAAA-AAAA", "Contraseña nueva": NEW_PASSWORD });
-  await press("Guardar y entrar");
+  await press("Guardar");
 
   await waitForText("El código no es correcto o ya venció.");
 });

@@ -24,12 +24,7 @@ export default function ResetPasswordScreen({ route }) {
   });
 
   return (
-    <FormScreen
-      title={t("auth.newPassword")}
-      submitLabel={t("auth.resetPassword.submit")}
-      form={form}
-      onSubmit={submitForm}
-    >
+    <FormScreen title={t("auth.newPassword")} form={form} onSubmit={submitForm}>
       <Notice
         message={t(`auth.resetPassword.codeSources.${codeSource}`)}
         {...NOTICE_PROPS_BY_CODE_SOURCE[codeSource]}

@@ -6,8 +6,11 @@ import EmptyState from "../../components/common/EmptyState";
 import FloatingButton from "../../components/common/FloatingButton";
 import PagedList from "../../components/common/PagedList";
 import Screen from "../../components/common/Screen";
+import SearchField from "../../components/common/SearchField";
 import TruncatedListNotice from "../../components/records/TruncatedListNotice";
+import { useIsOnline } from "../../offline/DataContext";
 import { useServices } from "../../services/ServicesContext";
+import useDebouncedValue from "../../utils/useDebouncedValue";
 import SearchLauncher from "../search/SearchLauncher";
 import PropertyCard from "./list/PropertyCard";
 import PropertyFilters from "./list/PropertyFilters";
@@ -16,7 +19,11 @@ export default function PropertiesScreen({ navigation }) {
   const { t } = useTranslation();
   const { map } = useServices();
   const [filters, setFilters] = useState({});
-  const query = usePropertiesWithFallback(filters);
+  const [searchText, setSearchText] = useState("");
+  const q = useDebouncedValue(searchText.trim());
+  const query = usePropertiesWithFallback({ ...filters, q });
+  // The Search screen needs the server. Typed text keeps the field when the connection returns.
+  const searchesInPlace = !useIsOnline() || searchText !== "";
   const openForm = () => navigation.navigate("PropertyForm");
   const mapAction = {
     icon: "map-outline",
@@ -24,11 +31,26 @@ export default function PropertiesScreen({ navigation }) {
     onPress: () => navigation.navigate("Search", { showsMap: true }),
   };
 
+  function clearFilters() {
+    setSearchText("");
+    setFilters({});
+  }
+
   return (
     <Screen
       title={t("properties.list.title")}
       headerActions={map.isAvailable ? [mapAction] : []}
-      headerContent={<SearchLauncher />}
+      headerContent={
+        searchesInPlace ? (
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("pickers.property.search")}
+          />
+        ) : (
+          <SearchLauncher />
+        )
+      }
       floatingButton={<FloatingButton label={t("properties.list.add")} onPress={openForm} />}
     >
       <PagedList
@@ -41,8 +63,8 @@ export default function PropertiesScreen({ navigation }) {
           </>
         }
         renderItem={({ item }) => <PropertyCard property={item} />}
-        isFiltered={Object.values(filters).some((value) => value != null)}
-        onClearFilters={() => setFilters({})}
+        isFiltered={q !== "" || Object.values(filters).some((value) => value != null)}
+        onClearFilters={clearFilters}
         emptyState={
           <EmptyState
             icon="home-outline"

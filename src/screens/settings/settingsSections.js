@@ -26,7 +26,10 @@ export const settingsSections = [
   },
   {
     titleKey: "settings.sections.data",
-    entries: [],
+    entries: [
+      { textPrefix: "imports.entry", icon: "download-outline", route: "Import", permission },
+      { textPrefix: "imports.exportEntry", icon: "share-outline", route: "Export", permission },
+    ],
   },
   {
     titleKey: "settings.sections.account",
