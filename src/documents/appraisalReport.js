@@ -5,8 +5,11 @@ import { html } from "./html";
 import { renderDocument, renderSignature, renderTable } from "./layout";
 
 const styles = `
-  .bar { width: 80pt; height: 5pt; margin-top: 5pt; border-radius: 3pt; background: ${colors.divider}; }
+  .bar { width: 56pt; height: 5pt; margin-top: 5pt; border-radius: 3pt; background: ${colors.divider}; }
   .bar div { height: 100%; border-radius: 3pt; background: ${colors.primary}; }
+  .factors { display: flex; gap: 8pt; margin-top: 8pt; break-inside: avoid; }
+  .factors div { flex: 1; padding: 8pt 10pt; border: 0.5pt solid ${colors.primaryMuted}; border-radius: 6pt; }
+  .factors strong { display: block; font-size: 13pt; }
 `;
 
 /** The factors of the suggested value, as `{label, value}` lines. `text` is `{t, ...formatters}`. */
@@ -37,7 +40,7 @@ function renderComparables({ comparables, currency }, { t, formatMoney, formatNu
   ];
   const rows = comparables.map(({ address, price, m2, isClosingPrice }, index) => [
     html`${address ?? t("appraisals.comparableNumber", { number: index + 1 })}
-    ${isClosingPrice && html`<div class="muted">${t("appraisals.closingPrice")}</div>`}`,
+    ${isClosingPrice && html`<span class="muted">· ${t("appraisals.closingPrice")}</span>`}`,
     formatMoney(price, currency),
     `${formatNumber(m2)} m²`,
     formatPricePerM2(price / m2, currency, formatMoney),
@@ -61,10 +64,9 @@ export function renderAppraisalReport({ appraisal, property, agency, apiUrl }, t
   const { t, formatMoney, formatNumericDate } = text;
   const value = formatMoney(appraisal.suggestedValue, appraisal.currency);
   const factors = describeCalculation(appraisal, property, text);
-  const calculation = renderTable(
-    [{ label: t("appraisals.report.factor") }, { label: "", isNumber: true }],
-    factors.map((factor) => [factor.label, factor.value]),
-    [[t("appraisals.suggestedValue"), value]],
+  const factorCells = factors.map(
+    (factor) =>
+      html`<div><span class="muted">${factor.label}</span><strong>${factor.value}</strong></div>`,
   );
 
   return renderDocument({
@@ -83,7 +85,7 @@ export function renderAppraisalReport({ appraisal, property, agency, apiUrl }, t
       ${renderComparables(appraisal, text)}
       <h2>${t("appraisals.report.calculation")}</h2>
       <p>${t("appraisals.report.method")}</p>
-      ${calculation}
+      <div class="factors">${factorCells}</div>
       ${
         appraisal.notes &&
         html`<h2>${t("appraisals.fields.notes")}</h2>

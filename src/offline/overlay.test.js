@@ -1,4 +1,4 @@
-import { insertRecord, mergeRecords, removeRecords, sortRecords } from "./effects";
+import { includeRecord, insertRecord, mergeRecords, removeRecords, sortRecords } from "./effects";
 import { applyPendingWrites } from "./overlay";
 
 const ANA = { id: "1", name: "Ana" };
@@ -16,6 +16,16 @@ test("an inserted record comes first and is marked pending", () => {
 
 test("a record that the server already has is not inserted twice", () => {
   expect(applyEffect([ANA], insertRecord("clients", ANA))).toEqual([{ ...ANA, isPending: true }]);
+});
+
+test("an included record is added only to a list that lacks it", () => {
+  const effect = includeRecord("clients", { id: "1", name: "Anita" });
+  expect(applyEffect([], effect)).toEqual([{ id: "1", name: "Anita", isPending: true }]);
+  expect(applyEffect([ANA], effect)).toEqual([ANA]);
+});
+
+test("a rejected write includes no record", () => {
+  expect(applyEffect([], includeRecord("clients", ANA), { status: "rejected" })).toEqual([]);
 });
 
 test("a merge changes only the selected record", () => {

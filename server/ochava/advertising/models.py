@@ -16,6 +16,8 @@ class Ad(TenantRecord):
         tenant_index("property_id", "last_active_on"),
         tenant_index("last_active_on"),
         tenant_index("start"),
+        # Answers the totals without reading the table.
+        tenant_index("last_active_on", "currency", "cost"),
     )
 
     property_id: Mapped[str] = mapped_column()

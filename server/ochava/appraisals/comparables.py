@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, case, false, func, null, or_, select
+from sqlalchemy import ColumnElement, Select, case, func, null, select
 from sqlalchemy.orm import aliased
 
 from ochava.appraisals.schemas import ComparableQuery, StockComparable
@@ -12,9 +12,11 @@ from ochava.core.geo import KM_PER_LATITUDE_DEGREE
 from ochava.deals.models import Deal, DealStage
 from ochava.properties.enums import PropertyStatus, PropertyType
 from ochava.properties.models import Property
+from ochava.search.conditions import build_bounding_box, build_distance_key
 from ochava.search.text_index import filter_by_text
 
 MAX_RESULT_COUNT = 20
+MAX_CANDIDATE_COUNT = 200
 NEARBY_RADIUS_KM = 3
 # A similar property has between half and twice the area.
 MAX_AREA_RATIO = 2
@@ -27,17 +29,33 @@ def build_distance(subject: Property) -> ColumnElement[Any]:
     return case((Property.lat.is_not(None), distance))
 
 
-def build_similarity_filters(subject: Property) -> list[ColumnElement[bool]]:
-    is_nearby: list[ColumnElement[bool]] = []
+def list_candidate_ids(context: AgencyContext, subject: Property) -> list[str]:
+    """Return the nearest properties of the same kind, and the latest ones of the same zone."""
+    same_kind = (
+        context.select(Property)
+        .with_only_columns(Property.row_id)
+        .where(Property.type == subject.type, Property.operation == subject.operation)
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+    row_ids: list[int] = []
+    if subject.lat is not None and subject.lng is not None:
+        nearby = same_kind.where(*build_bounding_box(subject.lat, subject.lng, NEARBY_RADIUS_KM))
+        distance_key = build_distance_key(subject.lat, subject.lng)
+        is_in_radius = distance_key <= (NEARBY_RADIUS_KM / KM_PER_LATITUDE_DEGREE) ** 2
+        row_ids += context.session.scalars(nearby.where(is_in_radius).order_by(distance_key))
     if subject.zone_key:
-        is_nearby.append(Property.zone_key == subject.zone_key)
-    if subject.lat is not None:
-        # The latitude band spares most rows the distance function.
-        band = NEARBY_RADIUS_KM / KM_PER_LATITUDE_DEGREE
-        is_in_band = Property.lat.between(subject.lat - band, subject.lat + band)
-        is_nearby.append(is_in_band & (build_distance(subject) <= NEARBY_RADIUS_KM))
+        in_zone = same_kind.where(Property.zone_key == subject.zone_key)
+        # The order of the zone index, so that the limit ends the scan.
+        latest_first = (Property.zone.desc(), Property.row_id.desc())
+        row_ids += context.session.scalars(in_zone.order_by(*latest_first))
+    # The indexes hold only row_id, but the planner prefers id when the agency is filtered too.
+    return list(context.session.scalars(select(Property.id).where(Property.row_id.in_(row_ids))))
 
-    filters = [Property.type == subject.type, or_(false(), *is_nearby)]
+
+def build_similarity_filters(
+    context: AgencyContext, subject: Property
+) -> list[ColumnElement[bool]]:
+    filters: list[ColumnElement[bool]] = [Property.id.in_(list_candidate_ids(context, subject))]
     if area := get_area(subject):
         area_column = get_area_column(subject.type)
         filters.append(area_column.between(area / MAX_AREA_RATIO, area * MAX_AREA_RATIO))
@@ -92,10 +110,10 @@ def list_comparables(
     statement = select_priced_stock(context, subject, query)
     if query.q:
         statement = filter_by_text(context, statement, query.q)
+        order: ColumnElement[Any] = Property.reference_number.desc()
     else:
-        statement = statement.where(*build_similarity_filters(subject))
-        if subject.lat is not None:
-            statement = statement.order_by(statement.selected_columns.distance_km.nulls_last())
-    statement = statement.order_by(Property.reference_number.desc()).limit(MAX_RESULT_COUNT)
+        statement = statement.where(*build_similarity_filters(context, subject))
+        order = statement.selected_columns.distance_km.nulls_last()
+    statement = statement.order_by(order).limit(MAX_RESULT_COUNT)
     rows = context.session.execute(statement).mappings()
     return [StockComparable.model_validate(row) for row in rows]

@@ -16,6 +16,8 @@ class PropertyCost(TenantRecord):
         tenant_foreign_key("property_id", "properties", cascade=True),
         tenant_index("property_id", "date"),
         tenant_index("date"),
+        # Answers the agency's totals without reading the table.
+        tenant_index("currency", "amount"),
     )
 
     property_id: Mapped[str] = mapped_column()

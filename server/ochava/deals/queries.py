@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import Select, func
 
 from ochava.core.context import AgencyContext, MemberContext
-from ochava.core.filters import build_equality_filters
+from ochava.core.filters import build_ranked_filters
 from ochava.core.permissions import Permission
 from ochava.deals.models import Deal, DealStage, DealStageChange
 from ochava.deals.schemas import DealQuery, DealResponse, DealStageChangeResponse, DealTotal
@@ -13,11 +13,11 @@ MAX_EXPIRING_RESERVATION_COUNT = 10
 
 
 def select_deals(context: AgencyContext, query: DealQuery) -> Select[Deal]:
-    filters = build_equality_filters(
+    filters = build_ranked_filters(
         {
-            Deal.stage: query.stage,
             Deal.property_id: query.property_id,
             Deal.client_id: query.client_id,
+            Deal.stage: query.stage,
             Deal.agent_id: query.agent_id,
         }
     )

@@ -124,3 +124,14 @@ def test_agent_cannot_delete_closed_deal(api):
     deal = set_stage(api, create_deal(api), "closed")
 
     assert get_error(api.add_member("agent").delete(f"/deals/{deal['id']}")) == (403, "forbidden")
+
+
+def test_successor_receives_only_open_deals(api):
+    agent = api.add_member("agent")
+    open_deal = create_deal(agent)
+    set_stage(agent, create_deal(agent), "closed")
+
+    api.update(f"/members/{agent.member['id']}", {"active": False, "successorId": api.member["id"]})
+
+    deals = api.list_items("/deals", agentId=api.member["id"])
+    assert [deal["id"] for deal in deals] == [open_deal["id"]]

@@ -1,5 +1,6 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../../styles/theme";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import Input from "./Input";
@@ -9,7 +10,7 @@ import useField from "./useField";
 export default function SuggestedTextField({ label, placeholder, suggestions, ...fieldProps }) {
   const { value, onChange, onBlur, registerInput, errorText } = useField(fieldProps);
   return (
-    <View>
+    <View style={styles.field}>
       <Input
         ref={registerInput}
         label={label}
@@ -20,7 +21,7 @@ export default function SuggestedTextField({ label, placeholder, suggestions, ..
         onChangeText={onChange}
         onBlur={onBlur}
       />
-      <ChipRow>
+      <ChipRow wrap>
         {suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
@@ -33,3 +34,7 @@ export default function SuggestedTextField({ label, placeholder, suggestions, ..
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+});

@@ -39,7 +39,7 @@ export default function AdsScreen() {
     >
       <PagedList
         query={query}
-        header={<CurrencyTotals label={t("ads.total")} totals={query.totals} />}
+        header={<CurrencyTotals isListHeader label={t("ads.total")} totals={query.totals} />}
         title={t("ads.count", { count: query.totalCount, total: formatCount(query.totalCount) })}
         renderItem={({ item: ad }) => (
           <AdRow showsProperty ad={ad} onPress={() => setSheetProps({ ad })} />

@@ -25,7 +25,7 @@ export default function CostsScreen() {
     >
       <PagedList
         query={query}
-        header={<CurrencyTotals label={t("costs.total")} totals={query.totals} />}
+        header={<CurrencyTotals isListHeader label={t("costs.total")} totals={query.totals} />}
         getGroupTitle={(cost) => formatPeriod(cost.date.slice(0, 7))}
         renderItem={({ item: cost }) => (
           <CostRow showsProperty cost={cost} onPress={() => setSheetProps({ cost })} />

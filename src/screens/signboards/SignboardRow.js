@@ -23,8 +23,7 @@ export default function SignboardRow({ signboard, showsLocation }) {
         showsLocation && <Badge tone={tone} label={t(`signboards.statuses.${status}`)} />
       }
       subtitle={joinParts([
-        showsLocation && propertyAddress,
-        size,
+        (showsLocation && propertyAddress) || size,
         placedAt && t("signboards.since", { date: formatDate(placedAt) }),
       ])}
       isPending={signboard.isPending}

@@ -22,7 +22,7 @@ function StatusFilter({ counts, value, onChange }) {
   const { t } = useTranslation();
   const stats = counts.map(({ status, count }) => ({
     value: count,
-    label: t(`signboards.counts.${status}`),
+    label: t(`signboards.counts.${status}`, { count }),
     color: count > 0 ? COUNT_COLORS[status] : undefined,
     onPress: () => onChange(status === value ? null : status),
   }));

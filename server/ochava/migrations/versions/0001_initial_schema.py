@@ -1034,6 +1034,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_ads_agency_id_last_active_on_currency_cost"),
+        "ads",
+        ["agency_id", "last_active_on", "currency", "cost"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_ads_agency_id_property_id_last_active_on"),
         "ads",
         ["agency_id", "property_id", "last_active_on"],
@@ -1596,6 +1602,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("row_id", name=op.f("pk_property_costs")),
         sa.UniqueConstraint("id", "agency_id", name=op.f("uq_property_costs_id_agency_id")),
         sa.UniqueConstraint("id", name=op.f("uq_property_costs_id")),
+    )
+    op.create_index(
+        op.f("ix_property_costs_agency_id_currency_amount"),
+        "property_costs",
+        ["agency_id", "currency", "amount"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_property_costs_agency_id_date"),

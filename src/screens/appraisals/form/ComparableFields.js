@@ -9,6 +9,9 @@ import { BLANK_COMPARABLE, isBlankComparable, MAX_COMPARABLE_COUNT } from "./app
 import ComparableCard from "./ComparableCard";
 import { StockComparableSheet, SuggestedComparables } from "./StockComparables";
 
+// From this count on, suggestions leave the top of the form; the stock picker still has them.
+const SUFFICIENT_COMPARABLE_COUNT = 3;
+
 export default function ComparableFields({ control, propertyId }) {
   const { t } = useTranslation();
   const { fields, append, remove, update } = useFieldArray({ control, name: "comparables" });
@@ -31,7 +34,9 @@ export default function ComparableFields({ control, propertyId }) {
 
   return (
     <>
-      {canAdd && <SuggestedComparables {...stock} onSelect={addFromStock} />}
+      {fields.length < SUFFICIENT_COMPARABLE_COUNT && (
+        <SuggestedComparables {...stock} onSelect={addFromStock} />
+      )}
       <Section title={t("appraisals.comparables")} count={fields.length}>
         {fields.map(({ id }, index) => (
           <ComparableCard

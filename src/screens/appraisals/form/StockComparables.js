@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useComparables } from "../../../api/appraisals";
-import Badge from "../../../components/common/Badge";
+import AppText from "../../../components/common/AppText";
 import Icon from "../../../components/common/Icon";
 import ListRow from "../../../components/common/ListRow";
 import RowGroup from "../../../components/common/RowGroup";
@@ -31,7 +31,11 @@ function useStockOptions({ propertyId, currency, selectedComparables }, q) {
     return {
       icon: "home-outline",
       title: address,
-      titleAccessory: isClosingPrice && <Badge label={t("appraisals.closingPrice")} />,
+      children: isClosingPrice && (
+        <AppText variant="caption" color="primary" bold>
+          {t("appraisals.closingPrice")}
+        </AppText>
+      ),
       subtitle: joinParts([formatMoney(price, currency), `${formatNumber(m2)} m²`, location]),
     };
   }
