@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 
 from ochava.app import create_app
@@ -16,8 +18,11 @@ def serve_app(
     engine = create_file_engine(settings.database_path)
     write_pre_migration_backup(settings, engine)
     migrate_database(engine)
+    app = create_app(settings, engine, mail_transport=mail_transport)
+    # Otherwise every full collection during an import also walks the objects of all modules.
+    gc.freeze()
     uvicorn.run(
-        create_app(settings, engine, mail_transport=mail_transport),
+        app,
         host=host,
         port=port,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,

@@ -1,4 +1,5 @@
 import re
+from functools import lru_cache
 
 from ochava.core.countries import COUNTRY_PROFILES, Country
 
@@ -11,6 +12,7 @@ def extract_digits(text: str) -> str:
     return re.sub(r"[^0-9]", "", text)
 
 
+@lru_cache(maxsize=4_096)
 def normalize_phone(phone: str, country: Country) -> str:
     """Return the national number, which is the same for every way of writing `phone`."""
     digits = extract_digits(phone).removeprefix("00")

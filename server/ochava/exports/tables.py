@@ -12,7 +12,7 @@ from ochava.properties.models import Property
 
 EXCLUDED_TABLES = {
     # Credentials.
-    *("auth_sessions", "invites", "password_resets"),
+    *("auth_sessions", "invites", "password_resets", "property_links"),
     # The server's own bookkeeping.
     *("stored_responses", "mail_messages", "import_jobs", "imported_rows"),
     # Derived from exported records.

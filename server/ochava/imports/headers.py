@@ -78,6 +78,10 @@ def rank_fields(resource_type: ResourceType, header: str) -> dict[str, int]:
     fields = HEADERS[resource_type]
     ranks = {field: rank_exact_header(resource_type, field, header) for field in fields}
     exact_ranks = {field: rank for field, rank in ranks.items() if rank is not None}
+    if not exact_ranks and "/" in header:
+        # "Tipología/Producto" gives two names, whereas "Precio/m2" divides.
+        first_ranks = rank_fields(resource_type, header.partition("/")[0])
+        return {field: rank for field, rank in first_ranks.items() if field not in MONEY_FIELDS}
     key = "".join(split_header(header))
     if exact_ranks or len(key) < MIN_MISSPELLED_LENGTH:
         return exact_ranks

@@ -6,7 +6,7 @@ from collections.abc import Callable, Mapping
 from ochava.core.errors import FieldError
 from ochava.core.text import fold_text
 from ochava.imports.files.table import Table
-from ochava.imports.headers import find_header_currency, rank_fields, split_header
+from ochava.imports.headers import CURRENCY_WORDS, find_header_currency, rank_fields, split_header
 from ochava.imports.models import ResourceType
 from ochava.imports.parsing.row import is_blank
 from ochava.imports.vocabulary import HEADERS, find_exact_value, find_types, find_values
@@ -16,6 +16,10 @@ SAMPLE_SIZE = 200
 
 def has_digit(text: str) -> bool:
     return bool(re.search(r"\d", text))
+
+
+def is_currency(text: str) -> bool:
+    return fold_text(text) in CURRENCY_WORDS
 
 
 def is_operation(text: str) -> bool:
@@ -31,6 +35,8 @@ CELL_TESTS: dict[str, tuple[str, Callable[[str], object]]] = {
     "status": (".*", lambda text: find_exact_value("status", text)),
     "stage": (".*", lambda text: find_exact_value("stage", text)),
     "roles": (".*", lambda text: find_values("role", text)),
+    "currency": ("tipoprecio|pricetype", is_currency),
+    "buildingFeeCurrency": ("expensestype", is_currency),
     "title": ("propiedad|inmueble", lambda text: len(text.split()) > 2),
     "unitNumber": ("departamento|apartamento|unidad|unit", lambda text: len(text) < 5),
     "region": ("state", lambda text: not find_exact_value("status", text)),

@@ -1,6 +1,10 @@
 import re
 from collections.abc import Iterable
 from datetime import date, datetime, time
+from functools import lru_cache
+from typing import cast
+
+from openpyxl.utils.datetime import from_excel
 
 from ochava.core.text import fold_text
 from ochava.imports.parsing.row import ParsingContext, Row
@@ -19,6 +23,8 @@ YEAR_FIRST_PATTERN = re.compile(r"(?P<year>\d{4})[-/.]?(?P<month>\d\d?)[-/.]?(?P
 YEAR_PATTERN = rf"{SEPARATOR}(?P<year>\d{{4}}|\d\d)(?!\d)"
 DAY_FIRST_PATTERN = re.compile(rf"(?P<day>\d\d?){SEPARATOR}(?P<month>\d\d?|[a-z]+){YEAR_PATTERN}")
 MONTH_NAME_FIRST_PATTERN = re.compile(rf"(?P<month>[a-z]+){SEPARATOR}(?P<day>\d\d?){YEAR_PATTERN}")
+# A date cell that lost its format holds the days since 1900.
+SERIAL_DATE_PATTERN = re.compile(r"([2-6]\d{4})(?:[.,]\d+)?")
 EARLIEST_DATE = date(1950, 1, 2)
 
 
@@ -29,8 +35,11 @@ def detect_month_first_dates(texts: Iterable[str]) -> bool:
     return any(second > 12 for _, second in pairs) and all(first <= 12 for first, _ in pairs)
 
 
+@lru_cache(maxsize=4_096)
 def parse_date(text: str, *, is_month_first: bool) -> date:
     """Raise ValueError unless `text` starts with a complete date."""
+    if serial := SERIAL_DATE_PATTERN.fullmatch(text):
+        return cast(date, from_excel(int(serial[1])).date())
     folded = fold_text(text)
     patterns = (DAY_FIRST_PATTERN, YEAR_FIRST_PATTERN, MONTH_NAME_FIRST_PATTERN)
     match = next(filter(None, (pattern.match(folded) for pattern in patterns)), None)

@@ -12,16 +12,22 @@ from ochava.imports.vocabulary import TERM_PATTERNS, VALUES_BY_TERM
 
 COUNT_FIELDS = ("rooms", "bedroomCount", "bathroomCount")
 AREA_FIELDS = ("coveredM2", "totalM2")
+MAX_MEASURE_LENGTH = 60
 SQUARE_METRES_PER_HECTARE = 10_000
 NUMBERS_BY_WORD = {"un": "1", "uno": "1", "una": "1", "dos": "2", "tres": "3", "cuatro": "4"} | {
     "cinco": "5",
     "seis": "6",
 }
 STUDIO_PATTERN = re.compile(r"mono ?(amb(iente)?)?\.?|e?studio")
-PART_SEPARATOR_PATTERN = re.compile(r"[|;·•\n/]|,(?!\d)|(?<!\d),| - | y |(?<=\dd) ?\+?(?=\db)")
+PART_SEPARATOR_PATTERN = re.compile(
+    r"[|;·•\n/]|,(?!\d)|(?<!\d),| - | y |(?<=\dd) ?\+?(?=\db)"
+    # Portals also run them together: "72 m2 tot. 3 amb. 2 dorm."
+    r"|(?:(?<=\d m2 tot\.)|(?<=\d m2 cub\.)|"
+    r"(?<=\d amb\.)|(?<=\d dorm\.)|(?<=\d bano)|(?<=\d banos)) (?=\d)"
+)
 MEASURE_PATTERN = re.compile(
     rf"(?P<prefix>[a-z. ]*?)[: ]*(?P<sign>-?)"
-    rf"(?P<number>\d(?:[\d.,]*\d)?|\b(?:{'|'.join(NUMBERS_BY_WORD)})\b) ?"
+    rf"(?P<number>(?<!m)\d(?:[\d., ]*\d)?|\b(?:{'|'.join(NUMBERS_BY_WORD)})\b) ?"
     r"(?:(?P<unit>m ?2|mts? ?2|mtr?s|metros(?: cuadrados)?|m|sqm|has?|hectareas?)\b)?"
     r"(?P<suffix>[a-z. ]*)"
 )
@@ -34,7 +40,7 @@ def parse_measure(text: str, default_field: str | None) -> tuple[str, Decimal]:
     """Read one number with its label. Raise ValueError for a range or an unknown label."""
     if STUDIO_PATTERN.fullmatch(text):
         return "rooms", Decimal(1)
-    match = MEASURE_PATTERN.fullmatch(text)
+    match = MEASURE_PATTERN.fullmatch(text) if len(text) <= MAX_MEASURE_LENGTH else None
     if match is None:
         raise ValueError(f"{text!r} is not a measure.")
     label = LABEL_FILLER_PATTERN.sub(" ", f"{match['prefix']} {match['suffix']}").strip()

@@ -2,8 +2,9 @@
 
 import re
 from decimal import Decimal
+from functools import lru_cache
 
-from ochava.core.amounts import parse_amount, parse_currency
+from ochava.core.amounts import ParsedAmount, parse_amount, parse_currency
 from ochava.core.money import Currency, round_amount
 from ochava.core.text import fold_text
 from ochava.imports.headers import find_header_currency
@@ -29,7 +30,8 @@ NO_PRICE_PATTERN = re.compile(
     r"(?:a |bajo |por )?(?:consult\w*|convenir|confirmar|definir|tasar)|sin|(?:price )?on request"
 )
 MONTHLY_PERIODS = ("mensual", "mes", "monthly", "month", "total")
-LOCAL_SIGN_PATTERN = re.compile(r"\$ ?[\d.,\s-]+|[\d.,\s]+\$")
+# A bare "$" means money, not pesos, in a row that names its currency.
+LOCAL_SIGN_PATTERN = re.compile(r"\$[\d.,\s-]+(?:(?:/|por ) ?mes|mensual(?:es)?)? *|[\d.,\s]+\$")
 # A spreadsheet's arithmetic leaves long fractions; a person's typing does not.
 COMPUTED_DECIMAL_PLACES = 5
 
@@ -51,15 +53,18 @@ def read_declared_currency(context: ParsingContext, row: Row, field: str) -> Cur
         raise RowError(source_field, code="import_unknown_currency", message=str(error)) from error
 
 
+@lru_cache(maxsize=4_096)
+def parse_qualified_amount(text: str, local_currency: Currency) -> ParsedAmount | None:
+    text = QUALIFIER_PATTERN.sub(" ", text).strip()
+    return None if NO_PRICE_PATTERN.fullmatch(text) else parse_amount(text, local_currency)
+
+
 def read_amount(
     context: ParsingContext, row: Row, field: str, text: str
 ) -> tuple[Decimal, Currency | None] | None:
     """Return None for no amount, which portals also write as 0."""
-    text = QUALIFIER_PATTERN.sub(" ", text).strip()
-    if NO_PRICE_PATTERN.fullmatch(text):
-        return None
     try:
-        parsed = parse_amount(text, context.caller.local_currency)
+        parsed = parse_qualified_amount(text, context.caller.local_currency)
     except ValueError as error:
         message = f"{row.get(field)[:100]!r} is not one amount in a known currency."
         raise RowError(field, code="import_invalid_amount", message=message) from error

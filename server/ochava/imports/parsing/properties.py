@@ -1,6 +1,7 @@
 """Turns a row into a property that passes the same rules as one typed into the form."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 
 from ochava.clients.models import ClientRole
@@ -46,6 +47,20 @@ def read_description(row: Row, address: str) -> str | None:
     return "\n\n".join(filter(None, texts)) or None
 
 
+@lru_cache(maxsize=4_096)
+def build_owner(name: str, phones: tuple[str, ...], emails: tuple[str, ...]) -> ClientCreate:
+    """An owner of several properties is validated, and held in memory, once."""
+    values = {
+        "name": name,
+        "phones": phones,
+        "email": next(iter(emails), None),
+        "notes": "\n".join(emails[1:]) or None,
+        "roles": [ClientRole.OWNER],
+    }
+    source_fields = {"name": "ownerName", "phones": "ownerPhone", "email": "ownerEmail"}
+    return validate_values(ClientCreate, values, source_fields)
+
+
 def read_owner(row: Row) -> ClientCreate | None:
     if not (name := row.get_line("ownerName")):
         for field in filter(row.get, ("ownerPhone", "ownerEmail")):
@@ -54,15 +69,7 @@ def read_owner(row: Row) -> ClientCreate | None:
     contact = read_contact(row, ("ownerPhone",), "ownerEmail")
     for field in contact.unreadable_fields:
         row.warn_unreadable(field)
-    values = {
-        "name": name,
-        "phones": contact.phones,
-        "email": next(iter(contact.emails), None),
-        "notes": "\n".join(contact.emails[1:]) or None,
-        "roles": [ClientRole.OWNER],
-    }
-    source_fields = {"name": "ownerName", "phones": "ownerPhone", "email": "ownerEmail"}
-    return validate_values(ClientCreate, values, source_fields)
+    return build_owner(name, tuple(contact.phones), tuple(contact.emails))
 
 
 def parse_property(context: ParsingContext, row: Row) -> PropertyDraft:
@@ -94,11 +101,10 @@ def parse_property(context: ParsingContext, row: Row) -> PropertyDraft:
     elif price is None:
         status = PropertyStatus.APPRAISAL
 
-    record = Property(
-        **body.model_dump(exclude={"at"}, exclude_none=True),
-        status=status,
-        created_at=read_creation_time(context, row),
-    )
+    record = Property()
+    # The record never enters a session, so the ORM's slow change tracking can be bypassed.
+    filled_values = {name: value for name, value in vars(body).items() if value is not None}
+    vars(record).update(filled_values, status=status, created_at=read_creation_time(context, row))
     try:
         validate_property(record)
     except FieldError as error:

@@ -59,7 +59,7 @@ class Row:
         return self.cells.get(field, "")
 
     def get_line(self, field: str) -> str:
-        return " ".join(self.get(field).split())
+        return " ".join(self.cells[field].split()) if field in self.cells else ""
 
     def warn(self, field: str | None, *, code: str) -> None:
         self.warnings.append((code, field))

@@ -55,7 +55,7 @@ def validate_layout(table: Table, source: SourceRow, row: Row) -> None:
             message=f"The row has {len(cells)} cells for {len(table.headers)} columns.",
         )
     filled_count = count_filled_cells(cells)
-    first_text = fold_text(next(filter(None, cells))[:MAX_REPORTED_VALUE_LENGTH])
+    first_text = next(filter(None, cells))[:MAX_REPORTED_VALUE_LENGTH].lower()
     is_lone_text = filled_count == 1 and len(table.headers) > 3
     if is_lone_text or TOTAL_ROW_PATTERN.fullmatch(first_text):
         raise RowError(
