@@ -6,9 +6,9 @@ import TintedIcon from "./TintedIcon";
 import Touchable from "./Touchable";
 
 /** `actions` is a list of `{icon, label, onPress, disabled?}`; falsy entries are skipped. */
-export default function QuickActions({ actions }) {
+export default function QuickActions({ actions, style }) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {actions.filter(Boolean).map(({ icon, label, onPress, disabled }) => (
         <Touchable
           key={label}
@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-evenly",
     rowGap: spacing.md,
   },
-  action: { minWidth: "20%", alignItems: "center", gap: spacing.xs },
+  action: { minWidth: "17%", alignItems: "center", gap: spacing.xs },
   disabled: { opacity: 0.4 },
 });

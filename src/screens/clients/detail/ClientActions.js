@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import QuickActions from "../../../components/common/QuickActions";
 import ActionSheet from "../../../components/modals/ActionSheet";
 import usePhoneLinks from "../../../components/records/usePhoneLinks";
 import { useHasPermission } from "../../../stores/session";
+import { spacing } from "../../../styles/theme";
 import useLoggedCall from "../../calls/useLoggedCall";
 
 export default function ClientActions({ client: { id: clientId, phones, email } }) {
@@ -53,7 +55,7 @@ export default function ClientActions({ client: { id: clientId, phones, email } 
 
   return (
     <>
-      <QuickActions actions={actions} />
+      <QuickActions actions={actions} style={styles.actions} />
       {callSheet}
       {phoneChoices && (
         <ActionSheet
@@ -65,3 +67,8 @@ export default function ClientActions({ client: { id: clientId, phones, email } 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Five actions need the card's whole width on a screen of 320.
+  actions: { marginHorizontal: -spacing.md },
+});
