@@ -55,7 +55,10 @@ export default [
     async open(app) {
       await app.navigate("Clients");
       await app.setFaults({ offline: true });
-      await app.fill(await app.translate("common.search"), "ar");
+      await app.page
+        .getByLabel(await app.translate("common.search"), { exact: true })
+        .last()
+        .fill("ar");
       await app.waitForIdle();
     },
   },
