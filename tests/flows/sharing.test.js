@@ -79,7 +79,7 @@ test("search labels a partner's property, and can leave it out", async () => {
   await seedProperty(await seedPartner(agency), { address: "Nicaragua 4632", shared: true });
   await renderApp({ agency, role: "agent" });
   await press("Propiedades");
-  await press(/^Buscar/);
+  await press("Buscar propiedades");
   await waitForText("De colega");
   await waitForText("Nicaragua 4632");
 
