@@ -10,7 +10,7 @@ from ochava.core.pagination import Page, paginate
 from ochava.core.text import fold_text
 from ochava.listings.schemas import Listing, ListingQuery
 from ochava.properties.models import Photo, Property
-from ochava.search.text_index import filter_by_text
+from ochava.search.text_index import interpret_text, join_text_matches, properties_fts
 
 LISTING_OPTIONS = (selectinload(Property.photos), selectinload(Property.agency))
 
@@ -43,7 +43,11 @@ def paginate_listings(
     order_by: SQLColumnExpression[int],
     url_prefix: str,
 ) -> Page[Listing]:
-    statement = filter_by_text(context, visible.where(*build_listing_filters(query)), query.q)
+    statement = visible.where(*build_listing_filters(query))
+    if text_query := interpret_text(context, statement, query.q):
+        statement = join_text_matches(statement, text_query.build_expression())
+        # The text index's own order is also the newest first, and needs no sort.
+        order_by = properties_fts.c.rowid
     page = paginate(
         context.session,
         statement,

@@ -55,7 +55,7 @@ class Property(TenantRecord):
         tenant_index("lat", "lng", "location_precision", *FILTER_COLUMNS),
         # These three give the order of partners' lists, of a search with partners, and of the feed.
         tenant_index("shared"),
-        tenant_index(),
+        tenant_index("status"),
         tenant_index("publish_web", "status", "reference_number", "zone_key", "zone"),
         Index(
             "ix_properties_located",

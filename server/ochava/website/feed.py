@@ -47,11 +47,13 @@ def get_published_listing(context: AgencyContext, property_id: str, *, origin: s
 
 
 def list_published_zones(context: AgencyContext) -> list[str]:
+    # The function call keeps the planner off the zone index, which lacks publish_web.
+    zone_key = func.coalesce(Property.zone_key, "")
     statement = (
         select_published_properties(context)
         .with_only_columns(func.min(Property.zone))
-        .group_by(Property.zone_key)
-        .order_by(Property.zone_key)
+        .group_by(zone_key)
+        .order_by(zone_key)
         .limit(MAX_ZONE_COUNT)
     )
     return [zone for zone in context.session.scalars(statement) if zone]
