@@ -801,7 +801,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "agency_id", name=op.f("uq_properties_id_agency_id")),
         sa.UniqueConstraint("id", name=op.f("uq_properties_id")),
     )
-    op.create_index(op.f("ix_properties_agency_id"), "properties", ["agency_id"], unique=False)
     op.create_index(
         op.f(
             "ix_properties_agency_id_lat_lng_location_precision_operation_type_status_currency_price_rooms_bedroom_count"
