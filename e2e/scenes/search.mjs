@@ -54,7 +54,7 @@ export default [
     name: "offline",
     async open(app) {
       await app.setFaults({ offline: true });
-      await typeSearch(app);
+      await typeSearch(app, "palermo");
     },
   },
   { name: "form-pin", open: (app) => typeAddress(app, "Honduras 5580") },

@@ -14,7 +14,7 @@ import {
 } from "../support";
 
 const PIN = { address: "Thames 1720", zone: "Palermo", lat: -34.588, lng: -58.43 };
-const DRAG_HINT = "Mantené y arrastrá el pin para ajustar";
+const DRAG_HINT = "Mantené y arrastrá el pin";
 
 async function startNewProperty(address) {
   const agency = await createAgency();

@@ -82,15 +82,16 @@ test("saves a search as an interest, says what it omits and shows the matches", 
   expect(items).toMatchObject([{ maxPrice: 190_000, currency: "USD", zones: ["Palermo"] }]);
 });
 
-test("offers a retry offline, and searches when the connection returns", async () => {
+test("offline, offers a retry and the stored addresses, then searches on reconnection", async () => {
   const { app } = await openSearch();
   await app.goOffline();
   await typeInto("Buscar", "boedo");
-  await waitForText("La búsqueda necesita conexión");
+  await waitForText("Guardadas en el teléfono");
+  await waitForText("Colombres 900, Boedo");
   expect(screen.getByRole("button", { name: "Reintentar" })).toBeTruthy();
 
   await app.goOnline();
 
-  await waitForNoText("La búsqueda necesita conexión");
+  await waitForNoText("Guardadas en el teléfono");
   await waitForText("1 propiedad");
 });

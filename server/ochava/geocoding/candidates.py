@@ -29,6 +29,11 @@ class Candidate:
     score: float
     city: str | None = None
     zone: str | None = None
+    distance_penalty: float = 0
+
+    @property
+    def priority(self) -> float:
+        return self.score - self.distance_penalty
 
 
 def compare_names(typed_name: str, known_name: str) -> float:

@@ -9,28 +9,31 @@ from ochava.geocoding.localities import Place, build_place_key
 from ochava.geocoding.places import WORKING_AREA_KM, PlaceResolver
 from ochava.properties.enums import LocationPrecision
 
-MIN_SURE_SCORE = 0.62
+MIN_SURE_SCORE = 0.77
 MIN_SCORE_MARGIN = 0.025
 SAME_ANSWER_KM = 0.6
-OTHER_CITY_PENALTY = 0.22
-OTHER_CITY_PENALTY_PER_KM = 0.04
+# These lower the score, and so make an answer unsure.
+OTHER_CITY_PENALTY = 0.25
+REMOTE_PENALTY = 0.5
+# These only decide between candidates.
 EDGE_OF_PLACE_PENALTY = 0.12
 EDGE_OF_STOCK_PENALTY = 0.15
-REMOTE_PENALTY = 0.5
 NEAR_STOCK_KM = 10
 
 
-def measure_place_penalty(candidate: Candidate, place: Place, *, is_city: bool) -> float | None:
-    """Return None if `candidate` is outside `place`. `is_city`: the address files name it."""
+def weigh_by_place(candidate: Candidate, place: Place, *, is_city: bool) -> Candidate | None:
+    """Return None if `candidate` is outside `place`. `is_city`: streets are listed under it."""
     names = {build_place_key(name) for name in (candidate.city, candidate.zone) if name}
     distance_km = candidate.position.measure_km(place.position)
     if build_place_key(place.name) in names and distance_km <= WORKING_AREA_KM:
-        return 0
+        return candidate
     if distance_km > place.radius_km:
         return None
-    if is_city and candidate.city:
-        return OTHER_CITY_PENALTY + OTHER_CITY_PENALTY_PER_KM * distance_km
-    return EDGE_OF_PLACE_PENALTY * distance_km / place.radius_km
+    return replace(
+        candidate,
+        score=candidate.score - (OTHER_CITY_PENALTY if is_city and candidate.city else 0),
+        distance_penalty=EDGE_OF_PLACE_PENALTY * distance_km / place.radius_km,
+    )
 
 
 def weigh_by_places(
@@ -40,26 +43,23 @@ def weigh_by_places(
     is_city = resolver.context.country is Country.CL or bool(
         resolver.index.find_cities(build_place_key(places[0].name))
     )
-    weighed = []
-    for candidate in candidates:
-        penalties = (measure_place_penalty(candidate, place, is_city=is_city) for place in places)
-        penalty = min((value for value in penalties if value is not None), default=None)
-        if penalty is not None:
-            weighed.append(replace(candidate, score=candidate.score - penalty))
-    return weighed
+    weighed = (
+        weigh_by_place(candidate, place, is_city=is_city)
+        for candidate in candidates
+        for place in places
+    )
+    return [candidate for candidate in weighed if candidate]
 
 
-def weigh_by_stock(candidates: Iterable[Candidate], resolver: PlaceResolver) -> list[Candidate]:
+def weigh_by_stock(candidate: Candidate, resolver: PlaceResolver) -> Candidate:
     """Without a named place, an address is taken to be where the agency works."""
-    weighed = []
-    for candidate in candidates:
-        distance_km = resolver.measure_stock_km(candidate.position)
-        penalty = EDGE_OF_STOCK_PENALTY * min(distance_km / NEAR_STOCK_KM, 1)
-        is_remote = distance_km > WORKING_AREA_KM and candidate.city is not None
-        weighed.append(
-            replace(candidate, score=candidate.score - (REMOTE_PENALTY if is_remote else penalty))
-        )
-    return weighed
+    distance_km = resolver.measure_stock_km(candidate.position)
+    is_remote = distance_km > WORKING_AREA_KM and candidate.city is not None
+    return replace(
+        candidate,
+        score=candidate.score - (REMOTE_PENALTY if is_remote else 0),
+        distance_penalty=EDGE_OF_STOCK_PENALTY * min(distance_km / NEAR_STOCK_KM, 1),
+    )
 
 
 def mark_unsure(ranked: list[Candidate]) -> list[Candidate]:
@@ -76,13 +76,13 @@ def rank_candidates(
     if places:
         weighed = weigh_by_places(candidates, places, resolver)
     else:
-        weighed = weigh_by_stock(candidates, resolver)
+        weighed = [weigh_by_stock(candidate, resolver) for candidate in candidates]
     ranked: list[Candidate] = []
-    for candidate in sorted(weighed, key=lambda item: -item.score):
+    for candidate in sorted(weighed, key=lambda item: -item.priority):
         if all(candidate.position.measure_km(item.position) > SAME_ANSWER_KM for item in ranked):
             ranked.append(candidate)
     if not ranked:
         return []
     best = ranked[0]
-    is_contested = len(ranked) > 1 and best.score - ranked[1].score < MIN_SCORE_MARGIN
+    is_contested = len(ranked) > 1 and best.priority - ranked[1].priority < MIN_SCORE_MARGIN
     return mark_unsure(ranked) if is_contested or best.score < MIN_SURE_SCORE else ranked

@@ -24,13 +24,16 @@ APOSTROPHE_PATTERN = re.compile(r"['`´’]")
 MIN_TYPO_LENGTH = 5
 MIN_DOUBLE_TYPO_LENGTH = 9
 
-TYPO_PENALTY = 0.15
+# Divided by the number of words, since the others confirm the name.
+TYPO_PENALTY = 0.16
 INITIAL_PENALTY = 0.02
 OMITTED_WORD_PENALTY = 0.1
 ADDED_WORD_PENALTY = 0.16
 LAST_WORD_PENALTY = 0.08
 DISTINGUISHING_WORD_PENALTY = 0.3
 TYPE_OR_TITLE_PENALTY = 0.03
+# Pasajes are so numerous that one often resembles the typed name by chance.
+PASSAGE_PENALTY = 0.07
 
 
 def build_sound_key(word: str) -> str:
@@ -103,11 +106,13 @@ def penalize_unmatched(keys: list[str], name: StreetName, word_penalty: float) -
 
 def compare_street_names(typed: StreetName, known: StreetName) -> float:
     """Return 1 for the same name, less for a variant of it and 0 for another name."""
+    if not typed.keys:
+        return 0
     added, omitted = list(typed.keys), list(known.keys)
     score = 1.0
     for is_pair, penalty in (
         (str.__eq__, 0),
-        (is_typo, TYPO_PENALTY),
+        (is_typo, TYPO_PENALTY / len(typed.keys)),
         (is_initial_pair, INITIAL_PENALTY),
     ):
         if is_pair is is_initial_pair and len(added) == len(typed.keys):
@@ -123,4 +128,6 @@ def compare_street_names(typed: StreetName, known: StreetName) -> float:
     score -= penalize_unmatched(added, typed, ADDED_WORD_PENALTY)
     score -= penalize_unmatched(omitted, known, OMITTED_WORD_PENALTY)
     difference_count = (typed.street_type != known.street_type) + (typed.titles != known.titles)
+    if score < 1 and (typed.street_type == "pasaje") != (known.street_type == "pasaje"):
+        score -= PASSAGE_PENALTY
     return score - difference_count * TYPE_OR_TITLE_PENALTY

@@ -9,7 +9,7 @@ from ochava.core.money import Currency
 from ochava.properties.enums import Operation
 from ochava.properties.models import Property
 
-SAMPLE_SIZE = 100
+SAMPLE_SIZE = 40
 # "Hasta 60 millones" is never UF or dollars, whatever the agency usually lists in.
 MAX_PLAUSIBLE_PRICES = {Currency.CLF: 100_000, Currency.USD: 10_000_000}
 

@@ -9,7 +9,6 @@ from rapidfuzz import fuzz, process
 from ochava.core.text import fold_text, quote_fts_phrase
 
 WORD_PATTERN = re.compile(r"[^\W_]+")
-NEGATED_WORD_PATTERN = re.compile(r"\bsin (?:gastos )?\w+")
 STOP_WORDS = frozenset(
     [
         "a",
@@ -65,25 +64,28 @@ class TextQuery:
         is_number = not self.zones and len(self.terms) == 1 and self.terms[0].isdecimal()
         return self.terms[0] if is_number else None
 
-    def build_expression(self, *, zone_columns: str = "", term_columns: str = "") -> str:
-        zones = " OR ".join(quote_fts_phrase(fold_text(zone)) for zone in self.zones)
-        terms = " AND ".join(f"{quote_fts_phrase(term)}*" for term in self.terms)
-        parts = [(zone_columns, zones), (term_columns, terms)]
-        return " AND ".join(f"{columns}({part})" for columns, part in parts if part)
+    def _quote_zones(self) -> str:
+        return " OR ".join(quote_fts_phrase(fold_text(zone)) for zone in self.zones)
+
+    def _quote_terms(self) -> list[str]:
+        return [f"{quote_fts_phrase(term)}*" for term in self.terms]
+
+    def build_expression(self) -> str:
+        zones = [f"({self._quote_zones()})"] if self.zones else []
+        return " AND ".join([*zones, *self._quote_terms()])
 
     def build_ranked_expressions(self) -> list[str]:
         """Return disjoint expressions, the best match first. Together they equal the query."""
         if self.zones:
-            expressions = [self.build_expression(zone_columns="zone:")]
-        else:
-            expressions = [self.build_expression(term_columns="{reference_number address zone}:")]
-        if self.reference_number:
-            expressions.insert(0, f"reference_number:{quote_fts_phrase(self.reference_number)}")
-        expressions.append(self.build_expression())
-        return [
-            f"({expression}) NOT ({expressions[index - 1]})" if index else expression
-            for index, expression in enumerate(expressions)
-        ]
+            zones = self._quote_zones()
+            ranks = [f"zone:({zones})", f"({{address description}}:({zones}) NOT zone:({zones}))"]
+            return [" AND ".join([rank, *self._quote_terms()]) for rank in ranks]
+        anywhere = f"({self.build_expression()})"
+        in_name = f"{{reference_number address zone}}:{anywhere}"
+        if self.reference_number is None:
+            return [in_name, f"{anywhere} NOT {in_name}"]
+        reference = f"reference_number:{quote_fts_phrase(self.reference_number)}"
+        return [reference, f"{in_name} NOT {reference}", f"{anywhere} NOT {in_name}"]
 
 
 def split_words(text: str) -> list[str]:
@@ -125,7 +127,7 @@ def build_text_query(
 
 def list_text_queries(text: str, zone_names: Sequence[str]) -> list[TextQuery]:
     """Return the readings of `text` to try in order: as typed, then with zone typos corrected."""
-    words = split_words(NEGATED_WORD_PATTERN.sub(" ", fold_text(text)))[:MAX_WORD_COUNT]
+    words = split_words(text)[:MAX_WORD_COUNT]
     if not words:
         return []
     zones_by_key = {" ".join(split_words(name)): name for name in zone_names}

@@ -35,6 +35,8 @@ def test_parse_query_reads_every_filter(case):
         ("depto 9 de julio 1500 2 amb", "9 de julio 1500"),
         ("santa fe 3200 usd 150.000", "santa fe 3200"),
         ("casa o depto en venta", None),
+        ("ph sin expensas villa urquiza", "villa urquiza"),
+        ("casa usd 250 000 + expensas", None),
     ],
 )
 def test_parse_query_keeps_the_remaining_text(text, expected):

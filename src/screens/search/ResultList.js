@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import EmptyState from "../../components/common/EmptyState";
 import PagedList from "../../components/common/PagedList";
@@ -8,6 +9,7 @@ import OptionSheet from "../../components/modals/OptionSheet";
 import { buildOptions } from "../../i18n/buildOptions";
 import { spacing } from "../../styles/theme";
 import IgnoredTextNotice from "./IgnoredTextNotice";
+import OfflineResults from "./OfflineResults";
 import PriceMap from "./PriceMap";
 import SearchError from "./SearchError";
 import SearchFilters from "./SearchFilters";
@@ -42,7 +44,15 @@ function ResultCount({ search: { query, area, order, setOrder } }) {
 
 function NoResults({ search }) {
   const { t } = useTranslation();
-  if (search.query.error) return <SearchError query={search.query} />;
+  const { query, q } = search;
+  if (query.error) {
+    return (
+      <View style={styles.error}>
+        <SearchError query={query} />
+        {query.error.code === "network_error" && Boolean(q) && <OfflineResults text={q} />}
+      </View>
+    );
+  }
   return (
     <EmptyState
       icon="search-outline"
@@ -85,3 +95,7 @@ export default function ResultList({ search, onOpenMap }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  error: { gap: spacing.md },
+});

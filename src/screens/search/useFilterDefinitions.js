@@ -54,13 +54,13 @@ export default function useFilterDefinitions({ filters, area }) {
     },
     defineChoice("operation", "operation", "common.operations", OPERATIONS),
     defineChoice("types", "type", "common.propertyTypes", PROPERTY_TYPES),
+    defineCount("minRooms", "clients.interest.roomsFrom"),
     { group: "area", title: t("search.filters.area"), text: area && formatArea(area) },
     {
       group: "price",
       title: t("properties.filters.price"),
       text: formatPriceRange(filters) ?? (filters.currency && getCurrencyLabel(filters.currency)),
     },
-    defineCount("minRooms", "clients.interest.roomsFrom"),
     defineCount("minBedrooms", "clients.interest.bedroomsFrom"),
     { group: "minBathrooms", text: formatMinimum("search.bathroomsFrom", filters.minBathrooms) },
     {

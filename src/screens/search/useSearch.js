@@ -71,6 +71,7 @@ export default function useSearch({ isMapVisible }) {
   return {
     query,
     text,
+    q,
     setText,
     // Without an answer, as when offline, the filters that were set in sheets stay removable.
     filters: appliedFilters ?? { ...parameters, types: parameters.type && [parameters.type] },

@@ -42,6 +42,15 @@ def starts_quantity(tokens: TokenList, index: int) -> bool:
     return is_currency or read_plain_number(tokens, index) is not None
 
 
+def has_operand(tokens: TokenList, index: int) -> bool:
+    """Tell whether a comparator belongs to what follows: "máximo 500 mil", "+ expensas"."""
+    is_addition = tokens.get_word(index - 1) == "+" and (
+        tokens.get_word(index) in vocabulary.AMENITY_WORDS
+        or tokens.match_after(index, vocabulary.FEE_PHRASES) > 0
+    )
+    return is_addition or starts_quantity(tokens, index + (tokens.get_word(index) == "de"))
+
+
 def read_bound(tokens: TokenList, start: int, end: int) -> Bound:
     for index in (start, skip_prefix_link(tokens, start)):
         # The longest phrase wins: "no más de" contains "más de".
@@ -51,11 +60,6 @@ def read_bound(tokens: TokenList, start: int, end: int) -> Bound:
             return Bound(comparator, index - lengths[comparator], end)
     for comparator, phrases in SUFFIXES.items():
         length = tokens.match_after(end, phrases)
-        # In "2 amb máximo 500 mil" the comparator belongs to the next quantity.
-        if length and not starts_quantity(tokens, skip_suffix_link(tokens, end + length)):
+        if length and not has_operand(tokens, end + length):
             return Bound(comparator, start, end + length)
     return Bound(None, start, end)
-
-
-def skip_suffix_link(tokens: TokenList, end: int) -> int:
-    return end + 1 if tokens.get_word(end) == "de" else end

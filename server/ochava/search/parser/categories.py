@@ -1,4 +1,4 @@
-"""Rules for the operation and the property types."""
+"""Rules for the operation, the property types and what is not wanted."""
 
 from ochava.properties.enums import PropertyType
 from ochava.search.parser import vocabulary
@@ -17,7 +17,15 @@ def parse_operation(tokens: TokenList, parsed: ParsedQuery) -> None:
     if len(operations) == 1:
         parsed.operation = operations.pop()
     for index in indexes:
-        tokens.consume(index, index + 1, "operation" if parsed.operation else UNSUPPORTED_GROUP)
+        tokens.consume(index, index + 1, "operation")
+
+
+def parse_negations(tokens: TokenList) -> None:
+    """Set "sin expensas" aside: searching for its words would find the opposite."""
+    for index in range(len(tokens) - 1):
+        if tokens.get_word(index) == "sin" and tokens.get_word(index + 1):
+            length = tokens.match_after(index + 1, vocabulary.FEE_PHRASES) or 1
+            tokens.consume(index, index + 1 + length, UNSUPPORTED_GROUP)
 
 
 def names_type(tokens: TokenList, index: int, *, has_main_type: bool) -> bool:

@@ -1,7 +1,7 @@
 """Turns Spanish as agents type it into filters. Each rule consumes the words that it reads."""
 
 from ochava.core.money import Currency
-from ochava.search.parser.categories import parse_operation, parse_types
+from ochava.search.parser.categories import parse_negations, parse_operation, parse_types
 from ochava.search.parser.prices import parse_lone_currency, parse_prices
 from ochava.search.parser.result import UNSUPPORTED_GROUP, ParsedQuery
 from ochava.search.parser.sizes import parse_sizes
@@ -27,6 +27,7 @@ def parse_query(text: str, local_currency: Currency) -> ParsedQuery:
     parse_sizes(tokens, parsed)
     parse_prices(tokens, parsed, local_currency)
     parse_lone_currency(tokens, parsed, local_currency)
+    parse_negations(tokens)
     parse_operation(tokens, parsed)
     parse_types(tokens, parsed)
     parsed.residual_query = build_residual_query(tokens)

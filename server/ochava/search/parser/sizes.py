@@ -35,6 +35,9 @@ def read_size(tokens: TokenList, index: int) -> Size | None:
         if upper and upper.value > number.value:
             unit_index = upper.end
             start -= tokens.get_word(index - 1) in vocabulary.RANGE_OPENERS
+    unit = tokens.get_word(unit_index)
+    if unit not in vocabulary.COUNT_UNITS and unit not in vocabulary.AREA_UNITS:
+        return None
     end = unit_index + 1
     while tokens.get_word(end) in vocabulary.AREA_QUALIFIERS:
         end += 1

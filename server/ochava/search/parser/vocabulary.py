@@ -40,7 +40,7 @@ PROPERTY_TYPES: dict[str, tuple[PropertyType, ...]] = index_words(
         "studio " + " ".join(STUDIO_WORDS),
         (PropertyType.HOUSE,): "casa casas casita casona casaquinta chalet chalets residencia "
         "quinta cabana duplex triplex townhouse",
-        (PropertyType.APARTMENT, PropertyType.HOUSE): "ph",
+        (PropertyType.APARTMENT, PropertyType.HOUSE): "ph vivienda viviendas",
         (PropertyType.LAND,): "terreno terrenos lote lotes parcela parcelas sitio sitios solar "
         "chacra campo fraccion",
         (PropertyType.COMMERCIAL,): "local locales salon salones galpon galpones deposito "
@@ -54,7 +54,7 @@ AMENITY_WORDS = split_words(
     "cochera cocheras garage garaje estacionamiento estacionamientos bodega bodegas deposito "
     "salon terreno lote parcela sitio solar campo quinta duplex triplex chacra"
 )
-AMENITY_PREPOSITIONS = split_words("con c sin tenga incluya")
+AMENITY_PREPOSITIONS = split_words("con c tenga incluya")
 TYPE_QUALIFIERS = split_words("comercial comerciales industrial quinta")
 # Phrases in which a type word names something else.
 NON_TYPE_PHRASES = split_phrases(
@@ -118,7 +118,9 @@ PRICE_PREFIXES = split_phrases(
 PREFIX_LINKS = split_words("de los las unos unas un")
 MAXIMUM_SUFFIXES = split_phrases("max, maximo, como maximo, como mucho, tope, de tope, o menos")
 MINIMUM_SUFFIXES = split_phrases("minimo, como minimo, o mas, para arriba, en adelante, +")
-PRICE_SUFFIXES = split_phrases("por mes, al mes, mensual, mensuales, aprox")
+PRICE_SUFFIXES = split_phrases(
+    "por mes, al mes, mensual, mensuales, aprox, + expensas, mas expensas, + gc, mas gastos comunes"
+)
 RANGE_OPENERS = split_words("entre de desde")
 RANGE_LINKS = split_words("a y o - / hasta")
 FEE_PHRASES = split_phrases("expensas, exp, gastos comunes, gasto comun, gc, ggcc")
