@@ -1,0 +1,104 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useExpense, useExpenseCategories, useExpenses } from "../../api/expenses";
+import Chip from "../../components/common/Chip";
+import ChipRow from "../../components/common/ChipRow";
+import EmptyState from "../../components/common/EmptyState";
+import FilterChip from "../../components/common/FilterChip";
+import FloatingButton from "../../components/common/FloatingButton";
+import ListRow from "../../components/common/ListRow";
+import PagedList from "../../components/common/PagedList";
+import PeriodStepper from "../../components/common/PeriodStepper";
+import QueryState from "../../components/common/QueryState";
+import Screen from "../../components/common/Screen";
+import useFormatters from "../../i18n/useFormatters";
+import { spacing } from "../../styles/theme";
+import { addPeriodMonths, getMonthRange } from "../../utils/dates";
+import { foldText, joinParts } from "../../utils/text";
+import ExpenseSheet from "./ExpenseSheet";
+import MonthSummary from "./MonthSummary";
+
+function MonthScreen({ navigation, initialExpense }) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney, formatPeriod, getToday } = useFormatters();
+  const today = getToday();
+  const [period, setPeriod] = useState((initialExpense?.date ?? today).slice(0, 7));
+  const [category, setCategory] = useState(null);
+  const [sheet, setSheet] = useState(initialExpense && { expense: initialExpense });
+  const query = useExpenses({ period, category });
+  const categoryOptions = useExpenseCategories().items.map((name) => ({ value: name, label: name }));
+  const openNewExpense = () => setSheet({});
+
+  function showSavedExpense(expense) {
+    setPeriod(expense.date.slice(0, 7));
+    if (category && foldText(category) !== foldText(expense.category)) setCategory(null);
+  }
+
+  return (
+    <Screen
+      title={t("expenses.entry.title")}
+      headerRight={
+        <PeriodStepper
+          label={formatPeriod(period)}
+          onPrevious={() => setPeriod(addPeriodMonths(period, -1))}
+          onNext={() => setPeriod(addPeriodMonths(period, 1))}
+        />
+      }
+      headerContent={
+        categoryOptions.length > 0 && (
+          <ChipRow>
+            <FilterChip label={t("expenses.fields.category")} options={categoryOptions} value={category} onChange={setCategory} />
+            <Chip
+              icon="document-text-outline"
+              label={t("expenses.openReport")}
+              onPress={() => navigation.push("Report", { reportId: "expenses-monthly", filters: { ...getMonthRange(period), category } })}
+            />
+          </ChipRow>
+        )
+      }
+      floatingButton={<FloatingButton icon="add" label={t("expenses.add")} onPress={openNewExpense} />}
+    >
+      <PagedList
+        overlap
+        query={query}
+        dividerInset={spacing.lg}
+        header={query.totals.length > 0 && <MonthSummary period={period} category={category} totals={query.totals} />}
+        title={t("expenses.listTitle")}
+        isFiltered={Boolean(category)}
+        onClearFilters={() => setCategory(null)}
+        emptyState={
+          <EmptyState icon="wallet-outline" title={t("expenses.emptyTitle")} message={t("expenses.emptyMessage")} actionLabel={t("expenses.emptyAction")} onAction={openNewExpense} />
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.category}
+            subtitle={joinParts([formatDate(item.date), item.note])}
+            value={formatMoney(item.amount, item.currency)}
+            isPending={item.isPending}
+            onPress={() => setSheet({ expense: item })}
+          />
+        )}
+      />
+      {sheet && (
+        <ExpenseSheet expense={sheet.expense} defaultDate={today.startsWith(period) ? today : `${period}-01`} onSaved={showSavedExpense} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}
+
+/** With `expenseId`, it starts on that expense's month, with the expense open. */
+export default function ExpensesScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const expenseId = route.params?.expenseId;
+  const [initialExpense, setInitialExpense] = useState(null);
+  const query = useExpense(initialExpense ? undefined : expenseId);
+  if (query.data) setInitialExpense(query.data);
+
+  if (!expenseId || initialExpense) return <MonthScreen navigation={navigation} initialExpense={initialExpense} />;
+  return (
+    <Screen title={t("expenses.entry.title")}>
+      <QueryState padded query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

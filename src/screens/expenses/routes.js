@@ -1,0 +1,3 @@
+import ExpensesScreen from "./ExpensesScreen";
+
+export default [{ name: "Expenses", component: ExpensesScreen, permission: "administration" }];

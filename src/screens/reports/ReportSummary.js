@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+
+import BarChart from "../../components/charts/BarChart";
+import ColumnChart from "../../components/charts/ColumnChart";
+import AppText from "../../components/common/AppText";
+import FigurePanel from "../../components/common/FigurePanel";
+import { joinParts } from "../../utils/text";
+import { buildChart } from "./buildChart";
+
+const CHARTS = { bars: BarChart, columns: ColumnChart };
+
+export default function ReportSummary({ report, result, locale }) {
+  const { t } = useTranslation();
+  const { label, values } = locale.text.describeHeadline(report, result.headline);
+  const chart = buildChart(report, result, locale);
+  const Chart = chart && CHARTS[chart.kind];
+  const rangeHint = t("reports.rangeHint", { date: t(`reports.dateBases.${report.dateBasis}`) });
+
+  return (
+    <FigurePanel label={label} value={values[0]} note={values.length > 1 && t("reports.otherCurrencies", { values: joinParts(values.slice(1)) })}>
+      {chart && <Chart points={chart.points} />}
+      <AppText variant="caption" color="secondaryText">
+        {joinParts([t(`reportCatalog.${report.id}.description`), report.dateBasis !== "date" && rangeHint], " ")}
+      </AppText>
+    </FigurePanel>
+  );
+}

@@ -1,0 +1,7 @@
+import ReportScreen from "./ReportScreen";
+import ReportsScreen from "./ReportsScreen";
+
+export default [
+  { name: "Reports", component: ReportsScreen },
+  { name: "Report", component: ReportScreen },
+];

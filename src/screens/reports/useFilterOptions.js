@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+
+import { useExpenseCategories } from "../../api/expenses";
+import { useZones } from "../../api/interests";
+import { useMembers } from "../../api/members";
+import { buildOptions } from "../../i18n/buildOptions";
+import { useAgency } from "../../stores/session";
+import { getCurrencyLabel } from "../../utils/money";
+import { OPERATIONS, PROPERTY_TYPES } from "../../utils/properties";
+
+const buildTextOptions = (texts) => texts.map((text) => ({ value: text, label: text }));
+
+/** Returns `{name, label, options}` for each filter of `report` that has options. */
+export default function useFilterOptions(report, usedCurrencies) {
+  const { t } = useTranslation();
+  const currencies = new Set([...useAgency().enabledCurrencies, ...usedCurrencies]);
+  const categories = useExpenseCategories({ enabled: report.filters.includes("category") }).items;
+  const optionsByFilter = {
+    operation: buildOptions(t, "common.operations", OPERATIONS),
+    type: buildOptions(t, "common.propertyTypes", PROPERTY_TYPES),
+    zone: buildTextOptions(useZones().items),
+    agentId: useMembers().items.map(({ id, name }) => ({ value: id, label: name })),
+    direction: buildOptions(t, "calls.directions", ["in", "out"]),
+    category: buildTextOptions(categories),
+    currency: [...currencies].map((code) => ({ value: code, label: getCurrencyLabel(code) })),
+  };
+  return report.filters
+    .map((name) => ({ name, label: t(`reports.filters.${name}`), options: optionsByFilter[name] }))
+    .filter(({ options }) => options?.length > 0);
+}
