@@ -39,6 +39,7 @@ class AgendaItem(TenantRecord):
         tenant_index("client_id", "start"),
         tenant_index("property_id", "start"),
         tenant_index("call_id", unique=True),
+        tenant_index("type", "done", "start"),
     )
 
     type: Mapped[AgendaItemType]

@@ -27,6 +27,8 @@ class Call(TenantRecord):
         tenant_index("property_id", "at"),
         tenant_index("member_id", "at"),
         tenant_index("result", "at"),
+        # Answers reports without reading the table.
+        tenant_index("at", "direction", "member_id"),
     )
 
     direction: Mapped[CallDirection]

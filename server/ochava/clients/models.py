@@ -42,6 +42,8 @@ class Client(TenantRecord):
         tenant_index(),
         tenant_index("stage"),
         tenant_index("agent_id"),
+        # Answers reports without reading the table.
+        tenant_index("created_at", "stage", "roles", "lead_source", "agent_id", "id"),
     )
 
     name: Mapped[str]

@@ -44,6 +44,7 @@ class Property(TenantRecord):
         tenant_index("owner_client_id", "reference_number"),
         tenant_index("status", "reference_number"),
         tenant_index("zone_key", "zone"),
+        tenant_index("status", "created_at", "relisted_at", "id"),
         # Gives the list its order and answers its filters without reading the table.
         tenant_index("reference_number", *FILTER_COLUMNS),
         # Answers the matcher without reading the table.
@@ -121,6 +122,7 @@ class PropertyStatusChange(TenantRecord):
         tenant_foreign_key("property_id", "properties", cascade=True),
         tenant_foreign_key("member_id", "members"),
         tenant_index("property_id"),
+        tenant_index("status", "at"),
     )
 
     property_id: Mapped[str]

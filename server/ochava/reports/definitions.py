@@ -1,7 +1,7 @@
 """A report is a declaration over a dataset. docs/reports.md shows how to add one."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from enum import StrEnum
 from functools import cached_property
 
@@ -50,6 +50,11 @@ class Dataset:
     filters: Mapping[Filter, Expression] = field(default_factory=dict)
     # The record that a row of a detail report opens: its type and its id.
     record: tuple[str, Expression] | None = None
+
+    def restrict(self, name: Filter, value: str) -> "Dataset":
+        """Fix the value of a filter, which the app then no longer offers."""
+        filters = dict(self.filters)
+        return replace(self, where=[*self.where, filters.pop(name) == value], filters=filters)
 
 
 @dataclass(frozen=True, eq=False)

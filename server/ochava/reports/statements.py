@@ -12,6 +12,7 @@ from sqlalchemy import (
     Select,
     case,
     func,
+    literal,
     literal_column,
     null,
     select,
@@ -88,8 +89,10 @@ def build_ratio(numerator: Expression, denominator: Expression | None) -> Expres
 
 def rank_currency(currency: Expression | None) -> Expression:
     """In a descending order, the local currencies come first."""
+    if currency is None:
+        return literal(0)
     ranks = {code.value: -index for index, code in enumerate(Currency)}
-    return case(ranks, value=null() if currency is None else currency, else_=-len(ranks))
+    return case(ranks, value=currency, else_=-len(ranks))
 
 
 def label_sort_keys(keys: Sequence[Expression]) -> list[Label[Any]]:
@@ -179,7 +182,7 @@ def select_group_page(
         .group_by(*(literal_column(column.name) for column in grouped_columns))
         .subquery()
     )
-    currency = rank_currency(groups.c.row_currency)
+    currency = rank_currency(None if report.currency is None else groups.c.row_currency)
     identity = func.coalesce(groups.c.group_value, "")
     order_by = report.order_by or (group_by if group_by.is_ordinal else report.column_measures[0])
     keys: list[Expression]

@@ -37,6 +37,8 @@ class Settlement(TenantRecord):
         tenant_foreign_key("owner_client_id", "clients"),
         tenant_foreign_key("statement_id", "statements"),
         tenant_index("period"),
+        # Answers reports without reading the table.
+        tenant_index("period", "currency", "commission", "collected"),
         tenant_index("lease_id", "period"),
         tenant_index("owner_client_id", "period"),
         tenant_index("statement_id", "period"),

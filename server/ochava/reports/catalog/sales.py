@@ -1,9 +1,11 @@
+from ochava.properties.enums import Operation
 from ochava.reports.datasets import appraisals, deals
-from ochava.reports.definitions import RangePreset, Report
+from ochava.reports.definitions import Filter, RangePreset, Report
 
 CLOSING_COUNTS = [deals.CLOSING_COUNT, deals.SALE_COUNT, deals.RENTAL_COUNT]
 COMMISSIONS = [deals.COMMISSION, deals.CLOSING_COUNT, deals.AVERAGE_COMMISSION]
 VOLUMES = [deals.VOLUME, deals.CLOSING_COUNT, deals.AVERAGE_PRICE]
+CLOSED_SALES = deals.CLOSINGS.restrict(Filter.OPERATION, Operation.SALE)
 
 REPORTS = [
     Report(
@@ -29,16 +31,15 @@ REPORTS = [
     Report("sales-commission-by-source", deals.CLOSINGS, COMMISSIONS, group_by=deals.SOURCE),
     Report(
         "sales-commission-rate",
-        deals.CLOSINGS,
+        CLOSED_SALES,
         [deals.COMMISSION_RATE, deals.COMMISSION, deals.VOLUME],
         group_by=deals.AGENT,
-        where=[deals.IS_SALE],
     ),
     Report(
-        "sales-volume-by-zone", deals.CLOSINGS, VOLUMES, group_by=deals.ZONE, where=[deals.IS_SALE]
+        "sales-volume-by-zone", CLOSED_SALES, VOLUMES, group_by=deals.ZONE, where=[deals.IS_SALE]
     ),
     Report(
-        "sales-volume-by-type", deals.CLOSINGS, VOLUMES, group_by=deals.TYPE, where=[deals.IS_SALE]
+        "sales-volume-by-type", CLOSED_SALES, VOLUMES, group_by=deals.TYPE, where=[deals.IS_SALE]
     ),
     Report(
         "sales-asking-against-closing",

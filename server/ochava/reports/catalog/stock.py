@@ -1,14 +1,14 @@
 from dataclasses import replace
 
 from ochava.core.permissions import Permission
-from ochava.properties.enums import PropertyStatus, PropertyType
+from ochava.properties.enums import Operation, PropertyStatus, PropertyType
 from ochava.properties.models import Property
 from ochava.reports.datasets import (
     price_changes,
     properties,
     property_exits,
 )
-from ochava.reports.definitions import RangePreset, Report
+from ochava.reports.definitions import Filter, RangePreset, Report
 
 COUNTS = [properties.COUNT, properties.SALE_COUNT, properties.RENT_COUNT]
 LISTING = [
@@ -19,6 +19,8 @@ LISTING = [
     properties.AGENT,
 ]
 AVAILABLE = replace(properties.DATASET, where=[properties.IS_AVAILABLE])
+FOR_SALE = AVAILABLE.restrict(Filter.OPERATION, Operation.SALE)
+FOR_RENT = AVAILABLE.restrict(Filter.OPERATION, Operation.RENT)
 
 REPORTS = [
     Report(
@@ -46,7 +48,6 @@ REPORTS = [
         AVAILABLE,
         COUNTS,
         group_by=properties.OWNER,
-        where=[Property.owner_client_id.is_not(None)],
         default_range=RangePreset.ALL,
     ),
     Report(
@@ -59,34 +60,32 @@ REPORTS = [
     ),
     Report(
         "stock-sale-value",
-        AVAILABLE,
+        FOR_SALE,
         [properties.TOTAL_PRICE, properties.COUNT, properties.AVERAGE_PRICE],
         group_by=properties.TYPE,
-        where=[properties.IS_FOR_SALE],
         default_range=RangePreset.ALL,
     ),
     Report(
         "stock-rent-by-zone",
-        AVAILABLE,
+        FOR_RENT,
         [properties.AVERAGE_PRICE, properties.COUNT],
         group_by=properties.ZONE,
-        where=[properties.IS_FOR_RENT],
         default_range=RangePreset.ALL,
     ),
     Report(
         "stock-price-per-m2-by-zone",
-        AVAILABLE,
+        FOR_SALE,
         [properties.PRICE_PER_M2, properties.COUNT],
         group_by=properties.ZONE,
-        where=[properties.IS_FOR_SALE, properties.HAS_AREA, Property.type != PropertyType.LAND],
+        where=[properties.HAS_AREA, Property.type != PropertyType.LAND],
         default_range=RangePreset.ALL,
     ),
     Report(
         "stock-price-per-m2-by-type",
-        AVAILABLE,
+        FOR_SALE,
         [properties.PRICE_PER_M2, properties.COUNT],
         group_by=properties.TYPE,
-        where=[properties.IS_FOR_SALE, properties.HAS_AREA],
+        where=[properties.HAS_AREA],
         default_range=RangePreset.ALL,
     ),
     Report(

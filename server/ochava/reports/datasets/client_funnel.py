@@ -30,8 +30,10 @@ leads = (
         ).label("rank"),
         IS_CLOSED.label("is_closed"),
     )
-    .where(IS_LEAD)
-    .subquery()
+    .where(Client.agency_id == AGENCY_ID, IS_LEAD)
+    .cte()
+    # Otherwise SQLite computes each rank again for every stage.
+    .prefix_with("MATERIALIZED")
 )
 stages = union_all(
     *(

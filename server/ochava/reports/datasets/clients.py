@@ -1,12 +1,13 @@
 """One row per client."""
 
-from sqlalchemy import and_, exists, func, select
+from sqlalchemy import func, select
 
 from ochava.agenda.models import AgendaItem
 from ochava.calls.models import Call
 from ochava.clients.models import Client, ClientRole, ClientStage, LeadSource
 from ochava.core.permissions import Permission
 from ochava.interests.models import Interest
+from ochava.reports.datasets.activity import build_inactivity_filter
 from ochava.reports.datasets.lookups import define_member
 from ochava.reports.dates import TimestampBasis
 from ochava.reports.definitions import AGENCY_ID, Dataset, Filter
@@ -18,9 +19,7 @@ from ochava.reports.fields import (
     define_rate,
     define_text,
 )
-from ochava.reports.local_time import NOW, count_days, subtract_days
-
-RECENT_DAY_COUNT = 30
+from ochava.reports.local_time import NOW, count_days
 
 DATE = TimestampBasis("registrationDate", Client.created_at)
 COUNT = define_count("clients")
@@ -41,17 +40,8 @@ IS_LEAD = Client.roles != [ClientRole.OWNER]
 HAS_NO_INTEREST = Client.id.not_in(
     select(Interest.client_id).where(Interest.agency_id == AGENCY_ID, Interest.active)
 )
-RECENT_START = subtract_days(RECENT_DAY_COUNT)
-HAS_NO_RECENT_CONTACT = and_(
-    ~exists().where(
-        Call.agency_id == AGENCY_ID, Call.client_id == Client.id, Call.at >= RECENT_START
-    ),
-    ~exists().where(
-        AgendaItem.agency_id == AGENCY_ID,
-        AgendaItem.client_id == Client.id,
-        AgendaItem.start >= RECENT_START,
-        AgendaItem.done,
-    ),
+HAS_NO_RECENT_CONTACT = build_inactivity_filter(
+    Client.id, Call.client_id, AgendaItem.client_id, AgendaItem.done
 )
 LAST_CALL_AT = (
     select(func.max(Call.at))

@@ -1,6 +1,6 @@
 """One row per property."""
 
-from sqlalchemy import and_, case, exists, func, select
+from sqlalchemy import and_, case, func, select
 
 from ochava.advertising.models import Ad
 from ochava.agenda.models import AgendaItem
@@ -8,6 +8,7 @@ from ochava.calls.models import Call
 from ochava.core.permissions import Permission
 from ochava.properties.enums import Operation, PropertyStatus, PropertyType
 from ochava.properties.models import Property
+from ochava.reports.datasets.activity import RECENT_START, build_inactivity_filter
 from ochava.reports.datasets.lookups import (
     define_client,
     define_member,
@@ -28,10 +29,8 @@ from ochava.reports.fields import (
     define_sum,
     get_stored_value,
 )
-from ochava.reports.local_time import NOW, TODAY, count_days, subtract_days
+from ochava.reports.local_time import NOW, TODAY, count_days
 from ochava.signboards.models import Signboard
-
-RECENT_DAY_COUNT = 30
 
 INTAKE = TimestampBasis("intakeDate", Property.created_at)
 COUNT = define_count("properties")
@@ -64,17 +63,9 @@ HAS_NO_RUNNING_AD = Property.id.not_in(
     select(Ad.property_id).where(Ad.agency_id == AGENCY_ID, Ad.last_active_on >= TODAY)
 )
 LISTED_AT = func.coalesce(Property.relisted_at, Property.created_at)
-RECENT_START = subtract_days(RECENT_DAY_COUNT)
 HAS_NO_RECENT_ACTIVITY = and_(
     RECENT_START > LISTED_AT,
-    ~exists().where(
-        Call.agency_id == AGENCY_ID, Call.property_id == Property.id, Call.at >= RECENT_START
-    ),
-    ~exists().where(
-        AgendaItem.agency_id == AGENCY_ID,
-        AgendaItem.property_id == Property.id,
-        AgendaItem.start >= RECENT_START,
-    ),
+    build_inactivity_filter(Property.id, Call.property_id, AgendaItem.property_id),
 )
 
 ADDRESS = define_property(Property.id)
