@@ -33,7 +33,13 @@ function sumByCategory(expenses) {
  */
 export function useExpenses({ period, category }) {
   const filters = { ...getMonthRange(period), category };
-  const query = useListQuery({ resource, url: "/expenses", filters: { ...filters, limit: PAGE_SIZE }, matchesFilters, compare });
+  const query = useListQuery({
+    resource,
+    url: "/expenses",
+    filters: { ...filters, limit: PAGE_SIZE },
+    matchesFilters,
+    compare,
+  });
   const { data } = useRecordQuery({
     resource: "expensesTotals",
     url: "/expenses/totals",
@@ -69,5 +75,7 @@ export function useUpdateExpense() {
 }
 
 export function useDeleteExpense() {
-  return useQueuedWrite((expense) => buildDelete({ resource, record: expense, label: expense.category }));
+  return useQueuedWrite((expense) =>
+    buildDelete({ resource, record: expense, label: expense.category }),
+  );
 }

@@ -30,7 +30,8 @@ export function useReport(reportId, filters) {
 export function useFetchWholeReport(reportId, filters) {
   const { api } = useDataRuntime();
   const params = { ...removeEmptyFilters(filters), limit: EXPORT_PAGE_SIZE };
-  const fetchPage = (cursor) => api.send({ url: `/reports/${reportId}`, params: { ...params, cursor } });
+  const fetchPage = (cursor) =>
+    api.send({ url: `/reports/${reportId}`, params: { ...params, cursor } });
 
   return async function fetchWholeReport(maxRowCount = Infinity) {
     const firstPage = await fetchPage();

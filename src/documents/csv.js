@@ -5,7 +5,10 @@ const FORMULA_START = /^\s*[=+\-@]/;
 function formatCell(cell) {
   if (typeof cell !== "string") {
     const { number, decimalCount } = cell;
-    return (decimalCount === undefined ? String(number) : number.toFixed(decimalCount)).replace(".", ",");
+    return (decimalCount === undefined ? String(number) : number.toFixed(decimalCount)).replace(
+      ".",
+      ",",
+    );
   }
   const text = FORMULA_START.test(cell) ? `'${cell}` : cell;
   return /[";,\t\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;

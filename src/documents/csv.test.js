@@ -1,7 +1,12 @@
 import { buildCsv } from "./csv";
 
 test("the file has a BOM, semicolons and CRLF line endings", () => {
-  expect(buildCsv([["a", "b"], ["c", ""]])).toBe("\uFEFFa;b\r\nc;\r\n");
+  expect(
+    buildCsv([
+      ["a", "b"],
+      ["c", ""],
+    ]),
+  ).toBe("\uFEFFa;b\r\nc;\r\n");
 });
 
 test.each([

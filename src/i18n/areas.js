@@ -25,5 +25,8 @@ export const areas = {
   auth: { es: require("./es/auth.json"), en: require("./en/auth.json") },
   offline: { es: require("./es/offline.json"), en: require("./en/offline.json") },
   pickers: { es: require("./es/pickers.json"), en: require("./en/pickers.json") },
+  expenses: { es: require("./es/expenses.json"), en: require("./en/expenses.json") },
+  reportCatalog: { es: require("./es/reportCatalog.json"), en: require("./en/reportCatalog.json") },
+  reports: { es: require("./es/reports.json"), en: require("./en/reports.json") },
   properties: { es: require("./es/properties.json"), en: require("./en/properties.json") },
 };

@@ -7,6 +7,8 @@ import agendaRoutes from "../screens/agenda/routes";
 import authRoutes from "../screens/auth/routes";
 import callRoutes from "../screens/calls/routes";
 import clientRoutes from "../screens/clients/routes";
+import expenseRoutes from "../screens/expenses/routes";
+import reportRoutes from "../screens/reports/routes";
 import importRoutes from "../screens/imports/routes";
 import newsRoutes from "../screens/news/routes";
 import ownerReportRoutes from "../screens/ownerReport/routes";
@@ -32,6 +34,8 @@ export const signedInRoutes = [
   ...clientRoutes,
   ...costRoutes,
   ...dealRoutes,
+  ...expenseRoutes,
+  ...reportRoutes,
   ...importRoutes,
   ...newsRoutes,
   ...ownerReportRoutes,

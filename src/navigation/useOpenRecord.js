@@ -7,6 +7,7 @@ const RECORD_ROUTES = {
   appraisal: (id) => ["AppraisalDetail", { appraisalId: id }],
   call: (id) => ["Call", { callId: id }],
   client: (id) => ["ClientDetail", { clientId: id }],
+  expense: (id) => ["Expenses", { expenseId: id }],
   deal: (id) => ["DealDetail", { dealId: id }],
   lease: (id) => ["LeaseDetail", { leaseId: id }],
   signboard: (id) => ["SignboardDetail", { signboardId: id }],

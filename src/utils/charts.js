@@ -10,7 +10,8 @@ export function layOutColumns(points, plotHeight) {
   const baseline = Math.max(top * scale, MIN_COLUMN_HEIGHT);
   return points.map((point) => {
     const height = Math.max(Math.abs(point.value) * scale, MIN_COLUMN_HEIGHT);
-    const color = point.value < 0 ? "attention" : point.value === top && top > 0 ? "primary" : "primaryMuted";
+    const color =
+      point.value < 0 ? "attention" : point.value === top && top > 0 ? "primary" : "primaryMuted";
     return { ...point, color, height, y: point.value < 0 ? top * scale : baseline - height };
   });
 }

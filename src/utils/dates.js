@@ -58,6 +58,12 @@ export function addCalendarMonths(date, monthCount) {
   return format(addMonths(parseISO(date), monthCount), "yyyy-MM-dd");
 }
 
+/** Returns the first and the last day of `period`. */
+export function getMonthRange(period) {
+  const from = `${period}-01`;
+  return { from, to: addCalendarDays(addCalendarMonths(from, 1), -1) };
+}
+
 export function addPeriodMonths(period, monthCount) {
   return addCalendarMonths(`${period}-01`, monthCount).slice(0, 7);
 }

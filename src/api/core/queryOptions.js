@@ -10,9 +10,9 @@ export function removeEmptyFilters(filters = {}) {
 }
 
 // The overlay compares `requestedAt` with each write's acknowledgement time.
-async function fetchSnapshot(api, config) {
+async function fetchSnapshot(api, config, parseBody = (body) => body) {
   const requestedAt = Date.now();
-  return { requestedAt, body: await api.send(config) };
+  return { requestedAt, body: parseBody(await api.send(config)) };
 }
 
 function getPersistenceOptions({ persist, isPinned }) {
@@ -29,13 +29,17 @@ export function getRecordQueryOptions(api, { resource, url, filters, persist = t
 }
 
 export function getListQueryOptions(api, list) {
-  const { resource, url, filters, persist = true, isPinned, staleTime } = list;
+  const { resource, url, filters, persist = true, isPinned, staleTime, parsePage } = list;
   const params = removeEmptyFilters(filters);
   return {
     queryKey: ["list", resource, url, params],
     queryFn: ({ client, queryKey, pageParam }) =>
       findSkippedPage(client.getQueryData(queryKey), pageParam) ??
-      fetchSnapshot(api, { url, params: { ...params, cursor: pageParam } }),
+      fetchSnapshot(
+        api,
+        { url, params: { ...params, cursor: pageParam } },
+        parsePage && ((body) => parsePage(body, pageParam)),
+      ),
     ...(staleTime && { staleTime }),
     initialPageParam: null,
     getNextPageParam: (page) => page.body.nextCursor,

@@ -20,6 +20,7 @@ import { useRefetchWindow } from "./useRefetchWindow";
  * @param {boolean} [list.keepsPreviousResults] True to show them while other filters load.
  * @param {Function} [list.matchesFilters] Whether a record with queued changes is in the list.
  * @param {Function} [list.deriveFields] Fields to recompute on a record with queued changes.
+ * @param {Function} [list.parsePage] Turns a response and its cursor into `{items, nextCursor}`.
  * @param {Function} [list.compare] The list's order, when new records do not come first.
  */
 export function useListQuery(list) {

@@ -14,12 +14,21 @@ export default function BarChart({ points }) {
       {layOutBars(points).map(({ key, label, text, length, color }) => (
         <View key={key} accessible accessibilityLabel={`${label}: ${text}`} style={styles.bar}>
           <View style={styles.texts}>
-            <AppText variant="label" numberOfLines={1} style={styles.label}>{label}</AppText>
-            <AppText variant="caption" color="secondaryText" tabular>{text}</AppText>
+            <AppText variant="label" numberOfLines={1} style={styles.label}>
+              {label}
+            </AppText>
+            <AppText variant="caption" color="secondaryText" tabular>
+              {text}
+            </AppText>
           </View>
           <Svg width="100%" height={BAR_HEIGHT}>
             <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.primaryTint} />
-            <Rect width={`${length}%`} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors[color]} />
+            <Rect
+              width={`${length}%`}
+              height={BAR_HEIGHT}
+              rx={BAR_HEIGHT / 2}
+              fill={colors[color]}
+            />
           </Svg>
         </View>
       ))}

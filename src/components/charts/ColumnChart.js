@@ -11,7 +11,12 @@ const HEIGHT = PLOT_HEIGHT + 2 * LABEL_HEIGHT;
 const FONT_SIZE = 12;
 const CHARACTER_WIDTH = 6.2;
 const MAX_COLUMN_WIDTH = 56;
-const TEXT_PROPS = { fill: colors.secondaryText, fontFamily: fonts.medium, fontSize: FONT_SIZE, textAnchor: "middle" };
+const TEXT_PROPS = {
+  fill: colors.secondaryText,
+  fontFamily: fonts.medium,
+  fontSize: FONT_SIZE,
+  textAnchor: "middle",
+};
 
 function measureLongestText(texts) {
   return Math.max(...texts.map((text) => text.length)) * CHARACTER_WIDTH;
@@ -23,7 +28,9 @@ export default function ColumnChart({ points }) {
   const slotWidth = width / points.length;
   const columnWidth = Math.min(slotWidth * 0.78, MAX_COLUMN_WIDTH);
   const valueWidth = measureLongestText(points.map((point) => point.text));
-  const labelStep = Math.ceil((measureLongestText(points.map((point) => point.label)) + 2) / slotWidth);
+  const labelStep = Math.ceil(
+    (measureLongestText(points.map((point) => point.label)) + 2) / slotWidth,
+  );
   const magnitudes = points.map((point) => Math.abs(point.value));
   const largestIndex = magnitudes.indexOf(Math.max(...magnitudes));
 
@@ -44,10 +51,23 @@ export default function ColumnChart({ points }) {
             const valueX = Math.min(Math.max(center, valueWidth / 2), width - valueWidth / 2);
             return (
               <G key={column.key}>
-                <Rect x={center - columnWidth / 2} y={y} width={columnWidth} height={column.height} rx={Math.min(6, columnWidth / 4)} fill={colors[column.color]} />
-                {hasValue && <Text x={valueX} y={y - 6} {...TEXT_PROPS}>{column.text}</Text>}
+                <Rect
+                  x={center - columnWidth / 2}
+                  y={y}
+                  width={columnWidth}
+                  height={column.height}
+                  rx={Math.min(6, columnWidth / 4)}
+                  fill={colors[column.color]}
+                />
+                {hasValue && (
+                  <Text x={valueX} y={y - 6} {...TEXT_PROPS}>
+                    {column.text}
+                  </Text>
+                )}
                 {(points.length - 1 - index) % labelStep === 0 && (
-                  <Text x={center} y={HEIGHT - 5} {...TEXT_PROPS}>{column.label}</Text>
+                  <Text x={center} y={HEIGHT - 5} {...TEXT_PROPS}>
+                    {column.label}
+                  </Text>
                 )}
               </G>
             );

@@ -1,7 +1,12 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useCreateExpense, useDeleteExpense, useExpenseCategories, useUpdateExpense } from "../../api/expenses";
+import {
+  useCreateExpense,
+  useDeleteExpense,
+  useExpenseCategories,
+  useUpdateExpense,
+} from "../../api/expenses";
 import AmountField from "../../components/forms/AmountField";
 import DateField from "../../components/forms/DateField";
 import FormSheet from "../../components/forms/FormSheet";
@@ -13,7 +18,17 @@ import { useAgency } from "../../stores/session";
 import { buildFormValues } from "../../utils/records";
 import { foldText } from "../../utils/text";
 
-const SUGGESTED_CATEGORIES = ["office", "salaries", "utilities", "taxes", "marketing", "signs", "fees", "travel", "supplies"];
+const SUGGESTED_CATEGORIES = [
+  "office",
+  "salaries",
+  "utilities",
+  "taxes",
+  "marketing",
+  "signs",
+  "fees",
+  "travel",
+  "supplies",
+];
 
 function useCategorySuggestions() {
   const { t } = useTranslation();
@@ -31,25 +46,58 @@ export default function ExpenseSheet({ expense, defaultDate, onSaved, onClose })
   const createExpense = useCreateExpense();
   const updateExpense = useUpdateExpense();
   const deleteExpense = useDeleteExpense();
-  const defaults = { category: "", amount: null, currency: localCurrency, date: defaultDate, note: "" };
+  const defaults = {
+    category: "",
+    amount: null,
+    currency: localCurrency,
+    date: defaultDate,
+    note: "",
+  };
   const form = useForm({ defaultValues: buildFormValues(defaults, expense) });
   const { control } = form;
 
-  const submit = useSubmit(form, (values) => (expense ? updateExpense(expense, values) : createExpense(values)), {
-    successMessage: t("expenses.saved"),
-    onSuccess() {
-      onSaved(form.getValues());
-      onClose();
+  const submit = useSubmit(
+    form,
+    (values) => (expense ? updateExpense(expense, values) : createExpense(values)),
+    {
+      successMessage: t("expenses.saved"),
+      onSuccess() {
+        onSaved(form.getValues());
+        onClose();
+      },
     },
-  });
+  );
 
   return (
-    <FormSheet form={form} title={t(expense ? "expenses.editTitle" : "expenses.newTitle")} onSubmit={submit} onClose={onClose}>
-      <SuggestedTextField required control={control} name="category" label={t("expenses.fields.category")} suggestions={suggestions} />
-      <AmountField required control={control} name="amount" currencyName="currency" label={t("expenses.fields.amount")} />
+    <FormSheet
+      form={form}
+      title={t(expense ? "expenses.editTitle" : "expenses.newTitle")}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <SuggestedTextField
+        required
+        control={control}
+        name="category"
+        label={t("expenses.fields.category")}
+        suggestions={suggestions}
+      />
+      <AmountField
+        required
+        control={control}
+        name="amount"
+        currencyName="currency"
+        label={t("expenses.fields.amount")}
+      />
       <DateField required control={control} name="date" label={t("expenses.fields.date")} />
       <TextField control={control} name="note" label={t("expenses.fields.note")} />
-      {expense && <DeleteRecordButton textPrefix="expenses.delete" onDelete={() => deleteExpense(expense)} onSuccess={onClose} />}
+      {expense && (
+        <DeleteRecordButton
+          textPrefix="expenses.delete"
+          onDelete={() => deleteExpense(expense)}
+          onSuccess={onClose}
+        />
+      )}
     </FormSheet>
   );
 }

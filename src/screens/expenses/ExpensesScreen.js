@@ -27,7 +27,10 @@ function MonthScreen({ navigation, initialExpense }) {
   const [category, setCategory] = useState(null);
   const [sheet, setSheet] = useState(initialExpense && { expense: initialExpense });
   const query = useExpenses({ period, category });
-  const categoryOptions = useExpenseCategories().items.map((name) => ({ value: name, label: name }));
+  const categoryOptions = useExpenseCategories().items.map((name) => ({
+    value: name,
+    label: name,
+  }));
   const openNewExpense = () => setSheet({});
 
   function showSavedExpense(expense) {
@@ -48,27 +51,49 @@ function MonthScreen({ navigation, initialExpense }) {
       headerContent={
         categoryOptions.length > 0 && (
           <ChipRow>
-            <FilterChip label={t("expenses.fields.category")} options={categoryOptions} value={category} onChange={setCategory} />
+            <FilterChip
+              label={t("expenses.fields.category")}
+              options={categoryOptions}
+              value={category}
+              onChange={setCategory}
+            />
             <Chip
               icon="document-text-outline"
               label={t("expenses.openReport")}
-              onPress={() => navigation.push("Report", { reportId: "expenses-monthly", filters: { ...getMonthRange(period), category } })}
+              onPress={() =>
+                navigation.push("Report", {
+                  reportId: "expenses-monthly",
+                  filters: { ...getMonthRange(period), category },
+                })
+              }
             />
           </ChipRow>
         )
       }
-      floatingButton={<FloatingButton icon="add" label={t("expenses.add")} onPress={openNewExpense} />}
+      floatingButton={
+        <FloatingButton icon="add" label={t("expenses.add")} onPress={openNewExpense} />
+      }
     >
       <PagedList
         overlap
         query={query}
         dividerInset={spacing.lg}
-        header={query.totals.length > 0 && <MonthSummary period={period} category={category} totals={query.totals} />}
+        header={
+          query.totals.length > 0 && (
+            <MonthSummary period={period} category={category} totals={query.totals} />
+          )
+        }
         title={t("expenses.listTitle")}
         isFiltered={Boolean(category)}
         onClearFilters={() => setCategory(null)}
         emptyState={
-          <EmptyState icon="wallet-outline" title={t("expenses.emptyTitle")} message={t("expenses.emptyMessage")} actionLabel={t("expenses.emptyAction")} onAction={openNewExpense} />
+          <EmptyState
+            icon="wallet-outline"
+            title={t("expenses.emptyTitle")}
+            message={t("expenses.emptyMessage")}
+            actionLabel={t("expenses.emptyAction")}
+            onAction={openNewExpense}
+          />
         }
         renderItem={({ item }) => (
           <ListRow
@@ -81,7 +106,12 @@ function MonthScreen({ navigation, initialExpense }) {
         )}
       />
       {sheet && (
-        <ExpenseSheet expense={sheet.expense} defaultDate={today.startsWith(period) ? today : `${period}-01`} onSaved={showSavedExpense} onClose={() => setSheet(null)} />
+        <ExpenseSheet
+          expense={sheet.expense}
+          defaultDate={today.startsWith(period) ? today : `${period}-01`}
+          onSaved={showSavedExpense}
+          onClose={() => setSheet(null)}
+        />
       )}
     </Screen>
   );
@@ -95,10 +125,13 @@ export default function ExpensesScreen({ navigation, route }) {
   const query = useExpense(initialExpense ? undefined : expenseId);
   if (query.data) setInitialExpense(query.data);
 
-  if (!expenseId || initialExpense) return <MonthScreen navigation={navigation} initialExpense={initialExpense} />;
+  if (!expenseId || initialExpense)
+    return <MonthScreen navigation={navigation} initialExpense={initialExpense} />;
   return (
     <Screen title={t("expenses.entry.title")}>
-      <QueryState padded query={query}>{() => null}</QueryState>
+      <QueryState padded query={query}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }

@@ -19,13 +19,18 @@ function CurrencyPanel({ total, categoryTotals, previousAmount, previousPeriod, 
   const { formatMoney, formatPattern, formatPercentage } = useFormatters();
   const sortedTotals = [...categoryTotals].sort((a, b) => b.amount - a.amount);
   const shownCount = sortedTotals.length > MAX_BAR_COUNT ? MAX_BAR_COUNT - 1 : MAX_BAR_COUNT;
-  const rest = sumAmounts(sortedTotals.slice(shownCount)).map((sum) => ({ ...sum, category: t("expenses.otherCategories") }));
-  const points = [...sortedTotals.slice(0, shownCount), ...rest].map(({ category, amount }, index) => ({
-    key: index,
-    label: category,
-    value: amount,
-    text: formatMoney(amount, total.currency),
+  const rest = sumAmounts(sortedTotals.slice(shownCount)).map((sum) => ({
+    ...sum,
+    category: t("expenses.otherCategories"),
   }));
+  const points = [...sortedTotals.slice(0, shownCount), ...rest].map(
+    ({ category, amount }, index) => ({
+      key: index,
+      label: category,
+      value: amount,
+      text: formatMoney(amount, total.currency),
+    }),
+  );
 
   function describeChange() {
     const percentage = Math.round((total.amount / previousAmount - 1) * 100);
@@ -40,7 +45,10 @@ function CurrencyPanel({ total, categoryTotals, previousAmount, previousPeriod, 
   return (
     <FigurePanel label={label} value={formatMoney(total.amount, total.currency)}>
       {previousAmount > 0 && (
-        <AppText variant="label" color={total.amount > previousAmount ? "attentionText" : "primaryText"}>
+        <AppText
+          variant="label"
+          color={total.amount > previousAmount ? "attentionText" : "primaryText"}
+        >
           {describeChange()}
         </AppText>
       )}
@@ -55,14 +63,20 @@ export default function MonthSummary({ period, category, totals }) {
   const { localCurrency } = useAgency();
   const previousPeriod = addPeriodMonths(period, -1);
   const previousTotals = sumAmounts(useExpenses({ period: previousPeriod, category }).totals);
-  const currencyTotals = sumAmounts(totals).sort((a, b) => (b.currency === localCurrency) - (a.currency === localCurrency));
+  const currencyTotals = sumAmounts(totals).sort(
+    (a, b) => (b.currency === localCurrency) - (a.currency === localCurrency),
+  );
 
   return currencyTotals.map((total) => {
     const hasCurrency = ({ currency }) => currency === total.currency;
     return (
       <CurrencyPanel
         key={total.currency}
-        label={currencyTotals.length > 1 ? t("expenses.totalIn", { currency: getCurrencyLabel(total.currency) }) : t("expenses.total")}
+        label={
+          currencyTotals.length > 1
+            ? t("expenses.totalIn", { currency: getCurrencyLabel(total.currency) })
+            : t("expenses.total")
+        }
         total={total}
         categoryTotals={totals.filter(hasCurrency)}
         previousAmount={previousTotals.find(hasCurrency)?.amount}

@@ -28,6 +28,13 @@ export const moreSections = [
   {
     titleKey: "more.sections.agency",
     entries: [
+      { textPrefix: "reports.entry", icon: "bar-chart-outline", route: "Reports" },
+      {
+        textPrefix: "expenses.entry",
+        icon: "wallet-outline",
+        route: "Expenses",
+        permission: "administration",
+      },
       { textPrefix: "sharing", icon: "git-network-outline", route: "Sharing", permission: "sales" },
       {
         textPrefix: "website",

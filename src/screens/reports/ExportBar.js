@@ -23,11 +23,15 @@ export default function ExportBar({ report, query, filters, filterOptions, local
   const name = `${title} ${filters.from ? `${filters.from}_${filters.to}` : getToday()}`;
 
   // A report that is whole on screen also exports offline.
-  const loadResult = async (maxRowCount) => (query.isComplete ? query : fetchWholeReport(maxRowCount));
+  const loadResult = async (maxRowCount) =>
+    query.isComplete ? query : fetchWholeReport(maxRowCount);
 
   function describeScope() {
     const rangeText = filters.from
-      ? t("reports.rangeText", { from: formatNumericDate(filters.from), to: formatNumericDate(filters.to) })
+      ? t("reports.rangeText", {
+          from: formatNumericDate(filters.from),
+          to: formatNumericDate(filters.to),
+        })
       : t("reports.presets.all");
     const filterTexts = filterOptions.map((filter) => {
       const option = filter.options.find(({ value }) => value === filters[filter.name]);
@@ -43,14 +47,33 @@ export default function ExportBar({ report, query, filters, filterOptions, local
   const [exportPdf, isExportingPdf] = useAction(async () => {
     const result = await loadResult(MAX_PDF_ROW_COUNT);
     if (result.items.length > MAX_PDF_ROW_COUNT) throw new ApiError({ code: "report_too_long" });
-    const html = buildReportDocument(report, result, { agency, apiUrl, title, subtitle: describeScope(), locale });
+    const html = buildReportDocument(report, result, {
+      agency,
+      apiUrl,
+      title,
+      subtitle: describeScope(),
+      locale,
+    });
     await printing.sharePdf({ html, name });
   });
 
   return (
     <ActionBar>
-      <Button variant="inverse" icon="grid-outline" title="CSV" accessibilityLabel={t("reports.exportCsv")} isLoading={isExportingCsv} onPress={exportCsv} />
-      <Button icon="document-text-outline" title="PDF" accessibilityLabel={t("reports.exportPdf")} isLoading={isExportingPdf} onPress={exportPdf} />
+      <Button
+        variant="inverse"
+        icon="grid-outline"
+        title="CSV"
+        accessibilityLabel={t("reports.exportCsv")}
+        isLoading={isExportingCsv}
+        onPress={exportCsv}
+      />
+      <Button
+        icon="document-text-outline"
+        title="PDF"
+        accessibilityLabel={t("reports.exportPdf")}
+        isLoading={isExportingPdf}
+        onPress={exportPdf}
+      />
     </ActionBar>
   );
 }

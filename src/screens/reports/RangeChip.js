@@ -19,9 +19,22 @@ function CustomRangeSheet({ defaultValues, subtitle, onApply, onClose }) {
   const form = useForm({ defaultValues });
   const submit = useSubmit(form, onApply, { onSuccess: onClose });
   return (
-    <FormSheet form={form} title={t("reports.range")} subtitle={subtitle} submitLabel={t("common.apply")} onSubmit={submit} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t("reports.range")}
+      subtitle={subtitle}
+      submitLabel={t("common.apply")}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <DateField required control={form.control} name="from" label={t("reports.from")} />
-      <DateField required control={form.control} name="to" label={t("reports.to")} validate={(to, { from }) => to >= from || "range_reversed"} />
+      <DateField
+        required
+        control={form.control}
+        name="to"
+        label={t("reports.to")}
+        validate={(to, { from }) => to >= from || "range_reversed"}
+      />
     </FormSheet>
   );
 }
@@ -32,25 +45,42 @@ export default function RangeChip({ report, range, onChange }) {
   const [openSheet, setOpenSheet] = useState(null);
   const today = getToday();
   const preset = findPreset(range, today);
-  const label = preset === "custom" ? `${formatDate(range.from)} – ${formatDate(range.to)}` : t(`reports.presets.${preset}`);
+  const label =
+    preset === "custom"
+      ? `${formatDate(range.from)} – ${formatDate(range.to)}`
+      : t(`reports.presets.${preset}`);
   const hint = t("reports.rangeHint", { date: t(`reports.dateBases.${report.dateBasis}`) });
-  const presets = Object.keys(RANGE_PRESETS).filter((name) => !name.startsWith("next") || FUTURE_DATE_BASES.includes(report.dateBasis));
+  const presets = Object.keys(RANGE_PRESETS).filter(
+    (name) => !name.startsWith("next") || FUTURE_DATE_BASES.includes(report.dateBasis),
+  );
   const closeSheet = () => setOpenSheet(null);
 
   return (
     <>
-      <Chip icon="calendar-outline" label={label} accessibilityLabel={`${t("reports.range")}: ${label}`} onPress={() => setOpenSheet("presets")} />
+      <Chip
+        icon="calendar-outline"
+        label={label}
+        accessibilityLabel={`${t("reports.range")}: ${label}`}
+        onPress={() => setOpenSheet("presets")}
+      />
       <OptionSheet
         visible={openSheet === "presets"}
         title={t("reports.range")}
         subtitle={hint}
         options={buildOptions(t, "reports.presets", [...presets, "custom"])}
         value={preset}
-        onSelect={(name) => (name === "custom" ? setOpenSheet("custom") : onChange(RANGE_PRESETS[name](today)))}
+        onSelect={(name) =>
+          name === "custom" ? setOpenSheet("custom") : onChange(RANGE_PRESETS[name](today))
+        }
         onClose={closeSheet}
       />
       {openSheet === "custom" && (
-        <CustomRangeSheet defaultValues={range.from ? range : RANGE_PRESETS.thisMonth(today)} subtitle={hint} onApply={onChange} onClose={closeSheet} />
+        <CustomRangeSheet
+          defaultValues={range.from ? range : RANGE_PRESETS.thisMonth(today)}
+          subtitle={hint}
+          onApply={onChange}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

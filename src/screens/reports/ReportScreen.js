@@ -12,6 +12,7 @@ import PagedList from "../../components/common/PagedList";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
+import SectionLabel from "../../components/common/SectionLabel";
 import useFormatters from "../../i18n/useFormatters";
 import { canOpenRecord, useOpenRecord } from "../../navigation/useOpenRecord";
 import { spacing } from "../../styles/theme";
@@ -26,12 +27,20 @@ import useFilterOptions from "./useFilterOptions";
 function ReportView({ report, initialFilters }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const locale = useMemo(() => ({ t, formatters, text: createReportText(t, formatters) }), [t, formatters]);
+  const locale = useMemo(
+    () => ({ t, formatters, text: createReportText(t, formatters) }),
+    [t, formatters],
+  );
   const openRecord = useOpenRecord();
   const { favoriteIds, toggleFavorite } = useFavoriteReports();
-  const [filters, setFilters] = useState(initialFilters ?? RANGE_PRESETS[report.defaultRange](formatters.getToday()));
+  const [filters, setFilters] = useState(
+    initialFilters ?? RANGE_PRESETS[report.defaultRange](formatters.getToday()),
+  );
   const query = useReport(report.id, filters);
-  const filterOptions = useFilterOptions(report, [filters.currency, ...query.totals.map((total) => total.currency)].filter(Boolean));
+  const filterOptions = useFilterOptions(
+    report,
+    [filters.currency, ...query.totals.map((total) => total.currency)].filter(Boolean),
+  );
   const range = { from: filters.from, to: filters.to };
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
   const isFavorite = favoriteIds.includes(report.id);
@@ -42,25 +51,54 @@ function ReportView({ report, initialFilters }) {
     <Screen
       title={t(`reportCatalog.${report.id}.title`)}
       headerActions={[
-        { icon: isFavorite ? "star" : "star-outline", label: t(isFavorite ? "reports.removeFavorite" : "reports.addFavorite"), onPress: () => toggleFavorite(report.id) },
+        {
+          icon: isFavorite ? "star" : "star-outline",
+          label: t(isFavorite ? "reports.removeFavorite" : "reports.addFavorite"),
+          onPress: () => toggleFavorite(report.id),
+        },
       ]}
       headerContent={
         <ChipRow>
           <RangeChip report={report} range={range} onChange={updateFilters} />
           {filterOptions.map(({ name, ...chipProps }) => (
-            <FilterChip key={name} value={filters[name]} onChange={(value) => updateFilters({ [name]: value })} {...chipProps} />
+            <FilterChip
+              key={name}
+              value={filters[name]}
+              onChange={(value) => updateFilters({ [name]: value })}
+              {...chipProps}
+            />
           ))}
         </ChipRow>
       }
-      actionBar={hasRows && <ExportBar report={report} query={query} filters={filters} filterOptions={filterOptions} locale={locale} />}
+      actionBar={
+        hasRows && (
+          <ExportBar
+            report={report}
+            query={query}
+            filters={filters}
+            filterOptions={filterOptions}
+            locale={locale}
+          />
+        )
+      }
     >
       <PagedList
         overlap
         query={query}
         dividerInset={spacing.lg}
         header={hasRows && <ReportSummary report={report} result={query} locale={locale} />}
-        title={t("reports.detail")}
-        titleRight={valueColumn && <AppText variant="caption" color="secondaryText">{locale.text.getLabel(valueColumn)}</AppText>}
+        heading={
+          <SectionLabel
+            title={t("reports.detail")}
+            right={
+              valueColumn && (
+                <AppText variant="caption" color="secondaryText">
+                  {locale.text.getLabel(valueColumn)}
+                </AppText>
+              )
+            }
+          />
+        }
         isFiltered={report.filters.some((name) => filters[name])}
         onClearFilters={() => setFilters(range)}
         emptyState={
@@ -77,7 +115,11 @@ function ReportView({ report, initialFilters }) {
           <ListRow
             {...locale.text.describeRow(report, item)}
             hasChevron={canOpenRecord(item.recordType)}
-            onPress={canOpenRecord(item.recordType) ? () => openRecord(item.recordType, item.recordId) : undefined}
+            onPress={
+              canOpenRecord(item.recordType)
+                ? () => openRecord(item.recordType, item.recordId)
+                : undefined
+            }
           />
         )}
       />

@@ -7,20 +7,27 @@ import FigurePanel from "../../components/common/FigurePanel";
 import { joinParts } from "../../utils/text";
 import { buildChart } from "./buildChart";
 
-const CHARTS = { bars: BarChart, columns: ColumnChart };
-
 export default function ReportSummary({ report, result, locale }) {
   const { t } = useTranslation();
   const { label, values } = locale.text.describeHeadline(report, result.headline);
   const chart = buildChart(report, result, locale);
-  const Chart = chart && CHARTS[chart.kind];
   const rangeHint = t("reports.rangeHint", { date: t(`reports.dateBases.${report.dateBasis}`) });
 
   return (
-    <FigurePanel label={label} value={values[0]} note={values.length > 1 && t("reports.otherCurrencies", { values: joinParts(values.slice(1)) })}>
-      {chart && <Chart points={chart.points} />}
+    <FigurePanel
+      label={label}
+      value={values[0]}
+      note={
+        values.length > 1 && t("reports.otherCurrencies", { values: joinParts(values.slice(1)) })
+      }
+    >
+      {chart?.kind === "bars" && <BarChart points={chart.points} />}
+      {chart?.kind === "columns" && <ColumnChart points={chart.points} />}
       <AppText variant="caption" color="secondaryText">
-        {joinParts([t(`reportCatalog.${report.id}.description`), report.dateBasis !== "date" && rangeHint], " ")}
+        {joinParts(
+          [t(`reportCatalog.${report.id}.description`), report.dateBasis !== "date" && rangeHint],
+          " ",
+        )}
       </AppText>
     </FigurePanel>
   );

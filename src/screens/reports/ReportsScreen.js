@@ -38,7 +38,9 @@ export default function ReportsScreen({ navigation }) {
     .filter((report) => report.isFavorite && !isFiltered)
     .map((report) => ({ ...report, id: `favorite:${report.id}`, group: t("reports.favorites") }));
   const matchingReports = reports.filter(
-    ({ area, group, title, description }) => (!selectedArea || area === selectedArea) && matchesSearchQuery([title, description, group], searchText),
+    ({ area, group, title, description }) =>
+      (!selectedArea || area === selectedArea) &&
+      matchesSearchQuery([title, description, group], searchText),
   );
 
   function clearFilters() {
@@ -52,10 +54,19 @@ export default function ReportsScreen({ navigation }) {
       subtitle={reports.length > 0 && t("reports.available", { count: reports.length })}
       headerContent={
         <>
-          <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("reports.searchPlaceholder")} />
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("reports.searchPlaceholder")}
+          />
           <ChipRow>
             {areas.map((area) => (
-              <Chip key={area} label={t(`reports.areas.${area}`)} isSelected={area === selectedArea} onPress={() => setSelectedArea(area === selectedArea ? null : area)} />
+              <Chip
+                key={area}
+                label={t(`reports.areas.${area}`)}
+                isSelected={area === selectedArea}
+                onPress={() => setSelectedArea(area === selectedArea ? null : area)}
+              />
             ))}
           </ChipRow>
         </>

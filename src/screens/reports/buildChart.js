@@ -15,7 +15,8 @@ function listScaleValues(column, values) {
   if (column.key === "weekday") return column.choices;
   const sortedValues = [...values].sort();
   const scaleValues = [sortedValues[0]];
-  while (scaleValues.at(-1) < sortedValues.at(-1)) scaleValues.push(SCALES[column.type](scaleValues.at(-1)));
+  while (scaleValues.at(-1) < sortedValues.at(-1))
+    scaleValues.push(SCALES[column.type](scaleValues.at(-1)));
   return scaleValues.slice(-MAX_COLUMN_COUNT);
 }
 
@@ -29,9 +30,15 @@ function buildColumnPoints(report, rows, { text, formatters }) {
     return group.type === "year" ? key : text.formatCell(group, { [group.key]: key }).slice(0, 3);
   }
 
-  return listScaleValues(group, rows.map((row) => row[group.key])).map((key) => {
+  return listScaleValues(
+    group,
+    rows.map((row) => row[group.key]),
+  ).map((key) => {
     const value = rows.find((row) => row[group.key] === key)?.[valueColumn.key] ?? 0;
-    const valueText = valueColumn.type === "percentage" ? formatters.formatPercentage(Math.round(value)) : formatters.formatCompactNumber(value);
+    const valueText =
+      valueColumn.type === "percentage"
+        ? formatters.formatPercentage(Math.round(value))
+        : formatters.formatCompactNumber(value);
     return { key, label: formatLabel(key), value, text: valueText };
   });
 }

@@ -3,11 +3,13 @@ import { joinParts } from "../../utils/text";
 
 // Choices that other screens already name. The rest are under `reports.choices`.
 const CHOICE_PREFIXES = {
+  adjustmentMethod: "rentals.adjustmentMethods",
   clientStage: "clients.stages",
   dealStage: "deals.stages",
   direction: "calls.directions",
   leadSource: "clients.leadSources",
   operation: "common.operations",
+  paymentMethod: "rentals.methods",
   propertyStatus: "common.propertyStatuses",
   propertyType: "common.propertyTypes",
   signboardStatus: "signboards.statuses",
@@ -62,16 +64,29 @@ export function createReportText(t, formatters) {
   /** Names the value where it would be ambiguous alone: "9 gastos", "Saldo: $ 100". */
   function describeCell(column, row) {
     const text = formatCell(column, row);
-    if (!text || (SELF_EXPLANATORY_TYPES.includes(column.type) && !LABELLED_TEXT_KEYS.includes(column.key))) return text;
+    if (
+      !text ||
+      (SELF_EXPLANATORY_TYPES.includes(column.type) && !LABELLED_TEXT_KEYS.includes(column.key))
+    )
+      return text;
     if (column.key === "date") return text;
-    const labelledText = `${getLabel(column)}: ${text}`;
+    // A line breaks between two figures, never inside one.
+    const labelledText =
+      column.type === "text"
+        ? `${getLabel(column)}: ${text}`
+        : `${getLabel(column)}: ${text}`.replaceAll(" ", "\u00A0");
     const count = row[column.key];
-    return isNumericColumn(column) ? t(`reports.counts.${column.key}`, { count, number: text, defaultValue: labelledText }) : labelledText;
+    return isNumericColumn(column)
+      ? t(`reports.counts.${column.key}`, { count, number: text, defaultValue: labelledText })
+      : labelledText;
   }
 
   function formatTitle(report, row) {
     const [column] = report.columns;
-    return (isNumericColumn(column) ? describeCell(column, row) : formatCell(column, row)) || t("reports.noValue");
+    return (
+      (isNumericColumn(column) ? describeCell(column, row) : formatCell(column, row)) ||
+      t("reports.noValue")
+    );
   }
 
   /** Returns the `title`, `value` and `subtitle` of a row on screen. */
@@ -79,7 +94,12 @@ export function createReportText(t, formatters) {
     const valueColumn = getValueColumn(report);
     const captionColumns = report.columns
       .slice(1)
-      .filter((column) => column !== valueColumn && column.type !== "currency" && !(column.type === "count" && row[column.key] === 0));
+      .filter(
+        (column) =>
+          column !== valueColumn &&
+          column.type !== "currency" &&
+          !(column.type === "count" && row[column.key] === 0),
+      );
     return {
       title: formatTitle(report, row),
       value: valueColumn && (formatCell(valueColumn, row) || "—"),
@@ -94,7 +114,10 @@ export function createReportText(t, formatters) {
       const needsCurrency = headline.length > 1 && column.type !== "money";
       return needsCurrency ? `${text} (${getCurrencyLabel(currency)})` : text;
     });
-    return { label: t([`reports.headlines.${column.key}`, `reports.columns.${column.key}`]), values };
+    return {
+      label: t([`reports.headlines.${column.key}`, `reports.columns.${column.key}`]),
+      values,
+    };
   }
 
   return { describeHeadline, describeRow, formatCell, formatTitle, getLabel };

@@ -436,6 +436,12 @@ def upgrade() -> None:
         op.f("ix_clients_agency_id_agent_id"), "clients", ["agency_id", "agent_id"], unique=False
     )
     op.create_index(
+        op.f("ix_clients_agency_id_created_at_stage_roles_lead_source_agent_id_id"),
+        "clients",
+        ["agency_id", "created_at", "stage", "roles", "lead_source", "agent_id", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_clients_agency_id_stage"), "clients", ["agency_id", "stage"], unique=False
     )
     op.create_table(
@@ -861,6 +867,12 @@ def upgrade() -> None:
         op.f("ix_properties_agency_id_shared"), "properties", ["agency_id", "shared"], unique=False
     )
     op.create_index(
+        op.f("ix_properties_agency_id_status_created_at_relisted_at_id"),
+        "properties",
+        ["agency_id", "status", "created_at", "relisted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f(
             "ix_properties_agency_id_status_operation_currency_price_type_zone_key_rooms_bedroom_count_covered_m2_lat_lng_location_precision_owner_client_id"
         ),
@@ -1141,6 +1153,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", name=op.f("uq_calls_id")),
     )
     op.create_index(op.f("ix_calls_agency_id_at"), "calls", ["agency_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_calls_agency_id_at_direction_member_id"),
+        "calls",
+        ["agency_id", "at", "direction", "member_id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_calls_agency_id_client_id_at"),
         "calls",
@@ -1775,6 +1793,12 @@ def upgrade() -> None:
         ["agency_id", "property_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_property_status_changes_agency_id_status_at"),
+        "property_status_changes",
+        ["agency_id", "status", "at"],
+        unique=False,
+    )
     op.create_table(
         "signboards",
         sa.Column("row_id", sa.Integer(), nullable=False),
@@ -2024,6 +2048,12 @@ def upgrade() -> None:
         op.f("ix_agenda_items_agency_id_start"),
         "agenda_items",
         ["agency_id", "start"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agenda_items_agency_id_type_done_start"),
+        "agenda_items",
+        ["agency_id", "type", "done", "start"],
         unique=False,
     )
     op.create_table(
@@ -2316,6 +2346,12 @@ def upgrade() -> None:
         op.f("ix_settlements_agency_id_period"),
         "settlements",
         ["agency_id", "period"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_settlements_agency_id_period_currency_commission_collected"),
+        "settlements",
+        ["agency_id", "period", "currency", "commission", "collected"],
         unique=False,
     )
     op.create_index(
