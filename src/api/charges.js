@@ -50,7 +50,8 @@ export function useMonthSummary(period) {
  */
 export function useQuote(charge, paidOn) {
   return useRecordQuery({
-    resource: "quotes",
+    // The balance is part of the cache key, so a quote from before a payment is never reused.
+    resource: `quotes/${charge.balance}`,
     url: `/charges/${charge.id}/quote`,
     filters: { paidOn },
     enabled: !charge.isPending,

@@ -37,9 +37,9 @@ export function listReceiptNotes(receipt, { t, formatMoney }) {
       }),
     waivedInterest > 0 &&
       t("rentals.receipt.waived", { amount: formatMoney(waivedInterest, currency) }),
-    balanceAfter > 0
-      ? t("rentals.receipt.balance", { amount: formatMoney(balanceAfter, currency) })
-      : t("rentals.receipt.paidInFull"),
+    balanceAfter === 0 && !receipt.voidedAt
+      ? t("rentals.receipt.paidInFull")
+      : t("rentals.receipt.balance", { amount: formatMoney(balanceAfter, currency) }),
   ].filter(Boolean);
 }
 

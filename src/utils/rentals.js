@@ -11,7 +11,8 @@ export function toPeriod(date) {
 }
 
 export function formatLeaseAddress({ propertyAddress, unitNumber }) {
-  return joinParts([propertyAddress, unitNumber], ", ");
+  // Non-breaking spaces keep a unit such as "3° B" on one line.
+  return joinParts([propertyAddress, unitNumber?.replaceAll(" ", "\u00a0")], ", ");
 }
 
 export function formatDocumentNumber(number) {

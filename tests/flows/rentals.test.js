@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { parseISO } from "date-fns";
 
 import {
   createAgency,
@@ -10,6 +11,7 @@ import {
   waitForNoText,
   waitForText,
 } from "../support";
+import { getAgencyDate } from "../support/agenda";
 import { fetchCharge, seedLease, seedRentalProperty } from "../support/rentals";
 
 const LATE_LEASE = { lateDayCount: 7, monthlyRent: 500_000, dailyLateInterestPct: 0.5 };
@@ -161,6 +163,44 @@ test("an ended lease shows its deposit and offers to list the property again", a
 
   await waitForNoText("Volver a ofrecer");
   expect((await agency.api.get(`/properties/${lease.propertyId}`)).status).toBe("available");
+});
+
+test("a missing index value is entered from its lease, which then shows the new rent", async () => {
+  const agency = await createAgency();
+  const start = getAgencyDate(agency, -10);
+  const terms = { start, end: getAgencyDate(agency, 300), indexName: "ICL", adjustEveryMonths: 1 };
+  await seedLease(agency, terms);
+  await agency.api.post("/index-values", { indexName: "ICL", date: start, value: 10 });
+  await renderApp({ agency, role: "rentals" });
+  await press("Alquileres");
+  await press(/^Juncal 3055/);
+
+  await press(/ICL · /);
+  await typeInto("Valor", "10,805");
+  await press("Guardar");
+
+  await waitForText("De $ 1.000 a $ 1.080,50");
+});
+
+test("a running lease is billed from this month unless the user chooses another", async () => {
+  const agency = await createAgency();
+  await seedLease(agency, { status: "draft", end: getAgencyDate(agency, 300) });
+  await renderApp({ agency, role: "rentals" });
+  await press("Alquileres");
+  await press("Contratos");
+  await press(/Juncal 3055/);
+  await press("Editar");
+  await press("Siguiente");
+  await press(/^Inicio/);
+  const start = parseISO(getAgencyDate(agency, -100));
+  await fireEventAsync(screen.getByTestId("date-picker"), "confirm", start);
+  await typeInto("Deuda anterior", "300");
+  await press("Siguiente");
+  await press("Guardar");
+
+  await press("Activar contrato");
+
+  await waitForText("$ 1.300");
 });
 
 test("Today prepares a WhatsApp reminder for an overdue rent", async () => {

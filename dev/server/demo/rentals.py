@@ -140,6 +140,7 @@ def seed_rentals(demo: DemoAgency) -> None:
             collect_rents(demo, tenancies, age_months)
             if age_months % 4 == 0:
                 deduct_repair(demo)
-            if age_months:
+            # Older months are settled by quarter, which keeps seeding short.
+            if age_months in (1, 2, 5, 8):
                 settle_owners(demo, is_paid_out=age_months > 1)
     run_jobs(demo)

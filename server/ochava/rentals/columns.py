@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from pydantic import ConfigDict
 from sqlalchemy import (
     ColumnElement,
     Label,
@@ -43,7 +44,13 @@ LEASE_SUBJECT_COLUMNS: tuple[Label[Any], ...] = (
 )
 
 
-class LeaseSubject(ResponseSchema):
+class RowSchema(ResponseSchema):
+    """Read from a row by field name. Trying each alias first would double the cost of a page."""
+
+    model_config = ConfigDict(validate_by_alias=False)
+
+
+class LeaseSubject(RowSchema):
     property_address: str
     unit_number: str | None
     tenant_name: str

@@ -106,8 +106,8 @@ class Charge(TenantRecord):
         tenant_index("lease_id", "period"),
         tenant_index("owner_client_id"),
         tenant_index("period"),
-        # Answers a month's totals without reading the table.
-        tenant_index("period", "voided_at", "currency", "due_on", "paid", "balance"),
+        # Answers a month's totals and the grid's status filter without reading the table.
+        tenant_index("period", "voided_at", "currency", "due_on", "paid", "balance", "lease_id"),
         Index(
             "uq_charges_rent_period",
             *("agency_id", "lease_id", "period"),

@@ -1,8 +1,11 @@
 """Leases by months, and the totals of one month."""
 
 from collections import Counter
+from datetime import date
+from functools import lru_cache
+from typing import Any
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, CompoundSelect, bindparam, func, or_, select
 
 from ochava.core.context import AgencyContext
 from ochava.core.pagination import Page, paginate
@@ -39,27 +42,39 @@ def build_grid_filters(
         filters.append(Lease.oldest_unpaid_due_on < context.today)
     if query.status:
         charges = context.select(Charge).where(
-            Charge.lease_id == Lease.id,
             Charge.period == last_period,
             build_status_expression(context.today) == query.status,
         )
-        filters.append(charges.exists())
+        # The concatenation keeps SQLite on the index that gives the order.
+        filters.append(Lease.id.concat("").in_(charges.with_only_columns(Charge.lease_id)))
     return filters
+
+
+@lru_cache(maxsize=4)
+def select_row_charges(today: date) -> CompoundSelect[Any]:
+    """Built once a day, because building the statement costs more than running it."""
+    status = build_status_expression(today).label("status")
+    charges = select(*build_bundle(ChargeCompact, Charge, status).exprs).where(
+        Charge.agency_id == bindparam("agency_id"), Charge.lease_id.in_(bindparam("lease_ids"))
+    )
+    is_displayed = Charge.period.between(bindparam("first_period"), bindparam("last_period"))
+    return charges.where(is_displayed, Charge.voided_at.is_(None)).union_all(
+        charges.where(IS_UNPAID, ~is_displayed)
+    )
 
 
 def attach_charges(
     context: AgencyContext, rows: list[GridRow], first_period: str, last_period: str
 ) -> None:
     rows_by_id = {row.id: row for row in rows}
-    status = build_status_expression(context.today).label("status")
-    columns = build_bundle(ChargeCompact, Charge, status).exprs
-    charges = select(*columns).where(
-        Charge.agency_id == context.agency_id, Charge.lease_id.in_(rows_by_id)
-    )
-    statement = charges.where(
-        Charge.period.between(first_period, last_period), Charge.voided_at.is_(None)
-    ).union(charges.where(IS_UNPAID))
-    items = [ChargeCompact.model_validate(row) for row in context.session.execute(statement)]
+    parameters = {
+        "agency_id": context.agency_id,
+        "lease_ids": list(rows_by_id),
+        "first_period": first_period,
+        "last_period": last_period,
+    }
+    result = context.session.connection().execute(select_row_charges(context.today), parameters)
+    items = [ChargeCompact.model_validate(row) for row in result]
     for charge in sorted(items, key=lambda item: item.due_on):
         row = rows_by_id[charge.lease_id]
         row.charges.append(charge)

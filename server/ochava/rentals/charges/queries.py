@@ -1,7 +1,9 @@
 from datetime import date, datetime
+from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import Bundle
 
 from ochava.clients.models import Client
 from ochava.core.context import AgencyContext
@@ -27,12 +29,18 @@ TENANT_PHONES = select_client_column(Client.phones, Lease.tenant_client_id).labe
 UNPAID_STATUSES = (ChargeStatus.OVERDUE, ChargeStatus.PARTIAL, ChargeStatus.PENDING)
 
 
-def select_charge_summaries(context: AgencyContext) -> Select[Any]:
-    status = build_status_expression(context.today).label("status")
+@lru_cache(maxsize=4)
+def build_summary_bundle(today: date) -> Bundle[Any]:
+    status = build_status_expression(today).label("status")
+    return build_bundle(ChargeSummary, Charge, status, TENANT_PHONES, *LEASE_SUBJECT_COLUMNS)
+
+
+def select_charge_summaries(agency_id: str, today: date) -> Select[Any]:
+    # SQLite omits an outer join whose columns are unused, as they are when a list is counted.
     return (
-        select(build_bundle(ChargeSummary, Charge, status, TENANT_PHONES, *LEASE_SUBJECT_COLUMNS))
-        .join_from(Charge, Lease, Lease.id == Charge.lease_id)
-        .where(Charge.agency_id == context.agency_id)
+        select(build_summary_bundle(today))
+        .outerjoin_from(Charge, Lease, Lease.id == Charge.lease_id)
+        .where(Charge.agency_id == agency_id)
     )
 
 
@@ -42,7 +50,7 @@ def build_status_filter(status: str | None, today: date) -> ColumnElement[bool]:
 
 def list_charges(context: AgencyContext, query: ChargeQuery) -> Page[ChargeSummary]:
     """Return the latest charges first."""
-    statement = select_charge_summaries(context).where(
+    statement = select_charge_summaries(context.agency_id, context.today).where(
         build_status_filter(query.status, context.today),
         *build_equality_filters({Charge.lease_id: query.lease_id, Charge.period: query.period}),
     )
@@ -71,7 +79,9 @@ def list_charge_lines(
 
 
 def get_charge_detail(context: AgencyContext, charge_id: str) -> ChargeDetail:
-    row = context.session.scalar(select_charge_summaries(context).where(Charge.id == charge_id))
+    row = context.session.scalar(
+        select_charge_summaries(context.agency_id, context.today).where(Charge.id == charge_id)
+    )
     if row is None:
         raise NotFoundError(code="not_found", message="Charge does not exist.")
     detail = ChargeDetail.model_validate(row)

@@ -1,4 +1,5 @@
 from datetime import date
+from functools import lru_cache
 
 from sqlalchemy import ColumnElement, case
 
@@ -6,6 +7,7 @@ from ochava.rentals.enums import ChargeStatus
 from ochava.rentals.models import Charge
 
 
+@lru_cache(maxsize=4)
 def build_status_expression(today: date) -> ColumnElement[str]:
     """The status is never stored, so a charge turns overdue exactly at the agency's midnight."""
     return case(

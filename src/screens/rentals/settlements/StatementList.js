@@ -104,5 +104,5 @@ export default function StatementList({ onShowCharges }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.sm },
 });

@@ -9,15 +9,14 @@ import useTextContext from "../useTextContext";
 import DueChargeRow from "./DueChargeRow";
 import UpcomingLeaseRow from "./UpcomingLeaseRow";
 
-function PageSection({ title, page, onSeeAll, children }) {
-  const { t, formatCount } = useTextContext();
-  if (page.items.length === 0) return null;
+function ExcerptSection({ title, excerpt, onSeeAll, children }) {
+  const { t } = useTextContext();
+  if (excerpt.items.length === 0) return null;
   return (
     <Section
       title={title}
-      count={formatCount(page.totalCount)}
       actionLabel={t("common.seeAll")}
-      onAction={page.nextCursor ? onSeeAll : undefined}
+      onAction={excerpt.hasMore ? onSeeAll : undefined}
     >
       <RowGroup>{children}</RowGroup>
     </Section>
@@ -32,13 +31,13 @@ export default function RentalSections({ rentals }) {
   const overdueTexts = rentals.overdueTotals.map(({ amount, currency }) =>
     formatMoney(amount, currency),
   );
-  const pagesByEvent = { adjustment: rentals.adjustingLeases, end: rentals.endingLeases };
+  const excerptsByEvent = { adjustment: rentals.adjustingLeases, end: rentals.endingLeases };
 
   return (
     <>
-      <PageSection
+      <ExcerptSection
         title={t("rentals.today.dueTitle")}
-        page={rentals.dueCharges}
+        excerpt={rentals.dueCharges}
         onSeeAll={() => navigation.navigate("DueCharges")}
       >
         {charges.map((charge) => (
@@ -47,18 +46,18 @@ export default function RentalSections({ rentals }) {
         {overdueTexts.length > 0 && (
           <DetailRow label={t("rentals.today.overdueTotal")} value={joinParts(overdueTexts)} />
         )}
-      </PageSection>
-      {Object.entries(pagesByEvent).map(([event, page]) => (
-        <PageSection
+      </ExcerptSection>
+      {Object.entries(excerptsByEvent).map(([event, excerpt]) => (
+        <ExcerptSection
           key={event}
           title={t(`rentals.today.upcoming.${event}`)}
-          page={page}
+          excerpt={excerpt}
           onSeeAll={() => navigation.navigate("UpcomingLeases", { event })}
         >
-          {page.items.map((lease) => (
+          {excerpt.items.map((lease) => (
             <UpcomingLeaseRow key={lease.id} lease={lease} event={event} />
           ))}
-        </PageSection>
+        </ExcerptSection>
       ))}
     </>
   );
