@@ -54,9 +54,12 @@ export function useCreateLease() {
 }
 
 export function useUpdateLease() {
-  return useQueuedWrite((lease, values) =>
-    buildUpdate({ resource, record: lease, values, label: lease.propertyAddress }),
-  );
+  return useQueuedWrite((lease, values) => {
+    // A new property resets the owner on the server, unless the owner is sent too.
+    const record =
+      values.propertyId === lease.propertyId ? lease : { ...lease, ownerClientId: null };
+    return buildUpdate({ resource, record, values, label: lease.propertyAddress });
+  });
 }
 
 function buildLeaseCommand(lease, command, preview, body) {

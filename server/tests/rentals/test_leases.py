@@ -169,10 +169,18 @@ def test_new_owner_receives_only_charges_without_payments(api):
     assert owner_ids == [lease["ownerClientId"], new_owner["id"]]
 
 
-def test_edit_of_start_bills_the_added_period(api):
-    lease = update_lease(api, create_lease(api), start="2025-02-01")
+@pytest.mark.parametrize(
+    ("fields", "periods"),
+    [
+        ({"start": "2025-02-01"}, ["2025-03"]),
+        ({"start": "2025-02-01", "firstBilledPeriod": "2025-02"}, ["2025-02", "2025-03"]),
+        ({"start": "2025-04-01"}, []),
+    ],
+)
+def test_edit_of_start_bills_past_periods_only_on_request(api, fields, periods):
+    lease = update_lease(api, create_lease(api), **fields)
 
-    assert list(get_amounts(api, lease)) == ["2025-02", "2025-03"]
+    assert list(get_amounts(api, lease)) == periods
 
 
 def test_edit_of_opening_debt_replaces_its_charge(api):

@@ -2153,9 +2153,9 @@ def upgrade() -> None:
         op.f("ix_charges_agency_id_period"), "charges", ["agency_id", "period"], unique=False
     )
     op.create_index(
-        op.f("ix_charges_agency_id_period_voided_at_currency_due_on_paid_balance"),
+        op.f("ix_charges_agency_id_period_voided_at_currency_due_on_paid_balance_lease_id"),
         "charges",
-        ["agency_id", "period", "voided_at", "currency", "due_on", "paid", "balance"],
+        ["agency_id", "period", "voided_at", "currency", "due_on", "paid", "balance", "lease_id"],
         unique=False,
     )
     op.create_index(

@@ -89,9 +89,10 @@ def validate_changes(context: AgencyContext, lease: Lease, changes: dict[str, An
 
 def build_implied_changes(lease: Lease, changes: dict[str, Any]) -> dict[str, None]:
     """Return the fields that go back to their default, because it follows a changed field."""
-    is_billed_from_start = lease.first_billed_period == format_period(lease.start)
+    # An earlier start keeps first_billed_period, so that it never creates past debt by itself.
+    start_period = format_period(changes.get("start", lease.start))
     is_implied_by_name = {
-        "first_billed_period": "start" in changes and is_billed_from_start,
+        "first_billed_period": start_period > lease.first_billed_period,
         "owner_client_id": "property_id" in changes,
         "adjustment_method": lease.adjustment_method == AdjustmentMethod.NONE,
     }

@@ -54,6 +54,11 @@ export default memo(GridRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", paddingRight: spacing.sm },
-  subject: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  subject: {
+    flex: 1,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
   pendingMark: { alignSelf: "flex-start", marginTop: spacing.xs },
 });

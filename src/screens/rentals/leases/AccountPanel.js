@@ -44,7 +44,8 @@ export default function AccountPanel({ lease, charges, onEnd }) {
       note={
         isOverdue
           ? t("rentals.detail.overdue", { amount: formatAmount(lease.overdueBalance) })
-          : !lease.isPartial && t(lease.balance > 0 ? "rentals.chargeStatuses.pending" : "rentals.grid.upToDate")
+          : !lease.isPartial &&
+            t(lease.balance > 0 ? "rentals.chargeStatuses.pending" : "rentals.grid.upToDate")
       }
       color={isOverdue ? "error" : "primary"}
     >
