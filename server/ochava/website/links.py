@@ -23,7 +23,7 @@ def find_link(context: AgencyContext, record: Property) -> PropertyLink | None:
 def get_or_create_link(context: AgencyContext, record: Property) -> PropertyLink:
     if record.status not in ON_MARKET_STATUSES:
         raise ConflictError(
-            code="property_has_no_page", message=f"A {record.status} property has no page."
+            code="property_not_on_market", message=f"A {record.status} property has no page."
         )
     # Hexadecimal, because messaging apps read "_" and "-" as formatting or as the link's end.
     return find_link(context, record) or context.add(

@@ -70,4 +70,4 @@ def test_appraisal_has_no_link(api):
 
     response = api.put(f"/properties/{record['id']}/link", None)
 
-    assert get_error(response) == (409, "property_has_no_page")
+    assert get_error(response) == (409, "property_not_on_market")

@@ -242,6 +242,13 @@ body:has(.action-bar) .site-footer {
   padding-bottom: 88px;
 }
 
+/* Five figures wrap as three and two, instead of leaving one alone. */
+@media (max-width: 599px) {
+  .figures:has(li:nth-child(5)) li {
+    flex-basis: 30%;
+  }
+}
+
 @media (min-width: 900px) {
   .stage,
   .stage:not(:has(.gallery)) {
