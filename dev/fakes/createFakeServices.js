@@ -45,7 +45,7 @@ export function createFakeServices({ apiUrl, ...overrides } = {}) {
     contacts: createFakeContacts(),
     reminders: createFakeReminders(),
     documentPicker: createFakeDocumentPicker(),
-    links: { openUrl: recordCalls("openUrl"), openSettings: recordCalls("openSettings") },
+    links: { openUrl: recordCalls("openUrl", true), openSettings: recordCalls("openSettings") },
     location: createFakeLocation(),
     map: {
       isAvailable: true,

@@ -1,4 +1,4 @@
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { links } from "./links";
 
@@ -12,6 +12,14 @@ test("rejects when no app handles the URL", async () => {
   Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL"));
 
   await expect(links.openUrl("mailto:ana@example.com")).rejects.toThrow("Unable to open URL");
+});
+
+test("treats a refused call as a cancellation on iOS only", async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL"));
+
+  const result = await links.openUrl("tel:+541155550101").catch(() => "rejected");
+
+  expect(result).toBe(Platform.select({ ios: false, android: "rejected" }));
 });
 
 test("opens the app's system settings", async () => {

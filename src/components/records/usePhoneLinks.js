@@ -5,7 +5,7 @@ import { useServices } from "../../services/ServicesContext";
 import { buildCallUrl, buildWhatsAppUrl } from "../../utils/phones";
 import { showToast } from "../modals/toast";
 
-/** Each function opens another app and resolves true, or explains in a toast why it cannot. */
+/** Each function resolves true once another app is open. A toast explains a failure. */
 export default function usePhoneLinks() {
   const { t } = useTranslation();
   const { links } = useServices();
@@ -13,8 +13,7 @@ export default function usePhoneLinks() {
 
   async function openUrl(url) {
     try {
-      await links.openUrl(url);
-      return true;
+      return await links.openUrl(url);
     } catch {
       showToast(t("clients.detail.noApp"), "error");
       return false;
