@@ -36,6 +36,8 @@ module.exports = {
       monochromeImage: "./assets/adaptive-icon-monochrome.png",
       backgroundColor: brandColors.background,
     },
+    // Without it, Android 12 and later may deliver a reminder up to an hour late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_CONTACTS",

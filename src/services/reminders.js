@@ -35,6 +35,8 @@ export const reminders = {
       await Notifications.cancelAllScheduledNotificationsAsync();
       if (entries.length === 0 || !(await requestPermission(channelName))) return;
       for (const { id, time, title, body } of entries) {
+        // The permission prompt can outlast `time`, and iOS rejects a trigger in the past.
+        if (time <= Date.now()) continue;
         await Notifications.scheduleNotificationAsync({
           identifier: id,
           content: { title, body, sound: true },

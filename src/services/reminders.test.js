@@ -18,7 +18,10 @@ jest.mock("expo-notifications", () => ({
 
 const entries = [{ id: "item", time: 1_741_600_000_000, title: "Visita", body: "10:30" }];
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Date, "now").mockReturnValue(1_741_500_000_000);
+});
 
 test("schedules a date trigger on the agenda channel once permitted", async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
@@ -31,6 +34,17 @@ test("schedules a date trigger on the agenda channel once permitted", async () =
     content: { title: "Visita", body: "10:30", sound: true },
     trigger: { type: "date", date: 1_741_600_000_000, channelId: "agenda" },
   });
+});
+
+test("skips a reminder whose time has passed, and schedules the next", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  const pastEntry = { ...entries[0], id: "past", time: 1_741_400_000_000 };
+
+  await reminders.replaceAll({ entries: [pastEntry, ...entries], channelName: "Agenda" });
+
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toEqual([
+    [expect.objectContaining({ identifier: "item" })],
+  ]);
 });
 
 test("skips reminders without an error when notifications are denied", async () => {
