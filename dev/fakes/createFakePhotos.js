@@ -26,6 +26,7 @@ export function createFakePhotos() {
     pickFromLibrary: pickPhoto,
     pickLogo: pickPhoto,
     takeWithCamera: pickPhoto,
+    resolveUri: (uri) => uri,
     createUploadPart: async (uri) => decodeDataUri(uri),
     readStoredBase64: async (url) => (url.startsWith("data:") ? url.split(",")[1] : null),
     deleteFile: async (uri) => void photos.deletedUris.push(uri),

@@ -14,15 +14,15 @@ function getParent(property) {
 
 /** The expo-image source of a server path, which needs the token, or of a file on the device. */
 export function usePhotoSource(url) {
-  const { apiUrl } = useServices();
+  const { apiUrl, photos } = useServices();
   const accessToken = useSessionSelector((session) => session.credentials?.accessToken);
   return useMemo(() => {
     if (!url) return null;
-    if (!url.startsWith("/")) return { uri: url };
+    if (!url.startsWith("/")) return { uri: photos.resolveUri(url) };
     // The key keeps a downloaded photo in the disk cache when the token changes.
     const headers = { Authorization: `Bearer ${accessToken}` };
     return { uri: apiUrl + url, headers, cacheKey: url };
-  }, [apiUrl, url, accessToken]);
+  }, [apiUrl, photos, url, accessToken]);
 }
 
 /** The queue takes over the file at `uri`, and deletes it after the upload. */

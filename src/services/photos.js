@@ -72,6 +72,9 @@ export const photos = {
       ImagePicker.launchCameraAsync({ mediaTypes: ["images"] }),
     ),
 
+  /** The current location of a stored photo, whose `uri` may predate an app update. */
+  resolveUri: (uri) => getPhotoFile(uri).uri,
+
   /** React Native's FormData streams a part of this shape from disk. */
   async createUploadPart(uri) {
     const file = getPhotoFile(uri);
@@ -85,7 +88,8 @@ export const photos = {
   async readStoredBase64(url) {
     if (!url.startsWith("/")) return getPhotoFile(url).base64();
     const cachePath = await Image.getCachePathAsync(url);
-    return cachePath && new File(`file://${cachePath}`).base64();
+    // An unreadable file is a cache miss. Expo Go keeps the cache outside the app's directories.
+    return cachePath && new File(`file://${cachePath}`).base64().catch(() => null);
   },
 
   async deleteFile(uri) {

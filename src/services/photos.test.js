@@ -86,6 +86,12 @@ test("finds a queued photo after the document directory has moved", async () => 
   });
 });
 
+test("displays a queued photo from the current document directory", () => {
+  expect(photos.resolveUri("file:///previous-container/photos/a1.jpg")).toBe(
+    "file:///documents/photos/a1.jpg",
+  );
+});
+
 test("rejects the upload of a missing file", async () => {
   await expect(photos.createUploadPart("file:///documents/photos/a1.jpg")).rejects.toThrow(
     "does not exist",
