@@ -1,4 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { clamp } from "date-fns";
+import { maxTime, minTime } from "date-fns/constants";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet } from "react-native";
@@ -32,7 +34,9 @@ function AndroidDialog({ mode, onConfirm, onCancel, ...dateProps }) {
 
 function IosSheet({ mode, value, onConfirm, onCancel, ...limitProps }) {
   const { t, i18n } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState(value);
+  // The picker displays an out-of-range `value` as the nearest limit, without reporting a change.
+  const { minimumDate: start = minTime, maximumDate: end = maxTime } = limitProps;
+  const [selectedDate, setSelectedDate] = useState(() => clamp(value, { start, end }));
 
   useEffect(() => Keyboard.dismiss(), []);
 

@@ -19,6 +19,9 @@ const SELECTED_DATE = new Date("2025-03-15T12:00:00Z");
 const userActions = Platform.select({
   android: {
     confirmDate: (date) => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date),
+    // The dialog reports the date that it displays.
+    confirmDisplayedDate: () =>
+      userActions.confirmDate(DateTimePickerAndroid.open.mock.lastCall[0].minimumDate),
     cancelPicker: () => DateTimePickerAndroid.open.mock.lastCall[0].onDismiss(),
   },
   ios: {
@@ -26,16 +29,17 @@ const userActions = Platform.select({
       fireEvent(screen.getByTestId("date-picker"), "valueChange", {}, date);
       fireEvent.press(screen.getByLabelText("Listo"));
     },
+    confirmDisplayedDate: () => fireEvent.press(screen.getByLabelText("Listo")),
     cancelPicker: () => fireEvent.press(screen.getAllByLabelText("Cerrar")[0]),
   },
 });
 
-async function renderPicker() {
+async function renderPicker(limitProps) {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
   render(
     <LocaleProvider storage={createFakeStorage()}>
       <OverlayProvider>
-        <DatePicker visible mode="date" value={INITIAL_DATE} {...handlers} />
+        <DatePicker visible mode="date" value={INITIAL_DATE} {...limitProps} {...handlers} />
       </OverlayProvider>
     </LocaleProvider>,
   );
@@ -47,6 +51,14 @@ test("confirms the selected date", async () => {
   const { onConfirm } = await renderPicker();
 
   userActions.confirmDate(SELECTED_DATE);
+
+  expect(onConfirm.mock.calls).toEqual([[SELECTED_DATE]]);
+});
+
+test("confirms the minimum date when the initial value precedes it", async () => {
+  const { onConfirm } = await renderPicker({ minimumDate: SELECTED_DATE });
+
+  userActions.confirmDisplayedDate();
 
   expect(onConfirm.mock.calls).toEqual([[SELECTED_DATE]]);
 });

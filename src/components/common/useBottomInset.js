@@ -1,8 +1,14 @@
 import { useEffect, useState } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import useIsTabScreen from "./useIsTabScreen";
+
+// The events that KeyboardAvoidingView follows, so that the inset and its padding change together.
+const [SHOW_EVENT, HIDE_EVENT] = Platform.select({
+  ios: ["keyboardWillShow", "keyboardWillHide"],
+  default: ["keyboardDidShow", "keyboardDidHide"],
+});
 
 /** Returns the bottom safe-area inset, or 0 while the tab bar or the keyboard covers it. */
 export default function useBottomInset() {
@@ -12,8 +18,8 @@ export default function useBottomInset() {
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", () => setIsKeyboardVisible(true)),
-      Keyboard.addListener("keyboardDidHide", () => setIsKeyboardVisible(false)),
+      Keyboard.addListener(SHOW_EVENT, () => setIsKeyboardVisible(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsKeyboardVisible(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
+import { AccessibilityInfo } from "react-native";
 
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
 import { press, typeInto, waitForText } from "../../../tests/support/interactions";
@@ -90,6 +91,19 @@ test("a server error appears beside its field and keeps the input", async () => 
   await waitForText("Supera el máximo");
   expect(screen.getByLabelText("Valor")).toHaveDisplayValue("1.200");
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test("a save that fails after the form has closed is still reported", async () => {
+  const { onSave } = renderSheet(PercentageField);
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  let rejectSave;
+  onSave.mockReturnValue(new Promise((_, reject) => (rejectSave = reject)));
+  await press("Guardar");
+
+  await screen.unmountAsync();
+  rejectSave({ fields: [{ field: "value", code: "too_large" }] });
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith("Supera el máximo"));
 });
 
 test("a double tap saves once", async () => {

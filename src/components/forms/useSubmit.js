@@ -3,7 +3,7 @@ import { get } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { translateError } from "../../i18n/translateError";
-import { showWriteToast } from "../modals/toast";
+import { showToast, showWriteToast } from "../modals/toast";
 
 /**
  * Returns the submit handler of `form`. It validates, calls `save(values)` once per double tap,
@@ -48,7 +48,9 @@ export default function useSubmit(
       form.reset(form.getValues());
       onSuccess?.(result);
     } catch (error) {
-      showError(error);
+      if (isMountedRef.current) showError(error);
+      // The back button or gesture can close the form while it saves.
+      else showToast(translateError(t, error.fields?.[0] ?? error), "error");
     }
   }
 

@@ -7,7 +7,8 @@ import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import FieldFrame from "../forms/FieldFrame";
 import Input from "../forms/Input";
-import BottomSheet from "../modals/BottomSheet";
+import Portal from "../modals/Portal";
+import SheetPanel from "../modals/SheetPanel";
 import CurrentPositionButton from "./CurrentPositionButton";
 import LocationAlternatives from "./LocationAlternatives";
 import LookupErrorNotice from "./LookupErrorNotice";
@@ -21,11 +22,7 @@ import useDistanceText from "./useDistanceText";
 const RADII_KM = [0.5, 1, 1.5, 3, 5, 10, 25];
 const DEFAULT_RADIUS_KM = 1.5;
 
-/**
- * Chooses a circle around a place, a tapped point or the current position. `area` and the argument
- * of `onApply` are `{lat, lng, radiusKm, label?}`.
- */
-export default function AreaSheet({ area, initialPlace = "", onApply, onClose }) {
+function AreaPanel({ area, initialPlace = "", onApply, onClose }) {
   const { t } = useTranslation();
   const { formatDistance } = useDistanceText();
   const defaultViewport = useDefaultViewport();
@@ -51,7 +48,7 @@ export default function AreaSheet({ area, initialPlace = "", onApply, onClose })
   }
 
   return (
-    <BottomSheet
+    <SheetPanel
       title={t("search.area.title")}
       onClose={onClose}
       footer={<Button title={t("common.apply")} disabled={!circle} onPress={applyArea} />}
@@ -97,7 +94,19 @@ export default function AreaSheet({ area, initialPlace = "", onApply, onClose })
           ))}
         </ChipRow>
       </FieldFrame>
-    </BottomSheet>
+    </SheetPanel>
+  );
+}
+
+/**
+ * Chooses a circle around a place, a tapped point or the current position. `area` and the argument
+ * of `onApply` are `{lat, lng, radiusKm, label?}`.
+ */
+export default function AreaSheet(panelProps) {
+  return (
+    <Portal onClose={panelProps.onClose}>
+      <AreaPanel {...panelProps} />
+    </Portal>
   );
 }
 

@@ -8,6 +8,9 @@ import OverlayLayer from "./OverlayLayer";
 /**
  * Renders `children` in the OverlayProvider, with the navigation contexts of the current screen.
  * While another screen is focused they are hidden and keep their state.
+ *
+ * `children` arrive one commit late, so the state of a text input must live inside them. Otherwise
+ * React Native restores the previous text on each keystroke, which moves the cursor.
  */
 export default function Portal({ onClose, children }) {
   const id = useId();
