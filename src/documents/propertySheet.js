@@ -18,7 +18,7 @@ function renderPhotos([coverUri, ...otherUris]) {
   if (!coverUri) return null;
   const renderRow = (uris, className) =>
     html`<div class="photos ${className}">
-      ${uris.map((uri) => html`<img src="${uri}" alt="" />`)}
+      ${uris.map((uri) => html`<div><img src="${uri}" alt="" /></div>`)}
     </div>`;
   if (otherUris.length === 0) return renderRow([coverUri], "cover");
   if (otherUris.length === 1) return renderRow([coverUri, ...otherUris], "cover pair");
@@ -42,8 +42,6 @@ export function renderPropertySheet({ property, photoUris, member, agency, apiUr
   const buildingFeeText =
     buildingFee > 0 &&
     `${t("properties.fields.buildingFee")} ${formatMoney(buildingFee, buildingFeeCurrency)}`;
-  // Without photos, the description can take their space.
-  const descriptionClass = `multiline description ${photoUris.length === 0 ? "long" : ""}`;
 
   return renderDocument({
     agency,
@@ -63,7 +61,7 @@ export function renderPropertySheet({ property, photoUris, member, agency, apiUr
       ${
         description &&
         html`<h2>${t("properties.fields.description")}</h2>
-          <p class="${descriptionClass}">${description}</p>`
+          <p class="multiline">${description}</p>`
       }
       <p class="contact">
         ${t("sheets.document.contact")} <strong>${member.name}</strong> ·

@@ -7,26 +7,25 @@ const factStyles = `
   .facts strong { display: block; font-size: 16pt; line-height: 1.2; }
 `;
 
-/** The cover photo shrinks as the description grows, so that the sheet stays on one page. */
+/**
+ * The cover photo takes the height that the text leaves, so that the sheet stays on one page. Below
+ * its minimum height, the description continues on the next page.
+ */
 export const propertySheetStyles = `
   ${factStyles}
-  body { display: flex; flex-direction: column; height: 255mm; }
-  body > * { flex-shrink: 0; }
+  body { display: flex; flex-direction: column; min-height: 255mm; }
   .letterhead { margin-bottom: 12pt; }
-  h1 { overflow: hidden; max-height: 2.4em; }
-  .photos { display: flex; gap: 2mm; height: 36mm; margin-top: 2mm; }
-  .photos img { flex: 1; min-width: 0; height: 100%; border-radius: 5pt; object-fit: cover; }
-  .photos.few { height: 48mm; }
-  .photos.cover { flex-shrink: 1; min-height: 0; height: 115mm; }
-  .photos.pair { height: 70mm; }
+  .photos { display: flex; gap: 2mm; min-height: 36mm; margin-top: 2mm; }
+  .photos div { position: relative; flex: 1; }
+  .photos img { position: absolute; width: 100%; height: 100%; border-radius: 5pt; object-fit: cover; }
+  .photos.few { min-height: 48mm; }
+  .photos.cover { flex-grow: 1; min-height: 60mm; max-height: 115mm; }
+  .photos.pair { max-height: 70mm; }
   .price { display: flex; align-items: baseline; justify-content: space-between; margin-top: 10pt; }
   .price .figure { font-size: 24pt; color: ${colors.primaryText}; }
   h2 { margin-top: 12pt; }
-  .description {
-    display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 10; overflow: hidden;
-  }
-  .description.long { -webkit-line-clamp: 28; }
   .contact { margin-top: 10pt; padding-top: 8pt; border-top: 0.5pt solid ${colors.divider}; }
+  .contact, footer { break-before: avoid; break-inside: avoid; }
   footer { margin-top: 0; }
 `;
 
