@@ -56,6 +56,7 @@ export function useAgendaRange({ from, to, memberId }) {
     ...query,
     items,
     hasMore: query.totalCount > query.items.length,
+    isServedByUpcoming,
     error: isServedByUpcoming ? null : query.error,
   };
 }

@@ -7,6 +7,7 @@ import Chip from "../../components/common/Chip";
 import ChipRow from "../../components/common/ChipRow";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingButton from "../../components/common/FloatingButton";
+import Notice from "../../components/common/Notice";
 import PagedList from "../../components/common/PagedList";
 import PeriodStepper from "../../components/common/PeriodStepper";
 import Screen from "../../components/common/Screen";
@@ -51,6 +52,8 @@ export default function AgendaScreen({ navigation, route }) {
   const weekDates = listWeekDates(date);
   const memberId = isOwnOnly ? member?.id : undefined;
   const { weekItems, query } = useAgendaView({ view, date, weekDates, memberId });
+  // The prefetched agenda holds only the member's items, and none before the current week.
+  const isIncomplete = query.isServedByUpcoming && (!isOwnOnly || weekDates[6] < getToday());
   const openForm = () => navigation.push("AgendaItemForm", { date });
 
   function selectDay(selectedDate) {
@@ -90,27 +93,32 @@ export default function AgendaScreen({ navigation, route }) {
       <PagedList
         query={query}
         header={
-          <ChipRow>
-            <Chip
-              accessibilityRole="radio"
-              label={t("agenda.scopes.own")}
-              isSelected={isOwnOnly}
-              onPress={() => setIsOwnOnly(true)}
-            />
-            <Chip
-              accessibilityRole="radio"
-              label={t("agenda.scopes.everyone")}
-              isSelected={!isOwnOnly}
-              onPress={() => setIsOwnOnly(false)}
-            />
-            {date !== getToday() && (
+          <>
+            <ChipRow>
               <Chip
-                icon="today-outline"
-                label={t("agenda.goToToday")}
-                onPress={() => setDate(getToday())}
+                accessibilityRole="radio"
+                label={t("agenda.scopes.own")}
+                isSelected={isOwnOnly}
+                onPress={() => setIsOwnOnly(true)}
               />
+              <Chip
+                accessibilityRole="radio"
+                label={t("agenda.scopes.everyone")}
+                isSelected={!isOwnOnly}
+                onPress={() => setIsOwnOnly(false)}
+              />
+              {date !== getToday() && (
+                <Chip
+                  icon="today-outline"
+                  label={t("agenda.goToToday")}
+                  onPress={() => setDate(getToday())}
+                />
+              )}
+            </ChipRow>
+            {isIncomplete && (
+              <Notice icon="cloud-offline-outline" message={t("agenda.offlineNotice")} />
             )}
-          </ChipRow>
+          </>
         }
         getGroupTitle={(item) => formatDayHeading(item.start)}
         renderItem={({ item }) => <AgendaRow item={item} actions={actions} />}
