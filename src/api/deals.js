@@ -1,6 +1,8 @@
 import { includeRecord, mergeRecords } from "../offline/effects";
-import { estimateCommission, isBindingDeal } from "../utils/deals";
+import { estimateCommission, isBindingDeal, isOpenDeal } from "../utils/deals";
 import { joinParts } from "../utils/text";
+import { matchesEqualFilters } from "./core/listOverlay";
+import { useCompactListFallback } from "./core/useCompactFallback";
 import { useCurrencyTotals } from "./core/useCurrencyTotals";
 import { useListQuery } from "./core/useListQuery";
 import { useRecordQuery } from "./core/useRecordQuery";
@@ -12,6 +14,7 @@ import {
   buildUpdate,
   getChangedValues,
 } from "./core/writes";
+import { OPEN_DEALS } from "./prefetchedLists";
 
 const resource = "deals";
 
@@ -21,9 +24,20 @@ const TODAY_PARENT = { resource: "today", where: {}, field: "expiringReservation
 
 const getLabel = (deal) => joinParts([deal.propertyAddress, deal.clientName]);
 
-/** @returns {import("./types").ListQuery<"DealResponse">} */
-export function useDeals(filters, { enabled } = {}) {
-  return useListQuery({ resource, url: "/deals", filters, enabled });
+/**
+ * Offline, a list that was never opened shows its part of the prefetched open deals.
+ *
+ * @returns {import("./types").ListQuery<"DealResponse">}
+ */
+export function useDeals(filters, { enabled = true } = {}) {
+  const query = useListQuery({ resource, url: "/deals", filters, enabled });
+  const fallbackQuery = useCompactListFallback(query, {
+    list: OPEN_DEALS,
+    filters,
+    matchesFilters: matchesEqualFilters,
+  });
+  const usesFallback = enabled && !query.firstPage && (!filters.stage || isOpenDeal(filters));
+  return usesFallback ? fallbackQuery : query;
 }
 
 /** The price and commission per currency of `listQuery`, which holds the deals of one stage. */
@@ -91,6 +105,7 @@ function buildStageEffects(deal, stage) {
   return [
     mergeProperty({ status: deal.operation === "rent" ? "rented" : "sold", publishWeb: false }),
     mergeRecords("clients", { id: deal.clientId }, { stage: "closed" }),
+    mergeRecords(resource, { propertyId: deal.propertyId, stage: "offer" }, { stage: "cancelled" }),
   ];
 }
 

@@ -17,11 +17,10 @@ export const SIGNBOARD_STOCK = {
   isPinned: true,
   permission: "sales",
 };
-// Today links to the reservations that are about to expire.
-const RESERVATIONS = {
+export const OPEN_DEALS = {
   resource: "deals",
   url: "/deals",
-  filters: { stage: "reserved" },
+  filters: { isOpen: true, limit: 200 },
   permission: "sales",
 };
 export const UPCOMING_AGENDA = { resource: "agenda", url: "/agenda/upcoming", isPinned: true };
@@ -39,7 +38,7 @@ export const PREFETCHED_LISTS = [
   COMPACT_CLIENTS,
   COMPACT_PROPERTIES,
   MEMBERS,
-  RESERVATIONS,
+  OPEN_DEALS,
   SIGNBOARD_STOCK,
   UPCOMING_AGENDA,
   ZONES,

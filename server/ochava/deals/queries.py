@@ -5,7 +5,7 @@ from sqlalchemy import Select, func
 from ochava.core.context import AgencyContext, MemberContext
 from ochava.core.filters import build_ranked_filters
 from ochava.core.permissions import Permission
-from ochava.deals.models import Deal, DealStage, DealStageChange
+from ochava.deals.models import OPEN_STAGES, Deal, DealStage, DealStageChange
 from ochava.deals.schemas import DealQuery, DealResponse, DealStageChangeResponse, DealTotal
 
 EXPIRY_NOTICE_PERIOD = timedelta(days=3)
@@ -21,6 +21,8 @@ def select_deals(context: AgencyContext, query: DealQuery) -> Select[Deal]:
             Deal.agent_id: query.agent_id,
         }
     )
+    if query.is_open:
+        filters.append(Deal.stage.in_(OPEN_STAGES))
     return context.select(Deal).where(*filters)
 
 

@@ -64,6 +64,7 @@ class DealStageUpdate(StageTerms):
 
 class DealQuery(PageQuery):
     stage: DealStage | None = None
+    is_open: bool = Field(default=False, description="True omits closed and cancelled deals.")
     property_id: Id | None = None
     client_id: Id | None = None
     agent_id: Id | None = None

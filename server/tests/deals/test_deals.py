@@ -82,6 +82,16 @@ def test_today_lists_expiring_reservation(api, expires_on, expected_count):
     assert len(api.fetch("/today")["expiringReservations"]) == expected_count
 
 
+def test_open_filter_omits_closed_and_cancelled_deals(api):
+    create_deal(api)
+    for stage in ("reserved", "contract", "closed", "cancelled"):
+        set_stage(api, create_deal(api), stage, reason="Desistió")
+
+    items = api.fetch("/deals?isOpen=true")["items"]
+
+    assert sorted(deal["stage"] for deal in items) == ["contract", "offer", "reserved"]
+
+
 def test_today_omits_reservation_that_reached_contract(api):
     set_stage(api, create_deal(api, depositExpiresOn="2025-03-11"), "contract")
 

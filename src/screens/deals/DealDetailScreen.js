@@ -6,6 +6,7 @@ import { useDeal, useDeleteDeal } from "../../api/deals";
 import { useProperty } from "../../api/properties";
 import ActionBar from "../../components/common/ActionBar";
 import Button from "../../components/common/Button";
+import Notice from "../../components/common/Notice";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
@@ -20,6 +21,7 @@ import DealSummary from "./detail/DealSummary";
 import DealTermsSection from "./detail/DealTermsSection";
 import StageSheet from "./detail/StageSheet";
 import { STAGE_STYLES } from "./stageStyles";
+import useDealStatusGuard from "./useDealStatusGuard";
 
 function StageActionBar({ deal, onSelectStage }) {
   const { t } = useTranslation();
@@ -60,6 +62,8 @@ function DealDetail({ deal, onRefresh }) {
   // Read at every stage, so that the tasks are in the cache when a deal closes offline.
   const closingTasks = useClosingTasks(deal.propertyId);
   const deleteDeal = useDeleteDeal();
+  const { bindingDeal, offerBindingDeal } = useDealStatusGuard(deal.propertyId);
+  const isBlocked = deal.stage === "offer" && Boolean(bindingDeal) && bindingDeal.id !== deal.id;
   const [targetStage, setTargetStage] = useState(null);
   const [isClosingOpen, setIsClosingOpen] = useState(false);
   const isClosed = deal.stage === "closed";
@@ -69,6 +73,12 @@ function DealDetail({ deal, onRefresh }) {
     label: t("common.edit"),
     onPress: () => navigation.push("DealForm", { dealId: deal.id }),
   };
+
+  // The server refuses it too, but offline its answer would come after the deposit was taken.
+  function selectStage(stage) {
+    if (isBlocked && stage !== "cancelled") offerBindingDeal();
+    else setTargetStage(stage);
+  }
 
   function finishStageChange() {
     setIsClosingOpen(targetStage === "closed");
@@ -82,12 +92,15 @@ function DealDetail({ deal, onRefresh }) {
       headerActions={[editAction]}
       actionBar={
         getLaterStages(deal).length > 0 && (
-          <StageActionBar deal={deal} onSelectStage={setTargetStage} />
+          <StageActionBar deal={deal} onSelectStage={selectStage} />
         )
       }
     >
       <ScrollContent overlap onRefresh={onRefresh}>
         <DealSummary deal={deal} />
+        {isBlocked && (
+          <Notice message={t("deals.guard.heldNotice", { name: bindingDeal.clientName })} />
+        )}
         {isClosed && !isRelisted && (
           <ClosingTasks
             tasks={closingTasks}

@@ -6,7 +6,7 @@ import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { useHasPermission } from "../../stores/session";
 import { acceptsOffers, isBindingDeal } from "../../utils/deals";
 
-/** Explains, before a manual status change is queued, what the property's deals make of it. */
+/** Explains, before a status change or a reservation is queued, what the property's deals make of it. */
 export default function useDealStatusGuard(propertyId) {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -34,5 +34,5 @@ export default function useDealStatusGuard(propertyId) {
     });
   }
 
-  return { isHeldByDeal: Boolean(bindingDeal), offerBindingDeal, confirmOfferCancellation };
+  return { bindingDeal, offerBindingDeal, confirmOfferCancellation };
 }

@@ -29,7 +29,7 @@ export default function ChangeStatusButton({ property }) {
   });
 
   function openSheet() {
-    if (dealGuard.isHeldByDeal) dealGuard.offerBindingDeal();
+    if (dealGuard.bindingDeal) dealGuard.offerBindingDeal();
     else setIsOpen(true);
   }
 
