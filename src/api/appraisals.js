@@ -1,10 +1,14 @@
 import { mergeRecords } from "../offline/effects";
 import { useSession } from "../stores/session";
 import { computeSuggestedValue, getAreaField } from "../utils/appraisals";
+import { isSimilarProperty, listStockComparables } from "../utils/comparables";
+import { useOfflineItems } from "./core/useCompactFallback";
 import { useListQuery } from "./core/useListQuery";
 import { useRecordQuery } from "./core/useRecordQuery";
 import { useQueuedWrite } from "./core/useWrite";
 import { buildCreate, buildDelete, buildUpdate } from "./core/writes";
+import { COMPACT_PROPERTIES } from "./prefetchedLists";
+import { matchesPropertySearch } from "./properties";
 
 const resource = "appraisals";
 
@@ -21,13 +25,23 @@ export function useAppraisal(id) {
 }
 
 /**
- * Similar nearby properties priced in `filters.currency`, or those that match `filters.q`.
+ * Similar nearby properties priced in `currency`, or those that match `q`. Offline they come from
+ * the compact list, and `isOffline` is true.
  *
- * @returns {import("./types").ListQuery<"StockComparable">}
+ * @returns {import("./types").ListQuery<"StockComparable"> & { isOffline?: boolean }}
  */
-export function useComparables(propertyId, filters) {
-  const url = `/properties/${propertyId}/comparables`;
-  return useListQuery({ resource: "comparables", url, filters });
+export function useComparables(property, { currency, q }) {
+  const url = `/properties/${property.id}/comparables`;
+  const query = useListQuery({ resource: "comparables", url, filters: { currency, q } });
+  const stock = useOfflineItems(COMPACT_PROPERTIES, query);
+  const hasServerAnswer = query.isComplete && !query.hasPreviousResults;
+  if (hasServerAnswer || stock.length === 0) return query;
+
+  const candidates = q
+    ? stock.filter((candidate) => matchesPropertySearch(candidate, q))
+    : stock.filter((candidate) => isSimilarProperty(property, candidate));
+  const items = listStockComparables(candidates, { property, currency });
+  return { ...query, items, isLoading: false, error: null, isOffline: true };
 }
 
 /** A changed area is also saved on the property. */

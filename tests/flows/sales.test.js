@@ -42,10 +42,10 @@ test("a property goes from appraisal to closing and earns 8,050 on USD 115,000",
   await press("Imprimir");
   await press("Usar como precio");
   await press("Confirmar");
+  await press("Empezar a ofrecer");
+  await press("Confirmar");
   await waitForText("Precio actual");
   await press("Volver");
-  await press("Cambiar estado");
-  await press("Disponible");
   await press("Oferta");
   await press(/^Cliente/);
   await press(/Ana Núñez/);
@@ -147,4 +147,22 @@ test("a cost, an ad and a new signboard are saved offline and survive a restart"
   });
   expect(await listItems(agency, "/ads")).toMatchObject([{ medium: "Zonaprop", cost: 0 }]);
   expect(await listItems(agency, "/costs/totals")).toMatchObject([{ amount: 1750.5 }]);
+});
+
+test("offline, an offer cannot reserve a property that another deal holds", async () => {
+  const agency = await createAgency();
+  const { id: propertyId } = await seedReservation(agency);
+  const { id: clientId } = await seedClient(agency, { name: "Raúl Giménez" });
+  await agency.api.post("/deals", { propertyId, clientId, price: 110_000, currency: "USD" });
+  const app = await renderApp({ agency });
+  await waitForText("Reservas por vencer");
+  await app.goOffline();
+
+  await press("Más");
+  await press(/^Operaciones/);
+  await press(/Raúl Giménez/);
+  await press("Reservar");
+
+  await waitForText("Hay una operación en curso");
+  expect(screen.queryByText("Confirmar reserva")).toBeNull();
 });

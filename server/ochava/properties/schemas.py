@@ -108,6 +108,8 @@ class PropertyCompact(ResponseSchema):
     currency: Currency | None
     owner_client_id: str | None
     agent_id: str | None
+    covered_m2: float | None
+    total_m2: float | None
 
 
 class PropertySummary(PropertyCompact):
@@ -117,8 +119,6 @@ class PropertySummary(PropertyCompact):
     rooms: int | None
     bedroom_count: int | None
     bathroom_count: int | None
-    covered_m2: float | None
-    total_m2: float | None
     building_fee: Number | None
     building_fee_currency: Currency | None
     description: str | None

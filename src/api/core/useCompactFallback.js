@@ -8,7 +8,7 @@ import { useListQuery } from "./useListQuery";
 export const COMPACT_LIST_SIZE = 2_000;
 
 /** The items of a prefetched compact `list` while the server is out of reach, and else none. */
-function useOfflineItems(list, query) {
+export function useOfflineItems(list, query) {
   const enabled = !useIsOnline() || query.error?.code === "network_error";
   return useListQuery({ ...list, enabled, staleTime: "static" }).items;
 }

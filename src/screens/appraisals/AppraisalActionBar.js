@@ -1,25 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useUpdateProperty } from "../../api/properties";
+import { useChangePropertyStatus, useUpdateProperty } from "../../api/properties";
 import ActionBar from "../../components/common/ActionBar";
 import Button from "../../components/common/Button";
 import ActionSheet from "../../components/modals/ActionSheet";
 import useAction from "../../components/modals/useAction";
 import usePropertyText from "../../components/records/usePropertyText";
 import { renderAppraisalReport } from "../../documents/appraisalReport";
-import useFormatters from "../../i18n/useFormatters";
-import { useServices } from "../../services/ServicesContext";
-import { useAgency } from "../../stores/session";
+import useDocumentActions from "../../documents/useDocumentActions";
 
-export default function AppraisalActionBar({ appraisal, property }) {
+/** Makes the value the property's price, and then offers to put an unlisted property on the market. */
+function PriceButton({ appraisal, property }) {
   const { t } = useTranslation();
-  const { apiUrl, printing } = useServices();
-  const agency = useAgency();
-  const formatters = useFormatters();
   const { formatPrice } = usePropertyText();
   const updateProperty = useUpdateProperty();
-  const [isReportOpen, setIsReportOpen] = useState(false);
+  const changeStatus = useChangePropertyStatus();
   const newPrice = { price: appraisal.suggestedValue, currency: appraisal.currency };
   const isCurrent = property.price === newPrice.price && property.currency === newPrice.currency;
 
@@ -30,21 +26,47 @@ export default function AppraisalActionBar({ appraisal, property }) {
     },
     successMessage: t("appraisals.price.success"),
   });
-  const renderReport = () =>
-    renderAppraisalReport({ appraisal, property, agency, apiUrl }, { t, ...formatters });
-  const [printReport] = useAction(() => printing.printHtml(renderReport()));
-  const name = t("appraisals.report.fileName", { address: property.address });
-  const [shareReport] = useAction(() => printing.sharePdf({ html: renderReport(), name }));
+  const [listProperty, isListing] = useAction(() => changeStatus(property, "available"), {
+    confirmation: {
+      title: t("appraisals.listing.title", { price: formatPrice(property) }),
+      message: t("appraisals.listing.message"),
+    },
+    successMessage: t("properties.status.changed"),
+  });
+
+  if (isCurrent && property.status === "appraisal") {
+    return (
+      <Button
+        variant="inverse"
+        title={t("appraisals.listing.action")}
+        disabled={isListing}
+        onPress={listProperty}
+      />
+    );
+  }
+  return (
+    <Button
+      variant="inverse"
+      title={t(isCurrent ? "appraisals.price.current" : "appraisals.price.apply")}
+      disabled={isCurrent || isApplying}
+      onPress={applyPrice}
+    />
+  );
+}
+
+export default function AppraisalActionBar({ appraisal, property }) {
+  const { t } = useTranslation();
+  const [isReportOpen, setIsReportOpen] = useState(false);
+  const { printDocument, shareDocument } = useDocumentActions(
+    ({ agency, apiUrl, ...text }) =>
+      renderAppraisalReport({ appraisal, property, agency, apiUrl }, text),
+    t("appraisals.report.fileName", { address: property.address }),
+  );
 
   return (
     <>
       <ActionBar>
-        <Button
-          variant="inverse"
-          title={t(isCurrent ? "appraisals.price.current" : "appraisals.price.apply")}
-          disabled={isCurrent || isApplying}
-          onPress={applyPrice}
-        />
+        <PriceButton appraisal={appraisal} property={property} />
         <Button
           icon="document-text-outline"
           title={t("appraisals.report.open")}
@@ -56,8 +78,8 @@ export default function AppraisalActionBar({ appraisal, property }) {
         title={t("appraisals.report.title")}
         subtitle={t("appraisals.report.description")}
         actions={[
-          { icon: "share-outline", label: t("appraisals.report.share"), onPress: shareReport },
-          { icon: "print-outline", label: t("appraisals.report.print"), onPress: printReport },
+          { icon: "share-outline", label: t("appraisals.report.share"), onPress: shareDocument },
+          { icon: "print-outline", label: t("appraisals.report.print"), onPress: printDocument },
         ]}
         onClose={() => setIsReportOpen(false)}
       />

@@ -91,7 +91,7 @@ export default function AppraisalDetailScreen({ navigation, route }) {
           note={joinParts([formatters.formatDate(appraisal.date), appraisal.memberName])}
         >
           <SummaryPanel lines={describeCalculation(appraisal, property, { t, ...formatters })} />
-          {appraisal.isPending && <PendingMark />}
+          {appraisal.isPending && <PendingMark style={styles.pendingMark} />}
         </FigurePanel>
         <ComparablesSection appraisal={appraisal} />
         {Boolean(appraisal.notes) && (
@@ -112,5 +112,6 @@ export default function AppraisalDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  pendingMark: { alignSelf: "flex-start" },
   bar: { height: 4, marginTop: spacing.xs },
 });

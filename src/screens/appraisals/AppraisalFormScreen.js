@@ -103,7 +103,7 @@ function AppraisalForm({ title, property, appraisal }) {
         />
         <CurrencyField control={control} />
       </FieldRow>
-      <ComparableFields control={control} propertyId={property.id} />
+      <ComparableFields control={control} property={property} />
       <PercentageField
         min={-99.99}
         control={control}

@@ -15,12 +15,11 @@ import ScrollContent from "../../components/common/ScrollContent";
 import Section from "../../components/common/Section";
 import SegmentedControl from "../../components/common/SegmentedControl";
 import StatRow from "../../components/common/StatRow";
-import useAction from "../../components/modals/useAction";
 import usePropertyText from "../../components/records/usePropertyText";
 import { renderOwnerReport } from "../../documents/ownerReport";
+import useDocumentActions from "../../documents/useDocumentActions";
 import { buildOptions } from "../../i18n/buildOptions";
 import useFormatters from "../../i18n/useFormatters";
-import { useServices } from "../../services/ServicesContext";
 import { useSession } from "../../stores/session";
 import { spacing } from "../../styles/theme";
 import { addCalendarDays } from "../../utils/dates";
@@ -52,12 +51,9 @@ function ReportSection({ title, rows, note }) {
 
 function ReportActions({ content }) {
   const { t } = useTranslation();
-  const { apiUrl, printing } = useServices();
-  const { agency } = useSession();
-  const renderHtml = () => renderOwnerReport({ content, agency, apiUrl });
-  const [printReport, isPrinting] = useAction(() => printing.printHtml(renderHtml()));
-  const [shareReport, isSharing] = useAction(() =>
-    printing.sharePdf({ html: renderHtml(), name: `${content.title} ${content.location}.pdf` }),
+  const { printDocument, isPrinting, shareDocument, isSharing } = useDocumentActions(
+    ({ agency, apiUrl }) => renderOwnerReport({ content, agency, apiUrl }),
+    `${content.title} ${content.location}`,
   );
 
   return (
@@ -67,13 +63,13 @@ function ReportActions({ content }) {
         icon="print-outline"
         title={t("sheets.options.print.title")}
         isLoading={isPrinting}
-        onPress={printReport}
+        onPress={printDocument}
       />
       <Button
         icon="share-outline"
         title={t("ownerReport.share")}
         isLoading={isSharing}
-        onPress={shareReport}
+        onPress={shareDocument}
       />
     </ActionBar>
   );

@@ -82,7 +82,8 @@ export default function ComparableCard({ control, index, currency, onRemove }) {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  price: { flexGrow: 3, flexBasis: 168 },
+  // Wide enough for an 11-digit amount; on a narrow phone the area wraps below it.
+  price: { flexGrow: 3, flexBasis: 208 },
   area: { flexGrow: 1, flexBasis: 72 },
   footer: {
     flexDirection: "row",

@@ -12,13 +12,13 @@ import { StockComparableSheet, SuggestedComparables } from "./StockComparables";
 // From this count on, suggestions leave the top of the form; the stock picker still has them.
 const SUFFICIENT_COMPARABLE_COUNT = 3;
 
-export default function ComparableFields({ control, propertyId }) {
+export default function ComparableFields({ control, property }) {
   const { t } = useTranslation();
   const { fields, append, remove, update } = useFieldArray({ control, name: "comparables" });
   const [comparables, currency] = useWatch({ control, name: ["comparables", "currency"] });
   const [isPicking, setIsPicking] = useState(false);
   const canAdd = fields.length < MAX_COMPARABLE_COUNT;
-  const stock = { propertyId, currency, selectedComparables: comparables };
+  const stock = { property, currency, selectedComparables: comparables };
 
   function addFromStock({ address, m2, price, isClosingPrice }) {
     const comparable = { address, m2, price, isClosingPrice, isFromStock: true };

@@ -16,10 +16,10 @@ import useDebouncedValue from "../../../utils/useDebouncedValue";
 const MAX_SUGGESTION_COUNT = 3;
 
 /** The stock that `selectedComparables` does not hold yet, and the ListRow props of each. */
-function useStockOptions({ propertyId, currency, selectedComparables }, q) {
+function useStockOptions({ property, currency, selectedComparables }, q) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
-  const query = useComparables(propertyId, { currency, q });
+  const query = useComparables(property, { currency, q });
   const items = query.items.filter(
     (item) =>
       !selectedComparables.some(({ address, m2 }) => address === item.address && m2 === item.m2),
@@ -73,7 +73,7 @@ export function StockComparableSheet({ onSelect, onClose, ...stock }) {
   return (
     <BottomSheet
       title={t("appraisals.pickFromStock")}
-      subtitle={t("appraisals.stockHint")}
+      subtitle={t(query.isOffline ? "appraisals.offlineStockHint" : "appraisals.stockHint")}
       scrollable={false}
       onClose={onClose}
     >
