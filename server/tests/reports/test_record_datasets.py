@@ -21,6 +21,7 @@ def test_price_per_m2_averages_listings_with_an_area_in_each_currency(api):
     create_property(api, zone="Núñez", price=300_000, coveredM2=100)
     create_property(api, zone="Núñez", price=90_000_000, currency="ARS", coveredM2=45)
     create_property(api, zone="Núñez", price=500_000)
+    create_property(api, zone="Núñez", price=500_000, coveredM2=1e-300)
 
     assert fetch_table(api, "stock-price-per-m2-by-zone") == [
         ("Núñez", 2_000_000, 1, "ARS"),

@@ -9,7 +9,7 @@ const PLOT_HEIGHT = 116;
 const LABEL_HEIGHT = 22;
 const HEIGHT = PLOT_HEIGHT + 2 * LABEL_HEIGHT;
 const FONT_SIZE = 12;
-const CHARACTER_WIDTH = 6.2;
+const CHARACTER_WIDTH = 7;
 const MAX_COLUMN_WIDTH = 56;
 const TEXT_PROPS = {
   fill: colors.secondaryText,

@@ -1,4 +1,4 @@
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -15,6 +15,7 @@ import TextField from "../../components/forms/TextField";
 import useSubmit from "../../components/forms/useSubmit";
 import DeleteRecordButton from "../../components/records/DeleteRecordButton";
 import { useAgency } from "../../stores/session";
+import { matchesSearchQuery } from "../../utils/matchesSearchQuery";
 import { buildFormValues } from "../../utils/records";
 import { foldText } from "../../utils/text";
 
@@ -30,19 +31,28 @@ const SUGGESTED_CATEGORIES = [
   "supplies",
 ];
 
-function useCategorySuggestions() {
+const MAX_SUGGESTION_COUNT = 6;
+
+/** The agency's own categories first. Typing narrows them, until the text is one of them. */
+function useCategorySuggestions(text) {
   const { t } = useTranslation();
   const ownNames = useExpenseCategories().items;
   const foldedNames = ownNames.map(foldText);
   const suggestedNames = SUGGESTED_CATEGORIES.map((key) => t(`expenses.categories.${key}`));
-  return [...ownNames, ...suggestedNames.filter((name) => !foldedNames.includes(foldText(name)))];
+  const names = [
+    ...ownNames,
+    ...suggestedNames.filter((name) => !foldedNames.includes(foldText(name))),
+  ];
+  const searchText = names.includes(text) ? "" : text;
+  return names
+    .filter((name) => matchesSearchQuery([name], searchText))
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Edits `expense`, or adds one on `defaultDate`. `onSaved` receives the saved values. */
 export default function ExpenseSheet({ expense, defaultDate, onSaved, onClose }) {
   const { t } = useTranslation();
   const { localCurrency } = useAgency();
-  const suggestions = useCategorySuggestions();
   const createExpense = useCreateExpense();
   const updateExpense = useUpdateExpense();
   const deleteExpense = useDeleteExpense();
@@ -55,6 +65,7 @@ export default function ExpenseSheet({ expense, defaultDate, onSaved, onClose })
   };
   const form = useForm({ defaultValues: buildFormValues(defaults, expense) });
   const { control } = form;
+  const suggestions = useCategorySuggestions(useWatch({ control, name: "category" }));
 
   const submit = useSubmit(
     form,

@@ -39,7 +39,7 @@ function CustomRangeSheet({ defaultValues, subtitle, onApply, onClose }) {
   );
 }
 
-export default function RangeChip({ report, range, onChange }) {
+export default function RangeChip({ report, range, hint, onChange }) {
   const { t } = useTranslation();
   const { formatDate, getToday } = useFormatters();
   const [openSheet, setOpenSheet] = useState(null);
@@ -49,7 +49,6 @@ export default function RangeChip({ report, range, onChange }) {
     preset === "custom"
       ? `${formatDate(range.from)} – ${formatDate(range.to)}`
       : t(`reports.presets.${preset}`);
-  const hint = t("reports.rangeHint", { date: t(`reports.dateBases.${report.dateBasis}`) });
   const presets = Object.keys(RANGE_PRESETS).filter(
     (name) => !name.startsWith("next") || FUTURE_DATE_BASES.includes(report.dateBasis),
   );

@@ -7,18 +7,17 @@ import ChipRow from "../../components/common/ChipRow";
 import EmptyState from "../../components/common/EmptyState";
 import FilterChip from "../../components/common/FilterChip";
 import ForbiddenState from "../../components/common/ForbiddenState";
-import ListRow from "../../components/common/ListRow";
 import PagedList from "../../components/common/PagedList";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import SectionLabel from "../../components/common/SectionLabel";
 import useFormatters from "../../i18n/useFormatters";
-import { canOpenRecord, useOpenRecord } from "../../navigation/useOpenRecord";
 import { spacing } from "../../styles/theme";
 import ExportBar from "./ExportBar";
 import RangeChip from "./RangeChip";
 import { RANGE_PRESETS } from "./rangePresets";
+import ReportRow from "./ReportRow";
 import ReportSummary from "./ReportSummary";
 import { createReportText, getValueColumn } from "./reportText";
 import useFavoriteReports from "./useFavoriteReports";
@@ -31,7 +30,6 @@ function ReportView({ report, initialFilters }) {
     () => ({ t, formatters, text: createReportText(t, formatters) }),
     [t, formatters],
   );
-  const openRecord = useOpenRecord();
   const { favoriteIds, toggleFavorite } = useFavoriteReports();
   const [filters, setFilters] = useState(
     initialFilters ?? RANGE_PRESETS[report.defaultRange](formatters.getToday()),
@@ -59,7 +57,12 @@ function ReportView({ report, initialFilters }) {
       ]}
       headerContent={
         <ChipRow>
-          <RangeChip report={report} range={range} onChange={updateFilters} />
+          <RangeChip
+            report={report}
+            range={range}
+            hint={locale.text.describeRange(report)}
+            onChange={updateFilters}
+          />
           {filterOptions.map(({ name, ...chipProps }) => (
             <FilterChip
               key={name}
@@ -112,15 +115,7 @@ function ReportView({ report, initialFilters }) {
           />
         }
         renderItem={({ item }) => (
-          <ListRow
-            {...locale.text.describeRow(report, item)}
-            hasChevron={canOpenRecord(item.recordType)}
-            onPress={
-              canOpenRecord(item.recordType)
-                ? () => openRecord(item.recordType, item.recordId)
-                : undefined
-            }
-          />
+          <ReportRow row={item} {...locale.text.describeRow(report, item)} />
         )}
       />
     </Screen>

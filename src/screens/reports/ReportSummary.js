@@ -11,7 +11,6 @@ export default function ReportSummary({ report, result, locale }) {
   const { t } = useTranslation();
   const { label, values } = locale.text.describeHeadline(report, result.headline);
   const chart = buildChart(report, result, locale);
-  const rangeHint = t("reports.rangeHint", { date: t(`reports.dateBases.${report.dateBasis}`) });
 
   return (
     <FigurePanel
@@ -25,7 +24,7 @@ export default function ReportSummary({ report, result, locale }) {
       {chart?.kind === "columns" && <ColumnChart points={chart.points} />}
       <AppText variant="caption" color="secondaryText">
         {joinParts(
-          [t(`reportCatalog.${report.id}.description`), report.dateBasis !== "date" && rangeHint],
+          [t(`reportCatalog.${report.id}.description`), locale.text.describeRange(report)],
           " ",
         )}
       </AppText>

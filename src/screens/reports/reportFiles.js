@@ -69,7 +69,7 @@ export function buildReportDocument(report, result, { locale, ...document }) {
       ${chart && html`<div class="chart">${renderChart(chart)}</div>`} ${table}`,
     footer: joinParts(
       [
-        t("reports.rangeHint", { date: t(`reports.dateBases.${report.dateBasis}`) }),
+        text.describeRange(report),
         t("reports.generatedOn", { date: formatters.formatNumericDate(formatters.getToday()) }),
       ],
       " ",

@@ -120,5 +120,11 @@ export function createReportText(t, formatters) {
     };
   }
 
-  return { describeHeadline, describeRow, formatCell, formatTitle, getLabel };
+  /** Says which date the range applies to, unless the records have only one. */
+  function describeRange({ dateBasis }) {
+    if (dateBasis === "date") return undefined;
+    return t("reports.rangeHint", { date: t(`reports.dateBases.${dateBasis}`) });
+  }
+
+  return { describeHeadline, describeRange, describeRow, formatCell, formatTitle, getLabel };
 }

@@ -53,7 +53,8 @@ IS_AVAILABLE = Property.status == PropertyStatus.AVAILABLE
 IS_FOR_SALE = Property.operation == Operation.SALE
 IS_FOR_RENT = Property.operation == Operation.RENT
 AREA = case((Property.type == PropertyType.LAND, Property.total_m2), else_=Property.covered_m2)
-HAS_AREA = AREA > 0
+# A fraction of a square metre is a typing error, and would dwarf every average.
+HAS_AREA = AREA >= 1
 HAS_NO_SIGNBOARD = Property.id.not_in(
     select(Signboard.property_id).where(
         Signboard.agency_id == AGENCY_ID, Signboard.property_id.is_not(None)
