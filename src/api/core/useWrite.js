@@ -1,16 +1,8 @@
-import { useCallback, useInsertionEffect, useRef } from "react";
-
 import { useDataRuntime, useMemberSync } from "../../offline/DataContext";
+import useStableCallback from "../../utils/useStableCallback";
 import { ApiError } from "../ApiError";
 
-/** A write function keeps its identity, so that an effect that depends on it does not repeat. */
-function useStableCallback(callback) {
-  const callbackRef = useRef(callback);
-  useInsertionEffect(() => {
-    callbackRef.current = callback;
-  });
-  return useCallback((...parameters) => callbackRef.current(...parameters), []);
-}
+// A write function keeps its identity, so that an effect that depends on it does not repeat.
 
 /**
  * Returns an async function that passes its arguments to `buildWrite` and queues the result.

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOpenRecord } from "../../navigation/useOpenRecord";
@@ -9,7 +10,7 @@ import PropertyRow from "./PropertyRow";
 import useInterestText from "./useInterestText";
 
 /** `subject` is the side of the match that the row shows: "client", "property" or "both". */
-export default function MatchRow({ match, subject }) {
+function MatchRow({ match, subject }) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
   const { formatCriteria } = useInterestText();
@@ -38,3 +39,5 @@ export default function MatchRow({ match, subject }) {
     />
   );
 }
+
+export default memo(MatchRow);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -10,7 +11,7 @@ import { getAdState } from "../../utils/ads";
 
 const STATE_TONES = { endingSoon: "attention", finished: "neutral" };
 
-export default function AdRow({ ad, showsProperty, onPress }) {
+function AdRow({ ad, showsProperty, onPress }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney, getDayOffset, getToday } = useFormatters();
   const state = getAdState(ad, getToday());
@@ -39,7 +40,7 @@ export default function AdRow({ ad, showsProperty, onPress }) {
       }
       subtitle={showsProperty && ad.propertyAddress}
       isPending={ad.isPending}
-      onPress={onPress}
+      onPress={() => onPress(ad)}
     >
       <AppText variant="caption" color={isEndingSoon ? "attentionText" : "secondaryText"}>
         {describePeriod()}
@@ -54,6 +55,8 @@ export default function AdRow({ ad, showsProperty, onPress }) {
     </ListRow>
   );
 }
+
+export default memo(AdRow);
 
 const styles = StyleSheet.create({
   progress: { height: 4, marginTop: spacing.xs },

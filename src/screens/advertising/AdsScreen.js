@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAds } from "../../api/ads";
@@ -20,6 +20,7 @@ export default function AdsScreen() {
   const { formatCount } = useFormatters();
   const [state, setState] = useState("running");
   const [sheetProps, setSheetProps] = useState(null);
+  const editAd = useCallback((ad) => setSheetProps({ ad }), []);
   const query = useAds({ state });
   const addAd = () => setSheetProps({});
 
@@ -41,9 +42,7 @@ export default function AdsScreen() {
         query={query}
         header={<CurrencyTotals isListHeader label={t("ads.total")} totals={query.totals} />}
         title={t("ads.count", { count: query.totalCount, total: formatCount(query.totalCount) })}
-        renderItem={({ item: ad }) => (
-          <AdRow showsProperty ad={ad} onPress={() => setSheetProps({ ad })} />
-        )}
+        renderItem={({ item: ad }) => <AdRow showsProperty ad={ad} onPress={editAd} />}
         emptyState={
           <EmptyState
             icon="megaphone-outline"

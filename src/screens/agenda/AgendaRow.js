@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,7 @@ import DoneButton from "./DoneButton";
 import useAgendaText from "./useAgendaText";
 
 /** `actions` comes from `useAgendaActions`. `showsDate` is for lists that have no day headings. */
-export default function AgendaRow({ item, actions, showsDate = false }) {
+function AgendaRow({ item, actions, showsDate = false }) {
   const { t } = useTranslation();
   const { member } = useSession();
   const { formatDay, formatTime } = useFormatters();
@@ -50,6 +51,8 @@ export default function AgendaRow({ item, actions, showsDate = false }) {
     </ListRow>
   );
 }
+
+export default memo(AgendaRow);
 
 const styles = StyleSheet.create({
   time: { minWidth: sizes.touchTarget },

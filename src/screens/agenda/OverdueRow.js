@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import AppText from "../../components/common/AppText";
@@ -9,7 +10,7 @@ import DoneButton from "./DoneButton";
 import useAgendaText from "./useAgendaText";
 
 /** `actions` comes from `useAgendaActions`. */
-export default function OverdueRow({ item, actions }) {
+function OverdueRow({ item, actions }) {
   const { t } = useTranslation();
   const { openWhatsApp } = usePhoneLinks();
   const { formatDelay, formatTitle } = useAgendaText();
@@ -45,3 +46,5 @@ export default function OverdueRow({ item, actions }) {
     />
   );
 }
+
+export default memo(OverdueRow);

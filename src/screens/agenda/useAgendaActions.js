@@ -7,6 +7,7 @@ import { showToast } from "../../components/modals/toast";
 import useAction from "../../components/modals/useAction";
 import { translateError } from "../../i18n/translateError";
 import { useServices } from "../../services/ServicesContext";
+import useStableCallback from "../../utils/useStableCallback";
 import useLoggedCall from "../calls/useLoggedCall";
 import AgendaItemSheet from "./AgendaItemSheet";
 import RescheduleSheet from "./RescheduleSheet";
@@ -49,13 +50,13 @@ export default function useAgendaActions({ onDeleted } = {}) {
     }
   }
 
-  const actions = {
+  const handlers = {
     deleteItem,
     openItem: (item) => setSheet({ Component: AgendaItemSheet, item }),
     editFeedback: (item) => setSheet({ Component: VisitFeedbackSheet, item }),
     rescheduleItem: (item) => setSheet({ Component: RescheduleSheet, item }),
     toggleDone(item) {
-      if (item.type === "visit" && !item.done) actions.editFeedback(item);
+      if (item.type === "visit" && !item.done) handlers.editFeedback(item);
       else setDone(item, !item.done);
     },
     editItem(item) {
@@ -69,6 +70,14 @@ export default function useAgendaActions({ onDeleted } = {}) {
       startCall(phone, { clientId, propertyId, onLogged });
     },
   };
+
+  // `actions` keeps its identity, so that a change of one item does not render the other rows.
+  const runHandler = useStableCallback((name, item) => handlers[name](item));
+  const [actions] = useState(() =>
+    Object.fromEntries(
+      Object.keys(handlers).map((name) => [name, (item) => runHandler(name, item)]),
+    ),
+  );
 
   const sheets = (
     <>

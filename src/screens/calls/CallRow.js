@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import AppText from "../../components/common/AppText";
@@ -9,7 +10,7 @@ import { joinParts } from "../../utils/text";
 const DIRECTION_ICONS = { in: "arrow-down-outline", out: "arrow-up-outline" };
 
 /** `scope` holds the `clientId` or `propertyId` that the list is about, which the row then omits. */
-export default function CallRow({ call, scope = {}, showsDate = false }) {
+function CallRow({ call, scope = {}, showsDate = false }) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
   const { formatDateTime, formatDay, formatTime } = useFormatters();
@@ -38,3 +39,5 @@ export default function CallRow({ call, scope = {}, showsDate = false }) {
     </ListRow>
   );
 }
+
+export default memo(CallRow);

@@ -1,9 +1,11 @@
+import { memo } from "react";
+
 import AppText from "../../components/common/AppText";
 import ListRow from "../../components/common/ListRow";
 import useFormatters from "../../i18n/useFormatters";
 import { joinParts } from "../../utils/text";
 
-export default function CostRow({ cost, showsProperty, onPress }) {
+function CostRow({ cost, showsProperty, onPress }) {
   const { formatDate, formatMoney } = useFormatters();
   return (
     <ListRow
@@ -16,7 +18,9 @@ export default function CostRow({ cost, showsProperty, onPress }) {
       }
       subtitle={joinParts([showsProperty && cost.propertyAddress, formatDate(cost.date)])}
       isPending={cost.isPending}
-      onPress={onPress}
+      onPress={() => onPress(cost)}
     />
   );
 }
+
+export default memo(CostRow);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCosts } from "../../api/costs";
@@ -16,6 +16,7 @@ export default function CostsScreen() {
   const { formatPeriod } = useFormatters();
   const query = useCosts();
   const [sheetProps, setSheetProps] = useState(null);
+  const editCost = useCallback((cost) => setSheetProps({ cost }), []);
   const addCost = () => setSheetProps({});
 
   return (
@@ -27,9 +28,7 @@ export default function CostsScreen() {
         query={query}
         header={<CurrencyTotals isListHeader label={t("costs.total")} totals={query.totals} />}
         getGroupTitle={(cost) => formatPeriod(cost.date.slice(0, 7))}
-        renderItem={({ item: cost }) => (
-          <CostRow showsProperty cost={cost} onPress={() => setSheetProps({ cost })} />
-        )}
+        renderItem={({ item: cost }) => <CostRow showsProperty cost={cost} onPress={editCost} />}
         emptyState={
           <EmptyState
             icon="cash-outline"

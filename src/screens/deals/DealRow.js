@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import AppText from "../../components/common/AppText";
@@ -9,7 +10,7 @@ import { STAGE_STYLES } from "./stageStyles";
 import useExpiryText from "./useExpiryText";
 
 /** `subject` is what the row names: "client", "property" or "both". */
-export default function DealRow({ deal, subject = "both" }) {
+function DealRow({ deal, subject = "both" }) {
   const { t } = useTranslation();
   const { formatDay, formatMoney } = useFormatters();
   const openRecord = useOpenRecord();
@@ -39,3 +40,5 @@ export default function DealRow({ deal, subject = "both" }) {
     </ListRow>
   );
 }
+
+export default memo(DealRow);

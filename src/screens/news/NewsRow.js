@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +11,7 @@ import { joinParts } from "../../utils/text";
 import { describeNewsEntry } from "./newsKinds";
 
 /** Under a heading that names the day, `showsClockTime` replaces the relative time. */
-export default function NewsRow({ entry, showsClockTime = false }) {
+function NewsRow({ entry, showsClockTime = false }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const openRecord = useOpenRecord();
@@ -39,6 +40,8 @@ export default function NewsRow({ entry, showsClockTime = false }) {
     />
   );
 }
+
+export default memo(NewsRow);
 
 const styles = StyleSheet.create({
   unreadDot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.attention },

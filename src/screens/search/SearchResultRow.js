@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Badge from "../../components/common/Badge";
@@ -7,7 +8,7 @@ import { measureMeters } from "../../utils/geo";
 import { isPartnerProperty } from "../../utils/properties";
 
 /** With `area`, the row also says how far the property is from its center. */
-export default function SearchResultRow({ property, area }) {
+function SearchResultRow({ property, area }) {
   const { t } = useTranslation();
   const { formatDistance } = useDistanceText();
   const distance = area && property.lat != null && formatDistance(measureMeters(area, property));
@@ -21,3 +22,5 @@ export default function SearchResultRow({ property, area }) {
     />
   );
 }
+
+export default memo(SearchResultRow);

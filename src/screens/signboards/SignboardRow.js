@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import Badge from "../../components/common/Badge";
@@ -7,7 +8,7 @@ import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { joinParts } from "../../utils/text";
 import { STATUS_STYLES } from "./statusStyles";
 
-export default function SignboardRow({ signboard, showsLocation }) {
+function SignboardRow({ signboard, showsLocation }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const openRecord = useOpenRecord();
@@ -32,3 +33,5 @@ export default function SignboardRow({ signboard, showsLocation }) {
     />
   );
 }
+
+export default memo(SignboardRow);

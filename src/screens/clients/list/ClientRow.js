@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -11,7 +12,7 @@ import { spacing } from "../../../styles/theme";
 import { joinParts } from "../../../utils/text";
 import { formatRoles, getStageProgress } from "../clientOptions";
 
-export default function ClientRow({ client }) {
+function ClientRow({ client }) {
   const { t } = useTranslation();
   const { formatSummary } = useInterestText();
   const openRecord = useOpenRecord();
@@ -45,6 +46,8 @@ export default function ClientRow({ client }) {
     </ListRow>
   );
 }
+
+export default memo(ClientRow);
 
 const styles = StyleSheet.create({
   stage: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: 2 },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,7 @@ import { useOpenRecord } from "../../../navigation/useOpenRecord";
 import { radii, spacing } from "../../../styles/theme";
 import { joinParts } from "../../../utils/text";
 
-export default function PropertyCard({ property }) {
+function PropertyCard({ property }) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
   const { formatAddress, formatPrice, formatSize } = usePropertyText();
@@ -45,6 +46,8 @@ export default function PropertyCard({ property }) {
     </Card>
   );
 }
+
+export default memo(PropertyCard);
 
 const styles = StyleSheet.create({
   photo: {

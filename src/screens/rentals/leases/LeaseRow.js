@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import AppText from "../../../components/common/AppText";
 import Badge from "../../../components/common/Badge";
@@ -7,7 +8,7 @@ import { formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
 import useTextContext from "../useTextContext";
 
-export default function LeaseRow({ lease }) {
+function LeaseRow({ lease }) {
   const { t, formatMoney, formatDate } = useTextContext();
   const navigation = useNavigation();
   const isActive = lease.status === "active";
@@ -35,3 +36,5 @@ export default function LeaseRow({ lease }) {
     </ListRow>
   );
 }
+
+export default memo(LeaseRow);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import IconButton from "../../../components/common/IconButton";
 import ListRow from "../../../components/common/ListRow";
@@ -7,7 +8,7 @@ import { joinParts } from "../../../utils/text";
 import useTenantMessages from "../useTenantMessages";
 import useTextContext from "../useTextContext";
 
-export default function DueChargeRow({ charge }) {
+function DueChargeRow({ charge }) {
   const { t, formatMoney, formatDate } = useTextContext();
   const navigation = useNavigation();
   const { sendChargeReminder } = useTenantMessages();
@@ -42,3 +43,5 @@ export default function DueChargeRow({ charge }) {
     />
   );
 }
+
+export default memo(DueChargeRow);

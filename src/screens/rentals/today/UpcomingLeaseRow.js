@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import ListRow from "../../../components/common/ListRow";
 import { formatLeaseAddress } from "../../../utils/rentals";
@@ -6,7 +7,7 @@ import { joinParts } from "../../../utils/text";
 import useTextContext from "../useTextContext";
 
 /** `event` is "end" or "adjustment". */
-export default function UpcomingLeaseRow({ lease, event }) {
+function UpcomingLeaseRow({ lease, event }) {
   const { t, formatDate, getDayOffset } = useTextContext();
   const navigation = useNavigation();
   const endKey =
@@ -25,3 +26,5 @@ export default function UpcomingLeaseRow({ lease, event }) {
     />
   );
 }
+
+export default memo(UpcomingLeaseRow);

@@ -1,5 +1,9 @@
+import { memo } from "react";
+
 import PropertyRow from "../../../components/records/PropertyRow";
 
-export default function ReceivedRow({ property }) {
+function ReceivedRow({ property }) {
   return <PropertyRow property={property} note={property.agency.name} />;
 }
+
+export default memo(ReceivedRow);
