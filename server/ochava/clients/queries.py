@@ -1,7 +1,7 @@
 from collections import defaultdict
 
-from sqlalchemy import ColumnElement, func, or_, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, or_, select
+from sqlalchemy.orm import aliased, selectinload
 
 from ochava.clients.models import Client, clients_fts
 from ochava.clients.schemas import ClientCompact, ClientQuery, ClientResponse, InterestCompact
@@ -11,20 +11,31 @@ from ochava.core.filters import build_equality_filters, build_json_contains
 from ochava.core.pagination import COMPACT_LIST_SIZE, Page, paginate
 from ochava.interests.models import Interest
 
+LaterInterest = aliased(Interest)
 
-def build_interest_filter(query: ClientQuery) -> ColumnElement[bool]:
-    interests = select(Interest.row_id).where(
-        Interest.agency_id == Client.agency_id,
-        Interest.client_id == Client.id,
-        Interest.active,
-        *build_equality_filters({Interest.operation: query.operation}),
-    )
+
+def build_interest_filters(
+    interest: type[Interest], query: ClientQuery
+) -> list[ColumnElement[bool]]:
+    filters = [
+        interest.agency_id == Client.agency_id,
+        interest.client_id == Client.id,
+        *build_equality_filters({interest.active: True, interest.operation: query.operation}),
+    ]
     if query.type:
-        accepts_any_type = func.json_array_length(Interest.types) == 0
-        interests = interests.where(
-            or_(accepts_any_type, build_json_contains(Interest.types, query.type))
-        )
-    return interests.exists()
+        accepts_any_type = func.json_array_length(interest.types) == 0
+        filters.append(or_(accepts_any_type, build_json_contains(interest.types, query.type)))
+    return filters
+
+
+def join_latest_interest(statement: Select[Client], query: ClientQuery) -> Select[Client]:
+    """Join each client's latest fitting interest: there are far fewer interests than clients."""
+    later_interests = select(LaterInterest.row_id).where(
+        LaterInterest.row_id > Interest.row_id, *build_interest_filters(LaterInterest, query)
+    )
+    return statement.join(Interest, and_(*build_interest_filters(Interest, query))).where(
+        ~later_interests.exists()
+    )
 
 
 def list_clients(context: AgencyContext, query: ClientQuery) -> Page[ClientResponse]:
@@ -34,17 +45,18 @@ def list_clients(context: AgencyContext, query: ClientQuery) -> Page[ClientRespo
     )
     if query.role:
         statement = statement.where(build_json_contains(Client.roles, query.role))
+    sort_column: SQLColumnExpression[int] = Client.row_id
     if query.operation or query.type:
-        statement = statement.where(build_interest_filter(query))
+        statement, sort_column = join_latest_interest(statement, query), Interest.row_id
     fts_query = build_fts_query(query.q, context.country)
     if fts_query:
-        statement = join_fts_matches(statement, fts_query)
+        statement, sort_column = join_fts_matches(statement, fts_query), clients_fts.c.rowid
     return paginate(
         context.session,
         statement,
         query,
         schema=ClientResponse,
-        order_by=[clients_fts.c.rowid if fts_query else Client.row_id],
+        order_by=[sort_column],
         options=[selectinload(Client.interests)],
     )
 

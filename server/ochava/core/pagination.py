@@ -68,12 +68,11 @@ def paginate(
 ) -> Page[ItemT]:
     """Return one page of `statement`. `order_by` is never null and ends with a unique column."""
     sort_key = tuple_(*order_by)
-    page_statement = (
-        statement.add_columns(*order_by)
-        .order_by(*(column.desc() if descending else column for column in order_by))
-        .options(*options)
-        .limit(query.limit + 1)
+    # The count keeps the order too, so that it reads the index that the page has just read.
+    statement = statement.order_by(
+        *(column.desc() if descending else column for column in order_by)
     )
+    page_statement = statement.add_columns(*order_by).options(*options).limit(query.limit + 1)
     if query.cursor:
         value_types = tuple(column.type.python_type for column in sort_key.clauses)
         position = decode_cursor(query.cursor, value_types)

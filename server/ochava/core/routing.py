@@ -2,6 +2,7 @@
 
 import hashlib
 from collections.abc import Awaitable, Callable, Coroutine
+from functools import wraps
 from typing import Any
 
 from fastapi import APIRouter, Depends, Request, Response
@@ -75,10 +76,23 @@ async def authorize_request(request: Request, permission: Permission) -> MemberC
     return context
 
 
+def wrap_in_thread(endpoint: Callable[..., Any]) -> Callable[..., Awaitable[Any]]:
+    """FastAPI switches threads twice for a sync endpoint: to run it, and to check its result."""
+
+    @wraps(endpoint)
+    async def run_endpoint(**arguments: Any) -> Any:
+        return await run_in_threadpool(endpoint, **arguments)
+
+    return run_endpoint
+
+
 class TenantRoute(APIRoute):
-    """Runs the endpoint in a transaction, with the caller's `Context`."""
+    """Runs a sync endpoint in a transaction, with the caller's `Context`."""
 
     has_long_reads = False
+
+    def __init__(self, path: str, endpoint: Callable[..., Any], **options: Any) -> None:
+        super().__init__(path, wrap_in_thread(endpoint), **options)
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         run_endpoint = super().get_route_handler()

@@ -7,6 +7,7 @@ from typing import Annotated, Any, Generic, TypeVar, cast
 from email_validator import EmailNotValidError, validate_email
 from pydantic import (
     AfterValidator,
+    AliasGenerator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -33,7 +34,8 @@ class RequestSchema(BaseModel):
 
 class ResponseSchema(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
+        # A validation alias would cost a failed attribute lookup for each field of each row.
+        alias_generator=AliasGenerator(serialization_alias=to_camel),
         from_attributes=True,
         validate_by_name=True,
         serialize_by_alias=True,

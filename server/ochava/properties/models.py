@@ -40,12 +40,11 @@ class Property(TenantRecord):
         tenant_key(),
         tenant_foreign_key("owner_client_id", "clients"),
         tenant_foreign_key("agent_id", "members"),
-        tenant_index("reference_number", unique=True),
         tenant_index("owner_client_id", "reference_number"),
-        tenant_index("status", "reference_number"),
         tenant_index("zone_key", "zone"),
         tenant_index("status", "created_at", "relisted_at", "id"),
-        # Gives the list its order and answers its filters without reading the table.
+        # These two give the list its order and answer its filters without reading the table.
+        tenant_index("status", "reference_number", "operation", "type", "currency", "price"),
         tenant_index("reference_number", *FILTER_COLUMNS),
         # Answers the matcher without reading the table.
         tenant_index(

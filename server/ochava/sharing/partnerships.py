@@ -30,7 +30,7 @@ def describe_partnership(
     parties = PartnershipParties.model_validate(partnership)
     is_outgoing = parties.inviter.id == context.agency_id
     return PartnershipResponse(
-        **parties.model_dump(exclude={"inviter", "invitee"}),
+        **parties.model_dump(exclude={"inviter", "invitee"}, by_alias=False),
         direction="outgoing" if is_outgoing else "incoming",
         agency=parties.invitee if is_outgoing else parties.inviter,
     )

@@ -52,6 +52,12 @@ def test_list_filters_by_active_interest(api):
     assert list_names(api, operation="rent", type="house") == ["Renter"]
 
 
+def test_client_with_two_fitting_interests_is_listed_once(api):
+    create_client(api, interests=[build_interest(), build_interest(types=["house"])])
+
+    assert list_names(api, operation="sale") == ["Ana Núñez"]
+
+
 @pytest.mark.parametrize(
     ("country", "stored_phone", "typed_phone"),
     [

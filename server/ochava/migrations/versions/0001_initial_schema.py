@@ -840,12 +840,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_properties_agency_id_reference_number"),
-        "properties",
-        ["agency_id", "reference_number"],
-        unique=True,
-    )
-    op.create_index(
         op.f(
             "ix_properties_agency_id_reference_number_operation_type_status_currency_price_rooms_bedroom_count"
         ),
@@ -896,9 +890,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_properties_agency_id_status_reference_number"),
+        op.f("ix_properties_agency_id_status_reference_number_operation_type_currency_price"),
         "properties",
-        ["agency_id", "status", "reference_number"],
+        ["agency_id", "status", "reference_number", "operation", "type", "currency", "price"],
         unique=False,
     )
     op.create_index(
