@@ -1,6 +1,7 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import ErrorBoundary from "./components/common/ErrorBoundary";
@@ -38,12 +39,14 @@ function AppContent({ navigationRef, onReady }) {
 /** `onReady` is called once the session and the fonts are loaded and the first screen renders. */
 export default function App({ services, navigationRef, onReady }) {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ServicesContext value={services}>
-        <DataProvider>
-          <AppContent navigationRef={navigationRef} onReady={onReady} />
-        </DataProvider>
-      </ServicesContext>
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <DataProvider>
+            <AppContent navigationRef={navigationRef} onReady={onReady} />
+          </DataProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -1,3 +1,5 @@
+import "react-native-gesture-handler/jestSetup";
+
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import WebSocket from "ws";

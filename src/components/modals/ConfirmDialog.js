@@ -1,5 +1,6 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../styles/theme";
 import AppText from "../common/AppText";
@@ -15,6 +16,10 @@ export default function ConfirmDialog({
   onCancel,
 }) {
   const { t } = useTranslation();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <View style={styles.container}>
       <View role="alertdialog" style={styles.dialog}>

@@ -1,13 +1,7 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  Animated,
-  KeyboardAvoidingView,
-  PanResponder,
-  StyleSheet,
-  View,
-} from "react-native";
+import { AccessibilityInfo, Animated, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "../../styles/theme";
@@ -43,18 +37,19 @@ export default function SheetPanel({
     );
   }, [translateY]);
 
-  const dragResponder = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dy }) => dy > spacing.xs,
-        onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(dy, 0)),
-        onPanResponderEnd: (_, { dy }) => {
-          animateToRest(translateY);
-          if (dy > DISMISS_DISTANCE) onClose();
-        },
-      }),
-    [translateY, onClose],
-  );
+  // The screen reader does not notice a layer that appears in the same window.
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(spacing.xs)
+    .onUpdate(({ translationY }) => translateY.setValue(Math.max(translationY, 0)))
+    .onEnd(({ translationY }, isCompleted) => {
+      animateToRest(translateY);
+      if (isCompleted && translationY > DISMISS_DISTANCE) onClose();
+    });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -65,27 +60,29 @@ export default function SheetPanel({
           { marginTop, paddingBottom, transform: [{ translateY }] },
         ]}
       >
-        <View {...dragResponder.panHandlers}>
-          <View style={styles.handle} />
-          <View style={styles.header}>
-            <View style={styles.filled}>
-              <AppText variant="heading" accessibilityRole="header">
-                {title}
-              </AppText>
-              {Boolean(subtitle) && (
-                <AppText variant="caption" color="secondaryText">
-                  {subtitle}
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <View style={styles.filled}>
+                <AppText variant="heading" accessibilityRole="header">
+                  {title}
                 </AppText>
-              )}
+                {Boolean(subtitle) && (
+                  <AppText variant="caption" color="secondaryText">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
+              <IconButton
+                icon="close"
+                color="secondaryText"
+                label={t("common.close")}
+                onPress={onClose}
+              />
             </View>
-            <IconButton
-              icon="close"
-              color="secondaryText"
-              label={t("common.close")}
-              onPress={onClose}
-            />
           </View>
-        </View>
+        </GestureDetector>
         {scrollable ? (
           <KeyboardScrollView contentContainerStyle={[styles.content, contentStyle]}>
             {children}
