@@ -12,7 +12,7 @@ import { SIGNBOARD_STOCK } from "./prefetchedLists";
 
 const resource = "signboards";
 
-export const SIGNBOARD_STATUSES = ["warehouse", "placed", "damaged", "lost"];
+const SIGNBOARD_STATUSES = ["warehouse", "placed", "damaged", "lost"];
 
 const LIST_DEFAULTS = {};
 const UNPLACED = { propertyId: null, propertyAddress: null, placedAt: null };

@@ -14,7 +14,7 @@ function dependsOn(entry, earlierEntry) {
 }
 
 /** Uploads have their own channel, so that a slow photo never delays a record. */
-export function getChannel(entry) {
+function getChannel(entry) {
   return entry.fileUri ? "uploads" : "records";
 }
 

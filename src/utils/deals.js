@@ -1,6 +1,6 @@
 import { getDecimalCount, roundDecimal } from "./money";
 
-export const OPEN_DEAL_STAGES = ["offer", "reserved", "contract"];
+const OPEN_DEAL_STAGES = ["offer", "reserved", "contract"];
 export const DEAL_PROGRESSION = [...OPEN_DEAL_STAGES, "closed"];
 export const DEAL_STAGES = [...DEAL_PROGRESSION, "cancelled"];
 

@@ -32,7 +32,7 @@ export function formatNumber(value, maxDecimalCount = 2) {
 }
 
 /** Formats `amount` without a currency prefix. Cents have two digits or none. */
-export function formatAmount(amount, currency) {
+function formatAmount(amount, currency) {
   const decimalCount = getDecimalCount(currency);
   const text = formatNumber(amount, decimalCount);
   return decimalCount === 2 && /,\d$/.test(text) ? `${text}0` : text;
