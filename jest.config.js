@@ -32,10 +32,10 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createProject("ios", ["<rootDir>/{src,dev,tests}/**/*.test.js"]),
-    // Pure unit tests do not depend on the platform. Android repeats only the flows, the device
-    // adapters and the components, whose file names start with a capital letter.
+    // Pure unit tests do not depend on the platform. Android repeats the acceptance checks, the
+    // device adapters and the components, whose file names start with a capital letter.
     createProject("android", [
-      "<rootDir>/tests/{acceptance,flows}/**/*.test.js",
+      "<rootDir>/tests/acceptance/**/*.test.js",
       "<rootDir>/src/services/**/*.test.js",
       "<rootDir>/src/**/[A-Z]*.test.js",
     ]),

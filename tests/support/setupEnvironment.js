@@ -7,6 +7,11 @@ import WebSocket from "ws";
 // React Native provides this global; Node 20 does not.
 global.WebSocket = WebSocket;
 
+// React's development build reads the clock and captures a stack for every element. The preset's
+// clock is a mock that records each call, and Jest's stacks are 100 frames deep.
+performance.now = () => Date.now();
+Error.stackTraceLimit = 8;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // The query cache's garbage collection timers must not keep Jest running.
