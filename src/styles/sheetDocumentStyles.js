@@ -19,7 +19,7 @@ export const propertySheetStyles = `
   .photos div { position: relative; flex: 1; }
   .photos img { position: absolute; width: 100%; height: 100%; border-radius: 5pt; object-fit: cover; }
   .photos.few { min-height: 48mm; }
-  .photos.cover { flex-grow: 1; min-height: 60mm; max-height: 115mm; }
+  .photos.cover { flex-grow: 1; min-height: 50mm; max-height: 115mm; }
   .photos.pair { max-height: 70mm; }
   .price { display: flex; align-items: baseline; justify-content: space-between; margin-top: 10pt; }
   .price .figure { font-size: 24pt; color: ${colors.primaryText}; }
