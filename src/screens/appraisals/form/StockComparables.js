@@ -25,7 +25,7 @@ function useStockOptions({ property, currency, selectedComparables }, q) {
       !selectedComparables.some(({ address, m2 }) => address === item.address && m2 === item.m2),
   );
 
-  function getRowProps({ address, zone, price, m2, distanceKm, isClosingPrice }) {
+  function getRowProps({ address, type, zone, price, m2, distanceKm, isClosingPrice }) {
     const location =
       distanceKm === null ? zone : t("appraisals.distance", { value: formatNumber(distanceKm, 1) });
     return {
@@ -36,7 +36,12 @@ function useStockOptions({ property, currency, selectedComparables }, q) {
           {t("appraisals.closingPrice")}
         </AppText>
       ),
-      subtitle: joinParts([formatMoney(price, currency), `${formatNumber(m2)} m²`, location]),
+      subtitle: joinParts([
+        type !== property.type && t(`common.propertyTypes.${type}`),
+        formatMoney(price, currency),
+        `${formatNumber(m2)} m²`,
+        location,
+      ]),
     };
   }
 
