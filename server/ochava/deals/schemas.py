@@ -1,17 +1,18 @@
 from datetime import date, datetime
 from decimal import Decimal
+from typing import Annotated
 
 from pydantic import Field
 
 from ochava.core.money import Currency
 from ochava.core.pagination import PageQuery
 from ochava.core.schemas import (
+    AS_JSON_NUMBER,
     Amount,
     CalendarDate,
     Id,
     LongText,
     Number,
-    Percentage,
     PositiveAmount,
     RequestSchema,
     ResponseSchema,
@@ -22,6 +23,9 @@ from ochava.core.schemas import (
 from ochava.deals.models import DealStage
 from ochava.properties.enums import Operation
 
+# A rental's price is one month's rent, and its commission can be several.
+CommissionPercentage = Annotated[Decimal, Field(ge=0, le=600, decimal_places=6), AS_JSON_NUMBER]
+
 
 class DealTerms(RequestSchema):
     price: PositiveAmount
@@ -29,8 +33,8 @@ class DealTerms(RequestSchema):
     deposit: Amount | None = None
     deposit_currency: Currency | None = Field(default=None, description="Defaults to currency.")
     deposit_expires_on: CalendarDate | None = None
-    buyer_commission_pct: Percentage = Decimal(0)
-    seller_commission_pct: Percentage = Decimal(0)
+    buyer_commission_pct: CommissionPercentage = Decimal(0)
+    seller_commission_pct: CommissionPercentage = Decimal(0)
 
 
 class DealFields(DealTerms):

@@ -14,6 +14,17 @@ from ochava.properties.models import Property
 from ochava.timeline.service import delete_events
 
 CLIENT_ROLES_BY_OPERATION = {Operation.SALE: ClientRole.BUYER, Operation.RENT: ClientRole.TENANT}
+MAX_SALE_COMMISSION_PCT = 100
+
+
+def validate_sale_commission(deal: Deal) -> None:
+    for field, commission_pct in (
+        ("buyerCommissionPct", deal.buyer_commission_pct),
+        ("sellerCommissionPct", deal.seller_commission_pct),
+    ):
+        if commission_pct > MAX_SALE_COMMISSION_PCT:
+            message = f"{field} of a sale must not exceed {MAX_SALE_COMMISSION_PCT}."
+            raise FieldError(field, code="too_large", message=message)
 
 
 def prepare_deal(context: AgencyContext, deal: Deal) -> None:
@@ -30,6 +41,8 @@ def prepare_deal(context: AgencyContext, deal: Deal) -> None:
         raise FieldError(
             "closedOn", code="closing_in_future", message="closedOn must not be after today."
         )
+    if deal.operation == Operation.SALE:
+        validate_sale_commission(deal)
     commission_pct = deal.buyer_commission_pct + deal.seller_commission_pct
     deal.commission = round_amount(deal.price * commission_pct / 100, deal.currency)
     if deal.commission > MAX_AMOUNT:

@@ -30,6 +30,22 @@ def test_commission_is_rounded_once(api):
     assert deal["commission"] == 50_001
 
 
+def test_rental_commission_may_exceed_one_month(api):
+    record = create_property(api, operation="rent")
+
+    deal = create_deal(api, record, price=500_000, currency="ARS", sellerCommissionPct=200)
+
+    assert deal["commission"] == 1_000_000
+
+
+def test_sale_commission_cannot_exceed_the_price(api):
+    deal = create_deal(api)
+
+    response = api.patch(f"/deals/{deal['id']}", {"sellerCommissionPct": 101})
+
+    assert response.status_code == 422
+
+
 def test_offer_makes_client_a_negotiating_buyer(api):
     client = api.fetch(f"/clients/{create_deal(api)['clientId']}")
 

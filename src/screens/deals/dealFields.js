@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import AppText from "../../components/common/AppText";
 import SummaryPanel from "../../components/common/SummaryPanel";
 import AmountField from "../../components/forms/AmountField";
 import DateField from "../../components/forms/DateField";
@@ -8,6 +9,9 @@ import FieldRow from "../../components/forms/FieldRow";
 import PercentageField from "../../components/forms/PercentageField";
 import useFormatters from "../../i18n/useFormatters";
 import { estimateCommission } from "../../utils/deals";
+
+// A rental's price is one month's rent, and its commission can be several.
+const MAX_COMMISSION_PCT = { sale: 100, rent: 600 };
 
 /** The API holds an empty percentage as 0, and no currency for a missing deposit. */
 export function normalizeTerms(values) {
@@ -71,14 +75,21 @@ export function CommissionFields({ control, operation }) {
         <PercentageField
           control={control}
           name="buyerCommissionPct"
+          max={MAX_COMMISSION_PCT[operation]}
           label={t(`deals.commission.buyer.${operation}`)}
         />
         <PercentageField
           control={control}
           name="sellerCommissionPct"
+          max={MAX_COMMISSION_PCT[operation]}
           label={t(`deals.commission.seller.${operation}`)}
         />
       </FieldRow>
+      {operation === "rent" && (
+        <AppText variant="caption" color="secondaryText">
+          {t("deals.commission.rentHint")}
+        </AppText>
+      )}
       <SummaryPanel lines={[{ label: t("deals.commission.title"), value, isTotal: true }]} />
     </>
   );
