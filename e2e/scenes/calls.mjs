@@ -17,6 +17,7 @@ export default [
     name: "form-client",
     async open(app) {
       await app.navigate("ClientDetail", { clientId: (await findLatestCall(app)).clientId });
+      await app.page.getByRole("radio", { name: await app.translate("calls.title") }).click();
       await app.pressTranslated("calls.newTitle");
       await app.pressTranslated("calls.results.wantsVisit");
       await app.pressTranslated("common.dayOffsets.3");

@@ -1,6 +1,6 @@
 async function openInviteSheet(app) {
-  await app.navigate("More");
-  await app.pressTranslated("more.entries.invite.title");
+  await app.navigate("Staff");
+  await app.pressTranslated("settings.staff.invite");
 }
 
 export default [

@@ -42,7 +42,12 @@ const openAppraisalForm = openProperty("Cabildo 2210", "AppraisalForm");
 
 export default [
   defineScene("property-deals", openGorriti),
-  defineScene("property-marketing", openGorriti, scrollTo("ads.entry.title")),
+  defineScene(
+    "property-marketing",
+    openGorriti,
+    pressKey("properties.detail.tabs.management"),
+    scrollTo("ads.entry.title"),
+  ),
   defineScene("property-held", openProperty("Zapiola"), pressKey("properties.status.change")),
   defineScene("today-reservation", scrollTo("deals.expiry.title")),
   defineScene("appraisal-form", openAppraisalForm),

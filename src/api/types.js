@@ -28,6 +28,7 @@
  * @template {keyof Schemas} Name
  * @typedef {object} RecordQuery
  * @property {OverlaidRecord<Name> | undefined} data
+ * @property {boolean} isListSnapshot Offline, `data` is a cached list's item and lacks the rest.
  * @property {boolean} isLoading
  * @property {import("./ApiError").ApiError | null} error Set only when there is nothing to show.
  * @property {() => Promise<void>} refresh

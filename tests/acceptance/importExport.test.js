@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createAgency, press, renderApp, seedClient, waitForText } from "../support";
+import { createAgency, openSetting, press, renderApp, seedClient, waitForText } from "../support";
 
 const PROPERTY_FILE = [
   "Dirección;Tipo;Pedido",
@@ -53,8 +53,7 @@ test("shares the export as a workbook", async () => {
   const agency = await createAgency();
   await seedClient(agency);
   const app = await renderApp({ agency });
-  await press("Más");
-  await press(/Exportar todo/);
+  await openSetting("Exportar todo");
 
   await press("Exportar a Excel");
 

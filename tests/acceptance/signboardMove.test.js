@@ -18,6 +18,8 @@ test("check 6: assigning a placed signboard to another property records a move",
   await agency.api.post(`/signboards/${signboard.id}/moves`, { propertyId: propertyA.id });
   await renderApp({ agency, role: "agent" });
   await openProperty("Thames 1720");
+  await press("Gestión");
+  await waitForText("S-01");
   await press("Volver");
   await openProperty("Gorriti 4820");
 
@@ -25,10 +27,15 @@ test("check 6: assigning a placed signboard to another property records a move",
   await press(/^S-01/);
   await press("Mover");
 
+  await waitForText("S-01");
+  await press("Actividad");
   await press(/^Se colocó el cartel S-01/);
   await waitForText("Colocado en Gorriti 4820");
   expect(screen.getByText(/^Desde Thames 1720/)).toBeOnTheScreen();
   await press(/^Colocado en Thames 1720/);
+  await press("Actividad");
   await waitForText("Se retiró el cartel S-01");
+  await press("Gestión");
+  await waitForText("Agregar aviso");
   await waitForNoText("S-01");
 });

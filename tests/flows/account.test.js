@@ -58,7 +58,6 @@ test("an invite code joins the agency that issued it", async () => {
 
 test("creating an invite offline explains that it needs a connection", async () => {
   const app = await renderApp({ agency: await createAgency() });
-  await press("Más");
   await press(/Invitar a tu equipo/);
   await app.goOffline();
 

@@ -20,5 +20,5 @@ test("hides administration entries from an agent", async () => {
   await press("Más");
 
   await waitForText("Ajustes");
-  expect(screen.queryByText("Invitar a tu equipo")).toBeNull();
+  expect(screen.queryByText("Gastos")).toBeNull();
 });

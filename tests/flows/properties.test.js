@@ -44,6 +44,7 @@ test("the type and price filters narrow the list", async () => {
 
 test("a property is reserved and then sold", async () => {
   const { agency, property } = await openSeededProperty();
+  await press("Actividad");
 
   await press("Cambiar estado");
   await press("Reservada");

@@ -122,6 +122,7 @@ test("a cost, an ad and a new signboard are saved offline and survive a restart"
   await agency.api.post("/costs", { propertyId, concept: "Plano", amount: 500, currency: "ARS" });
   const app = await renderApp({ agency });
   await openProperty("Honduras 5540");
+  await press("Gestión");
   await waitForText("Plano");
   await waitForText("Agregar aviso");
   await app.goOffline();

@@ -61,6 +61,7 @@ test("a mail whose response was lost is sent once, and enters the timeline", asy
 
   await press("Enviar");
 
+  await press("Actividad");
   await waitForText("Ficha enviada por correo");
   expect((await agency.api.get("/mail/messages")).items).toMatchObject([
     { recipient: "ana@example.com", subject: "Departamento en venta: Honduras 5540" },
@@ -75,6 +76,7 @@ test("offline, a draft gets the PDF and the sending is queued for the timeline",
 
   await press(/^Abrir en mi correo/);
 
+  await press("Actividad");
   await waitForText("Ficha enviada por correo");
   expect(app.services.calls.openDraft).toMatchObject([
     { recipient: "ana@example.com", attachmentUri: "file:///cache/document.pdf" },

@@ -9,6 +9,7 @@ test("opens the record of a news entry", async () => {
 
   await press(/Ingresó Honduras 5540/);
 
+  await press("Actividad");
   await waitForText("Ingreso de la propiedad");
 });
 

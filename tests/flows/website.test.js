@@ -2,6 +2,7 @@ import {
   createAgency,
   dumpStorage,
   openProperty,
+  openSetting,
   press,
   renderApp,
   seedProperty,
@@ -9,16 +10,11 @@ import {
   waitForText,
 } from "../support";
 
-async function openWebsite() {
-  await press("Más");
-  await press(/^Sitio web/);
-}
-
 test("switching on the catalogue shows a working link and its iframe snippet", async () => {
   const agency = await createAgency();
   await seedProperty(agency, { publishWeb: true });
   const { services } = await renderApp({ agency });
-  await openWebsite();
+  await openSetting("Sitio web");
 
   await press("Catálogo público");
   await press("Copiar");
@@ -33,7 +29,7 @@ test("the key is shown once and never stored, and its inquiries reach Today", as
   const agency = await createAgency();
   await seedProperty(agency);
   const { services } = await renderApp({ agency });
-  await openWebsite();
+  await openSetting("Sitio web");
   await press("Generar clave");
   await press("Copiar clave");
   const [key] = services.calls.copyText;
@@ -44,6 +40,7 @@ test("the key is shown once and never stored, and its inquiries reach Today", as
   const inquiry = { name: "Sofía Lema", phone: "11 5555-0123" };
   await agency.api.post("/website/inquiries", inquiry, { headers: { "X-Website-Key": key } });
 
+  await press("Volver");
   await press("Volver");
   await press("Hoy");
   await press(/Consulta web de Sofía Lema/);

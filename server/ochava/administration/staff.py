@@ -38,10 +38,6 @@ def reassign_records(context: AgencyContext, member: Member, successor: Member) 
         update(Property)
         .where(Property.agency_id == context.agency_id, Property.agent_id == member.id)
         .values(agent_id=successor.id),
-        update(Deal)
-        .where(Deal.agency_id == context.agency_id, Deal.agent_id == member.id)
-        .where(Deal.stage.in_(OPEN_STAGES))
-        .values(agent_id=successor.id),
         update(Client)
         .where(Client.agency_id == context.agency_id, Client.agent_id == member.id)
         .values(agent_id=successor.id),

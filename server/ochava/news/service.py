@@ -46,10 +46,15 @@ def get_news_read_time(context: MemberContext) -> datetime | None:
     return context.session.scalar(select(Member.news_read_at).where(Member.id == context.member_id))
 
 
-def list_news(context: MemberContext, query: NewsQuery) -> Page[NewsResponse]:
+def list_news(
+    context: MemberContext, query: NewsQuery, *, includes_leases: bool = True
+) -> Page[NewsResponse]:
+    statement = select_visible_news(context)
+    if not includes_leases:
+        statement = statement.where(NewsEntry.ref_type != NewsRefType.LEASE)
     page = paginate(
         context.session,
-        select_visible_news(context).where(*build_equality_filters({NewsEntry.kind: query.kind})),
+        statement.where(*build_equality_filters({NewsEntry.kind: query.kind})),
         query,
         schema=NewsResponse,
         order_by=[NewsEntry.created_at, NewsEntry.row_id],

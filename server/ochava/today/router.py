@@ -13,7 +13,7 @@ from ochava.properties.models import Property
 from ochava.rentals.today import get_rentals_today
 from ochava.today.schemas import TodayResponse
 
-NEWS_COUNT = 8
+NEWS_COUNT = 5
 FAILED_MAIL_COUNT = 5
 MAX_BADGE_COUNT = 100
 
@@ -34,5 +34,6 @@ def get_today(context: Context) -> TodayResponse:
         failed_mail=list_failed_messages(context, limit=FAILED_MAIL_COUNT),
         new_match_count=count_new_matches(context, limit=MAX_BADGE_COUNT),
         unread_news_count=count_unread_news(context, limit=MAX_BADGE_COUNT),
-        news=list_news(context, NewsQuery(limit=NEWS_COUNT)).items,
+        # `rentals` already lists what the news of leases announce, and a due day has dozens.
+        news=list_news(context, NewsQuery(limit=NEWS_COUNT), includes_leases=False).items,
     )

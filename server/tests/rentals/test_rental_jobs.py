@@ -81,3 +81,13 @@ def test_job_announces_an_end_or_an_adjustment_once(api, kind, day):
         run_jobs_on(api, job_day)
 
     assert [entry["details"]["date"] for entry in api.list_items("/news", kind=kind)] == [day]
+
+
+def test_today_lists_a_due_charge_under_rentals_and_not_again_under_news(api):
+    create_lease(api, dueDay=15)
+
+    run_jobs_on(api, "2025-03-15")
+
+    today = api.fetch("/today")
+    assert [charge["period"] for charge in today["rentals"]["dueCharges"]["items"]] == ["2025-03"]
+    assert [entry["kind"] for entry in today["news"]] == ["newProperty"]

@@ -41,9 +41,9 @@ export function useRecordQuery(record) {
   );
 
   const { data: fetchedSnapshot, error } = query;
+  const usesList = !fetchedSnapshot && Boolean(listDefaults) && error?.code === "network_error";
   const data = useMemo(() => {
     if (!enabled || isAccessError(error)) return undefined;
-    const usesList = !fetchedSnapshot && listDefaults && error?.code === "network_error";
     const snapshot = usesList
       ? findListSnapshot(queryClient, { resource, id, listDefaults })
       : fetchedSnapshot;
@@ -53,7 +53,7 @@ export function useRecordQuery(record) {
       requestedAt: snapshot?.requestedAt ?? 0,
     });
     return id ? records.find((candidate) => candidate.id === id) : records[0];
-  }, [enabled, error, fetchedSnapshot, listDefaults, queryClient, resource, id, entries]);
+  }, [enabled, error, fetchedSnapshot, usesList, listDefaults, queryClient, resource, id, entries]);
 
   async function refresh() {
     if (observerOptions.enabled) await query.refetch();
@@ -61,6 +61,7 @@ export function useRecordQuery(record) {
 
   return {
     data,
+    isListSnapshot: usesList && Boolean(data) && !data.isPending,
     isLoading: !data && observerOptions.enabled && query.isPending,
     error: data ? null : error,
     refresh,

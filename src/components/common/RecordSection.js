@@ -6,7 +6,8 @@ import Section from "./Section";
 
 /**
  * The related records of a detail screen. When there are none it shows a row that adds one if it
- * has an `emptyHint`, and nothing otherwise. `children` go below the rows.
+ * has an `emptyHint`, and nothing otherwise, also when it cannot be loaded offline. `children` go
+ * below the rows.
  */
 export default function RecordSection({
   title,
@@ -19,7 +20,9 @@ export default function RecordSection({
 }) {
   const { t } = useTranslation();
   const isEmpty = query.items.length === 0;
-  if (isEmpty && !query.error && (query.isLoading || !emptyHint || !onAdd)) return null;
+  const hasEmptyRow = Boolean(emptyHint && onAdd);
+  const hasServerError = Boolean(query.error) && query.error.code !== "network_error";
+  if (isEmpty && !hasEmptyRow && !hasServerError) return null;
 
   return (
     <Section

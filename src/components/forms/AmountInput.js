@@ -1,10 +1,11 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 
 import { useLocale } from "../../i18n/LocaleContext";
 import { formatNumberInput, parseAmountInput, regroupAmountText } from "../../utils/amountInput";
 import { getDecimalCount, roundDecimal } from "../../utils/money";
 import CurrencyButton from "./CurrencyButton";
 import Input from "./Input";
+import KeyboardToggle from "./KeyboardToggle";
 import useField from "./useField";
 import useNumberText from "./useNumberText";
 
@@ -25,6 +26,8 @@ export default function AmountInput({
 }) {
   const { localCurrency } = useLocale();
   const hasOtherCurrencyRef = useRef(false);
+  const inputRef = useRef(null);
+  const [hasLetterKeys, setHasLetterKeys] = useState(false);
 
   function validateAmount(amount) {
     if (Number.isNaN(amount)) {
@@ -58,13 +61,22 @@ export default function AmountInput({
     onChangeCurrency(selectedCurrency);
   }
 
+  function toggleKeyboard() {
+    setHasLetterKeys(!hasLetterKeys);
+    inputRef.current.focus();
+  }
+
   return (
     <Input
-      ref={registerInput}
+      ref={(input) => {
+        inputRef.current = input;
+        registerInput(input);
+      }}
       value={text}
       errorText={errorText || currencyErrorText}
       autoCorrect={false}
-      keyboardType="decimal-pad"
+      autoCapitalize="none"
+      keyboardType={hasLetterKeys ? "default" : "decimal-pad"}
       maxLength={40}
       left={
         <CurrencyButton
@@ -72,6 +84,11 @@ export default function AmountInput({
           currencies={currencies}
           onSelect={onChangeCurrency && handleSelectCurrency}
         />
+      }
+      right={
+        onChangeCurrency && (
+          <KeyboardToggle hasLetterKeys={hasLetterKeys} onPress={toggleKeyboard} />
+        )
       }
       onChangeText={handleChangeText}
       onBlur={() => {

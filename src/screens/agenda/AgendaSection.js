@@ -20,7 +20,6 @@ export default function AgendaSection({ clientId, propertyId }) {
         query={query}
         renderRow={(item) => <AgendaRow key={item.id} showsDate item={item} actions={actions} />}
         addLabel={t("agenda.newTitle")}
-        emptyHint={t("agenda.empty.section")}
         onAdd={() => navigation.push("AgendaItemForm", { clientId, propertyId })}
       />
       {sheets}

@@ -5,16 +5,15 @@ import Card from "../../components/common/Card";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
-import TimelineSection from "../../components/records/TimelineSection";
+import PartialRecordNotice from "../../components/records/PartialRecordNotice";
 import AgendaSection from "../agenda/AgendaSection";
-import CallsSection from "../calls/CallsSection";
 import DealsSection from "../deals/DealsSection";
 import LeasesSection from "../rentals/leases/LeasesSection";
 import PartnerMatchesSection from "../sharing/PartnerMatchesSection";
 import ClientActions from "./detail/ClientActions";
 import ClientIdentity from "./detail/ClientIdentity";
-import ClientInfoSection from "./detail/ClientInfoSection";
 import ClientStage from "./detail/ClientStage";
+import ClientTabs from "./detail/ClientTabs";
 import CompactClientDetail from "./detail/CompactClientDetail";
 import DeleteClientButton from "./detail/DeleteClientButton";
 import InterestsSection from "./detail/InterestsSection";
@@ -48,6 +47,7 @@ export default function ClientDetailScreen({ navigation, route }) {
                 <ClientActions client={client} />
                 <ClientStage client={client} />
               </Card>
+              {query.isListSnapshot && <PartialRecordNotice onRetry={query.refresh} />}
               <DealsSection scope={{ clientId: client.id }} />
               <LeasesSection clientId={client.id} />
               <InterestsSection client={client} />
@@ -55,9 +55,7 @@ export default function ClientDetailScreen({ navigation, route }) {
               <PartnerMatchesSection clientId={client.id} />
               <OwnedPropertiesSection client={client} />
               <AgendaSection clientId={client.id} />
-              <CallsSection clientId={client.id} />
-              <TimelineSection clientId={client.id} />
-              <ClientInfoSection client={client} />
+              <ClientTabs client={client} />
               <DeleteClientButton client={client} />
             </>
           )}

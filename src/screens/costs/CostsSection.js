@@ -18,6 +18,7 @@ export default function CostsSection({ property }) {
         title={t("costs.title")}
         query={query}
         addLabel={t("costs.add")}
+        emptyHint={t("costs.addHint")}
         onAdd={() => setSheetProps({})}
         renderRow={(cost) => (
           <CostRow key={cost.id} cost={cost} onPress={() => setSheetProps({ cost })} />

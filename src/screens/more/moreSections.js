@@ -1,5 +1,3 @@
-import InviteSheet from "./InviteSheet";
-
 /** The groups of More. EntryList documents the shape of an entry. */
 export const moreSections = [
   {
@@ -36,30 +34,6 @@ export const moreSections = [
         permission: "administration",
       },
       { textPrefix: "sharing", icon: "git-network-outline", route: "Sharing", permission: "sales" },
-      {
-        textPrefix: "website",
-        icon: "globe-outline",
-        route: "Website",
-        permission: "administration",
-      },
-      {
-        textPrefix: "more.entries.invite",
-        icon: "people-outline",
-        Sheet: InviteSheet,
-        permission: "administration",
-      },
-      {
-        textPrefix: "imports.entry",
-        icon: "download-outline",
-        route: "Import",
-        permission: "administration",
-      },
-      {
-        textPrefix: "imports.exportEntry",
-        icon: "share-outline",
-        route: "Export",
-        permission: "administration",
-      },
     ],
   },
   {

@@ -7,29 +7,24 @@ import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import Skeleton from "../../components/common/Skeleton";
-import TimelineSection from "../../components/records/TimelineSection";
+import PartialRecordNotice from "../../components/records/PartialRecordNotice";
 import AgendaSection from "../agenda/AgendaSection";
-import CallsSection from "../calls/CallsSection";
-import CostsSection from "../costs/CostsSection";
-import PropertyLinkSection from "../website/PropertyLinkSection";
-import CompactPropertyDetail from "./detail/CompactPropertyDetail";
 import LeasesSection from "../rentals/leases/LeasesSection";
-import DescriptionSection from "./detail/DescriptionSection";
-import FactsSection from "./detail/FactsSection";
-import LocationSection from "./detail/LocationSection";
+import CompactPropertyDetail from "./detail/CompactPropertyDetail";
 import MatchingClientsSection from "./detail/MatchingClientsSection";
-import OwnerSection from "./detail/OwnerSection";
 import PropertyActionBar from "./detail/PropertyActionBar";
 import PropertyGallery from "./detail/PropertyGallery";
 import PropertyHeader from "./detail/PropertyHeader";
 import PropertyQuickActions from "./detail/PropertyQuickActions";
-import { MarketingSections, NegotiationSections } from "./detail/SalesSections";
+import PropertyTabs from "./detail/PropertyTabs";
+import { NegotiationSections } from "./detail/SalesSections";
 import SummaryCard from "./detail/SummaryCard";
 
 export default function PropertyDetailScreen({ route }) {
   const { t } = useTranslation();
   const query = usePropertyWithFallback(route.params.propertyId);
   const [scrollY] = useState(() => new Animated.Value(0));
+  const [selectedTab, setSelectedTab] = useState("details");
   const property = query.data;
 
   if (query.compactRecord) {
@@ -55,20 +50,13 @@ export default function PropertyDetailScreen({ route }) {
       >
         <PropertyGallery property={property} />
         <SummaryCard property={property} />
-        <PropertyQuickActions property={property} />
+        <PropertyQuickActions property={property} onSelectTab={setSelectedTab} />
+        {query.isListSnapshot && <PartialRecordNotice onRetry={query.refresh} />}
         <NegotiationSections property={property} />
         <LeasesSection property={property} />
         <MatchingClientsSection property={property} />
-        <LocationSection property={property} />
         <AgendaSection propertyId={property.id} />
-        <CallsSection propertyId={property.id} />
-        <OwnerSection property={property} />
-        <DescriptionSection property={property} />
-        <FactsSection property={property} />
-        <PropertyLinkSection property={property} />
-        <MarketingSections property={property} />
-        <CostsSection property={property} />
-        <TimelineSection propertyId={property.id} />
+        <PropertyTabs property={property} value={selectedTab} onChange={setSelectedTab} />
       </ScrollContent>
     </Screen>
   );

@@ -15,13 +15,7 @@ export const settingsSections = [
       },
       { textPrefix: "settings.currencies", icon: "cash-outline", route: "Currencies", permission },
       { textPrefix: "settings.staff", icon: "people-outline", route: "Staff", permission },
-    ],
-  },
-  {
-    titleKey: "settings.sections.connections",
-    entries: [
       { textPrefix: "website", icon: "globe-outline", route: "Website", permission },
-      { textPrefix: "sharing", icon: "git-network-outline", route: "Sharing", permission },
     ],
   },
   {

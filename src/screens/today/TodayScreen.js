@@ -4,6 +4,7 @@ import { useToday } from "../../api/today";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
+import { useHasPermission } from "../../stores/session";
 import ExpiringReservationsSection from "../deals/ExpiringReservationsSection";
 import RentalSections from "../rentals/today/RentalSections";
 import FailedMailSection from "../sheets/FailedMailSection";
@@ -20,6 +21,7 @@ export default function TodayScreen() {
   const query = useToday();
   const agenda = useTodayAgenda(query.data);
   const headerProps = useTodayHeader(query.data);
+  const canSell = useHasPermission("sales");
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isFirstRun = query.data?.hasProperties === false;
 
@@ -39,9 +41,11 @@ export default function TodayScreen() {
               <FailedMailSection today={today} />
               <AgendaSections agenda={agenda} isFirstRun={isFirstRun} />
               <ExpiringReservationsSection today={today} />
-              {today.rentals && <RentalSections rentals={today.rentals} />}
               <FirstStepsSection today={today} />
-              <NewsSection today={today} />
+              {/* News are mostly matches, so they precede the rentals only for a member who sells. */}
+              {canSell && <NewsSection today={today} />}
+              {today.rentals && <RentalSections rentals={today.rentals} />}
+              {!canSell && <NewsSection today={today} />}
             </>
           )}
         </QueryState>

@@ -9,7 +9,10 @@ import CallSheet from "../../calls/CallSheet";
 import CostSheet from "../../costs/CostSheet";
 import PlaceSignboardSheet from "../../signboards/PlaceSignboardSheet";
 
-export default function PropertyQuickActions({ property }) {
+// The tab that lists the record that each sheet creates.
+const TABS_BY_SHEET = { call: "activity", signboard: "management", cost: "management" };
+
+export default function PropertyQuickActions({ property, onSelectTab }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canSell = useHasPermission("sales");
@@ -18,6 +21,11 @@ export default function PropertyQuickActions({ property }) {
   const propertyId = property.id;
   const isAppraisal = property.status === "appraisal";
   const itemType = isAppraisal ? "appraisal" : "visit";
+
+  function openSheet(name) {
+    setSheetName(name);
+    onSelectTab(TABS_BY_SHEET[name]);
+  }
 
   const actions = [
     {
@@ -28,7 +36,7 @@ export default function PropertyQuickActions({ property }) {
     {
       icon: "call-outline",
       label: t("agenda.types.call"),
-      onPress: () => setSheetName("call"),
+      onPress: () => openSheet("call"),
     },
     canSell &&
       isAppraisal && {
@@ -45,9 +53,9 @@ export default function PropertyQuickActions({ property }) {
     canSell && {
       icon: "flag-outline",
       label: t("signboards.action"),
-      onPress: () => setSheetName("signboard"),
+      onPress: () => openSheet("signboard"),
     },
-    { icon: "cash-outline", label: t("costs.action"), onPress: () => setSheetName("cost") },
+    { icon: "cash-outline", label: t("costs.action"), onPress: () => openSheet("cost") },
   ];
 
   return (
