@@ -12,12 +12,13 @@ from ochava.administration.password_resets import set_password
 from ochava.administration.staff import (
     is_last_admin,
     reassign_records,
-    revoke_issued_invites,
+    revoke_admin_codes,
     select_other_admins,
 )
 from ochava.core.context import AgencyContext, MemberContext
 from ochava.core.database import mark_changed, run_after_commit
 from ochava.core.errors import ConflictError, FieldError
+from ochava.core.permissions import Role
 from ochava.core.models import Base
 from ochava.core.text import fold_text
 from ochava.mail.models import MailMessage
@@ -44,7 +45,8 @@ def erase_member(context: AgencyContext, member: Member) -> None:
     """The oldest admin takes over, because nobody can reassign a deleted member's records."""
     oldest_admin = select_other_admins(context, member).order_by(Member.row_id).limit(1)
     reassign_records(context, member, context.session.scalars(oldest_admin).one())
-    revoke_issued_invites(context, member)
+    if member.role == Role.ADMIN:
+        revoke_admin_codes(context, member)
     # Reset codes were mailed to the address that is being erased.
     context.session.execute(
         delete(MailMessage).where(

@@ -2,7 +2,7 @@
 
 from sqlalchemy import Select, delete, update
 
-from ochava.accounts.models import Invite, Member
+from ochava.accounts.models import Invite, Member, PasswordReset
 from ochava.accounts.sessions import end_member_sessions
 from ochava.administration.schemas import MemberUpdate
 from ochava.agenda.models import AgendaItem
@@ -54,11 +54,14 @@ def reassign_records(context: AgencyContext, member: Member, successor: Member) 
         context.session.execute(statement)
 
 
-def revoke_issued_invites(context: AgencyContext, member: Member) -> None:
+def revoke_admin_codes(context: AgencyContext, member: Member) -> None:
     """A former admin must not regain access with a code that they kept."""
     context.session.execute(
         delete(Invite).where(Invite.agency_id == context.agency_id, Invite.issuer_id == member.id)
     )
+    # A reset code does not record its issuer. It lasts an hour, so few are ever pending.
+    member_ids = context.select(Member).with_only_columns(Member.id)
+    context.session.execute(delete(PasswordReset).where(PasswordReset.member_id.in_(member_ids)))
 
 
 def validate_reset_target(context: AgencyContext, member: Member) -> None:
@@ -83,8 +86,8 @@ def update_member(context: AgencyContext, member: Member, body: MemberUpdate) ->
                 "successorId", code="invalid", message="The successor must be an active colleague."
             )
         reassign_records(context, member, successor)
+    if member.role == Role.ADMIN and not keeps_admin_access:
+        revoke_admin_codes(context, member)
     apply_changes(member, changes)
-    if not keeps_admin_access:
-        revoke_issued_invites(context, member)
     if not member.active:
         end_member_sessions(context.session, member)

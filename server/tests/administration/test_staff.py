@@ -95,6 +95,18 @@ def test_losing_admin_access_revokes_own_invites(api, changes):
     assert [invite["id"] for invite in api.list_items("/invites")] == [kept_invite["id"]]
 
 
+@pytest.mark.parametrize("changes", [{"role": "agent"}, {"active": False}])
+def test_losing_admin_access_revokes_pending_reset_codes(api, changes):
+    colleague = api.add_member("admin")
+    code = colleague.post(f"{get_member_path(api)}/reset-code").json()["code"]
+
+    api.update(get_member_path(colleague), changes)
+
+    body = {"email": api.member["email"], "code": code, "newPassword": "another-password"}
+    response = api.server.http.post("/auth/password-reset/confirm", json=body)
+    assert get_field_errors(response) == {"code": "invalid_reset_code"}
+
+
 def test_admin_cannot_issue_own_reset_code(api):
     response = api.post(f"{get_member_path(api)}/reset-code")
 
