@@ -116,18 +116,21 @@ export function useCreateProperty() {
 export function useUpdateProperty() {
   return useQueuedWrite((property, values, { overwritePrice } = {}) => {
     const changes = getChangedValues(property, values);
-    const checksPrice = !overwritePrice && ("price" in changes || "currency" in changes);
+    const changesPrice = "price" in changes || "currency" in changes;
+    // An amount is sent with its currency, since a colleague may have changed either one.
+    const { price, currency } = { ...property, ...changes };
+    const sendsBoth = changesPrice && price !== null;
     const previous = {
       previousPrice: property.price ?? null,
       previousCurrency: property.currency ?? null,
     };
     return buildUpdate({
       resource,
-      record: property,
-      values,
+      record: sendsBoth ? { ...property, price: null, currency: null } : property,
+      values: sendsBoth ? { ...values, price, currency } : values,
       label: property.address,
       sendsEventTime: true,
-      preconditions: checksPrice ? previous : undefined,
+      preconditions: changesPrice && !overwritePrice ? previous : undefined,
     });
   });
 }

@@ -27,13 +27,13 @@ async function editPriceOffline() {
   return { api: agency.api, app, url: `/properties/${property.id}` };
 }
 
-async function openPriceConflict() {
+async function openPriceConflict(colleagueChanges = { price: 95_000 }) {
   const { api, app, url } = await editPriceOffline();
-  await api.patch(url, { price: 95_000 });
+  await api.patch(url, colleagueChanges);
   await app.goOnline();
   await press(/1 cambio no se pudo guardar/);
   await waitForText("Alguien del equipo cambió el precio mientras tanto.");
-  return { getPrice: async () => (await api.get(url)).price };
+  return { getProperty: () => api.get(url) };
 }
 
 test("an acknowledged price stays on screen while its refetch fails", async () => {
@@ -46,13 +46,13 @@ test("an acknowledged price stays on screen while its refetch fails", async () =
   expect(screen.getByText("USD 110.000")).toBeOnTheScreen();
 });
 
-test("a queued price that conflicts with a colleague's can overwrite it", async () => {
-  const { getPrice } = await openPriceConflict();
+test("a queued price that conflicts with a colleague's overwrites its amount and currency", async () => {
+  const { getProperty } = await openPriceConflict({ price: 95_000_000, currency: "ARS" });
 
   await press("Guardar el mío igual");
 
   await waitForText("Todo enviado");
-  expect(await getPrice()).toBe(110_000);
+  expect(await getProperty()).toMatchObject({ price: 110_000, currency: "USD" });
 });
 
 test("a discarded price gives way to the colleague's", async () => {

@@ -34,11 +34,7 @@ export default function EditPropertyForm({ property, photosOnly = false }) {
     if (choice === "current") {
       return updateProperty(original, { ...fields, price: undefined, currency: undefined });
     }
-    // Both are sent even if only one was edited, since the colleague may have changed the other.
-    const withoutPrice = { ...original, price: null, currency: null };
-    return updateProperty(fields.price === null ? original : withoutPrice, fields, {
-      overwritePrice: true,
-    });
+    return updateProperty(original, fields, { overwritePrice: true });
   }
 
   async function saveFields(values) {
