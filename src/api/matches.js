@@ -22,17 +22,17 @@ export function useDismissMatch() {
   );
 }
 
-/** Takes `{ propertyId }`, `{ clientId }`, or nothing for all matches. */
+/** `scope` is `{ propertyId }`, `{ clientId }` or `{}`. Matches after `createdUntil` stay new. */
 export function useMarkMatchesSeen() {
-  return useQueuedWrite((scope = {}) => {
-    const body = getChangedValues({}, scope);
+  return useQueuedWrite((scope, createdUntil) => {
+    const filters = getChangedValues({}, scope);
     return {
       type: "matches.seen",
       recordId: "matches/seen",
       method: "POST",
       url: "/matches/seen",
-      body,
-      effects: [mergeRecords(resource, body, { seen: true })],
+      body: { ...filters, createdUntil },
+      effects: [mergeRecords(resource, filters, { seen: true })],
       isSilent: true,
     };
   });

@@ -61,8 +61,11 @@ test("a price typed as U$S 185.000 reaches the matching client from Today", asyn
   await fillForm({ Dirección: "Honduras 5540", Precio: "U$S 185.000" });
   await saveNewProperty();
   await waitForText("USD 185.000");
+  await waitForText("Diego Paz");
   await press("Volver");
 
+  await waitForText("coincidencia");
+  expect((await agency.api.get("/matches")).items).toMatchObject([{ seen: false }]);
   await press(/1 cliente busca algo así/);
   await waitForText("Diego Paz");
 });

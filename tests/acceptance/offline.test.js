@@ -55,6 +55,7 @@ test("an owner, a property and a photo saved offline survive a restart and arriv
   await waitForText("3 cambios por enviar");
   await openProperty("Gorriti 4820");
   await waitForText("Raúl Giménez");
+  await waitForText("Todavía sin comparar");
   await app.goOnline();
 
   await expectOneLinkedCopy(agency, app);

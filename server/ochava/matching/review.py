@@ -59,4 +59,7 @@ def mark_matches_seen(context: AgencyContext, body: MatchSelection) -> None:
             Match.seen: False,
         }
     )
-    context.session.execute(update(Match).where(*filters).values(seen=True))
+    statement = update(Match).where(*filters).values(seen=True)
+    if body.created_until:
+        statement = statement.where(Match.created_at <= body.created_until)
+    context.session.execute(statement)

@@ -2,7 +2,7 @@ from datetime import datetime
 
 from ochava.clients.schemas import ClientContact
 from ochava.core.pagination import PageQuery
-from ochava.core.schemas import Id, RequestSchema, ResponseSchema, make_partial
+from ochava.core.schemas import Id, RequestSchema, ResponseSchema, Timestamp, make_partial
 from ochava.interests.schemas import InterestResponse
 from ochava.properties.schemas import PropertySummary
 
@@ -23,6 +23,8 @@ class MatchUpdate(RequestSchema):
 class MatchSelection(RequestSchema):
     property_id: Id | None = None
     client_id: Id | None = None
+    # Excludes later matches, which the sender of a queued request has never seen.
+    created_until: Timestamp | None = None
 
 
 class MatchResponse(ResponseSchema):

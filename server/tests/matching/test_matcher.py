@@ -107,6 +107,18 @@ def test_match_is_new_until_seen(api):
     assert (count_before, api.fetch("/today")["newMatchCount"]) == (1, 0)
 
 
+def test_match_created_after_the_displayed_ones_stays_new(api, clock):
+    create_interest(api)
+    create_property(api)
+    (displayed_match,) = api.list_items("/matches")
+    clock.advance(minutes=1)
+    create_property(api)
+
+    api.create("/matches/seen", {"createdUntil": displayed_match["createdAt"]})
+
+    assert [match["seen"] for match in api.list_items("/matches")] == [False, True]
+
+
 @settings(max_examples=15, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(st.lists(st.tuples(st.booleans(), st.integers(1, 4)), min_size=1, max_size=6))
 def test_match_exists_exactly_while_the_price_is_in_range(server, edits):

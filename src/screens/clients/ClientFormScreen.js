@@ -42,7 +42,9 @@ function ClientForm({ client }) {
     successMessage: t("clients.form.saved"),
     fieldNames: { phones: "phones.0.number" },
     onSuccess: ({ id }) =>
-      original ? navigation.goBack() : navigation.replace("ClientDetail", { clientId: id }),
+      original
+        ? navigation.goBack()
+        : navigation.replace("ClientDetail", { clientId: id, isNewRecord: true }),
   });
 
   return (

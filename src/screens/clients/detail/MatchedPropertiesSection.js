@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useMatches } from "../../../api/matches";
-import ListRow from "../../../components/common/ListRow";
 import QueryState from "../../../components/common/QueryState";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
 import MatchRow from "../../../components/records/MatchRow";
+import NoMatchesRow from "../../../components/records/NoMatchesRow";
 import useMarkSeenOnLeave from "../../../components/records/useMarkSeenOnLeave";
 import useFormatters from "../../../i18n/useFormatters";
 
@@ -42,11 +42,10 @@ export default function MatchedPropertiesSection({ client }) {
               <MatchRow key={match.id} match={match} subject="property" />
             ))}
             {!hasMatches && (
-              <ListRow
-                icon="sparkles-outline"
-                tone="neutral"
+              <NoMatchesRow
+                isPending={client.isPending}
                 title={t("clients.detail.noMatchesTitle")}
-                subtitle={t("clients.detail.noMatchesMessage")}
+                message={t("clients.detail.noMatchesMessage")}
               />
             )}
           </RowGroup>

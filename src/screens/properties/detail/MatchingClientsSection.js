@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useMatches } from "../../../api/matches";
-import ListRow from "../../../components/common/ListRow";
 import QueryState from "../../../components/common/QueryState";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
 import MatchRow from "../../../components/records/MatchRow";
+import NoMatchesRow from "../../../components/records/NoMatchesRow";
 import useMarkSeenOnLeave from "../../../components/records/useMarkSeenOnLeave";
 import useFormatters from "../../../i18n/useFormatters";
 
@@ -37,11 +37,10 @@ export default function MatchingClientsSection({ property }) {
               <MatchRow key={match.id} match={match} subject="client" />
             ))}
             {matches.length === 0 && (
-              <ListRow
-                icon="sparkles-outline"
-                tone="neutral"
+              <NoMatchesRow
+                isPending={property.isPending}
                 title={t("properties.matches.noneTitle")}
-                subtitle={t("properties.matches.noneMessage")}
+                message={t("properties.matches.noneMessage")}
               />
             )}
           </RowGroup>

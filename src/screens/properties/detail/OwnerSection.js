@@ -10,14 +10,16 @@ import { useOpenRecord } from "../../../navigation/useOpenRecord";
 import { useHasPermission } from "../../../stores/session";
 import useLoggedCall from "../../calls/useLoggedCall";
 
-export default function OwnerSection({ property: { id: propertyId, owner, referenceNumber } }) {
+export default function OwnerSection({
+  property: { id: propertyId, owner, ownerClientId, referenceNumber },
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openRecord = useOpenRecord();
   const [startCall, callSheet] = useLoggedCall();
   // The server builds the report, and gives a property its number when it first receives it.
   const hasReport = useHasPermission("sales") && Boolean(referenceNumber);
-  if (!owner && !hasReport) return null;
+  if (ownerClientId && !owner && !hasReport) return null;
   const [phone] = owner?.phones ?? [];
 
   return (
@@ -39,6 +41,14 @@ export default function OwnerSection({ property: { id: propertyId, owner, refere
                 />
               )
             }
+          />
+        )}
+        {!ownerClientId && (
+          <ListRow
+            hasChevron
+            icon="person-add-outline"
+            title={t("properties.detail.addOwner")}
+            onPress={() => navigation.push("PropertyForm", { propertyId })}
           />
         )}
         {hasReport && (

@@ -56,7 +56,8 @@ export default function NewPropertyForm({ initialValues }) {
 
   const submit = useSubmit(form, useSaveWithPhotos(form, saveFields), {
     successMessage: t("properties.form.saved"),
-    onSuccess: ({ id }) => navigation.replace("PropertyDetail", { propertyId: id }),
+    onSuccess: ({ id }) =>
+      navigation.replace("PropertyDetail", { propertyId: id, isNewRecord: true }),
     onInvalid: ([name]) => name !== "photos" && setStep(FEATURE_FIELD_NAMES.includes(name) ? 2 : 1),
   });
   const isLastStep = step === STEP_COUNT;
