@@ -18,8 +18,8 @@ from ochava.administration.staff import (
 from ochava.core.context import AgencyContext, MemberContext
 from ochava.core.database import mark_changed, run_after_commit
 from ochava.core.errors import ConflictError, FieldError
-from ochava.core.permissions import Role
 from ochava.core.models import Base
+from ochava.core.permissions import Role
 from ochava.core.text import fold_text
 from ochava.mail.models import MailMessage
 from ochava.sharing.partnerships import revoke_all_partnerships
