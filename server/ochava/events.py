@@ -4,12 +4,13 @@ import asyncio
 from contextlib import suppress
 
 import anyio
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
 from ochava.core.context import MemberContext
 from ochava.core.dependencies import RuntimeDependency
 from ochava.core.errors import UnauthenticatedError
+from ochava.core.routing import create_router
 from ochava.core.runtime import Runtime
 from ochava.core.schemas import RequestSchema
 
@@ -17,7 +18,7 @@ HANDSHAKE_TIMEOUT_SECONDS = 10
 HEARTBEAT_INTERVAL_SECONDS = 25
 UNAUTHENTICATED_CLOSE_CODE = 4401
 
-router = APIRouter()
+router = create_router()
 
 
 class Handshake(RequestSchema):

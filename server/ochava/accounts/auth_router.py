@@ -3,7 +3,7 @@
 from contextlib import suppress
 from datetime import timedelta
 
-from fastapi import APIRouter, Depends
+from fastapi import Depends
 from sqlalchemy.orm import Session
 
 from ochava.accounts import sessions
@@ -13,8 +13,9 @@ from ochava.accounts.schemas import Credentials, RefreshRequest, Registration, S
 from ochava.accounts.throttling import limit_failures
 from ochava.core.dependencies import ClientAddress, RuntimeDependency, mark_secret
 from ochava.core.errors import UnauthenticatedError
+from ochava.core.routing import create_router
 
-router = APIRouter(prefix="/auth", tags=["accounts"], dependencies=[Depends(mark_secret)])
+router = create_router(prefix="/auth", tags=["accounts"], dependencies=[Depends(mark_secret)])
 
 
 @router.post("/register", status_code=201)

@@ -2,6 +2,7 @@
 
 import secrets
 from datetime import datetime
+from functools import lru_cache
 from pathlib import Path
 from typing import Any, Literal
 
@@ -35,14 +36,18 @@ def encode_token(
     return jwt.encode({**claims, "aud": kind, "exp": expires_at}, signing_key, ALGORITHM)
 
 
+# A device repeats one access token for minutes.
+@lru_cache(maxsize=1_024)
+def verify_signature(kind: TokenKind, token: str, signing_key: bytes) -> dict[str, Any]:
+    # PyJWT would compare `exp` with the system clock instead of the injected one.
+    return jwt.decode(token, signing_key, [ALGORITHM], audience=kind, options={"verify_exp": False})
+
+
 def decode_token(
     kind: TokenKind, token: str, *, signing_key: bytes, now: datetime
 ) -> dict[str, Any]:
     try:
-        # PyJWT would compare `exp` with the system clock instead of the injected one.
-        claims = jwt.decode(
-            token, signing_key, [ALGORITHM], audience=kind, options={"verify_exp": False}
-        )
+        claims = verify_signature(kind, token, signing_key)
     except jwt.InvalidTokenError as error:
         raise build_invalid_token_error() from error
     if claims["exp"] <= now.timestamp():

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import Depends, Request
 from sqlalchemy.orm import Session
 
 from ochava.accounts.models import Member
@@ -26,13 +26,14 @@ from ochava.core.dependencies import (
     mark_secret,
 )
 from ochava.core.errors import FieldError
+from ochava.core.routing import create_router
 from ochava.core.runtime import Runtime
 
 RESET_WINDOW = timedelta(hours=1)
 MAX_RESET_REQUESTS_PER_ACCOUNT = 3
 MAX_RESET_CALLS_PER_ADDRESS = 30
 
-router = APIRouter(tags=["accounts"], dependencies=[Depends(mark_secret)])
+router = create_router(tags=["accounts"], dependencies=[Depends(mark_secret)])
 
 
 async def confirm_password(

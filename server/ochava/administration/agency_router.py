@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request, Response, UploadFile
+from fastapi import Request, Response, UploadFile
 from fastapi.responses import FileResponse, JSONResponse
 from sqlalchemy import select
 
@@ -10,12 +10,12 @@ from ochava.core.context import MemberContext
 from ochava.core.dependencies import Context, RuntimeDependency
 from ochava.core.errors import NotFoundError
 from ochava.core.permissions import Permission
-from ochava.core.routing import create_tenant_router
+from ochava.core.routing import create_router, create_tenant_router
 from ochava.properties.photo_files import PhotoFiles
 from ochava.properties.photo_upload import execute_upload
 
 router = create_tenant_router(Permission.ADMINISTRATION, tag="agency")
-logo_router = APIRouter(tags=["agency"])
+logo_router = create_router(tags=["agency"])
 
 
 @router.patch("/agency")

@@ -12,6 +12,7 @@ from starlette.concurrency import run_in_threadpool
 from ochava.core.context import MemberContext
 from ochava.core.database import mark_changed
 from ochava.core.dependencies import get_access_token, get_runtime, require_permission
+from ochava.core.error_handlers import ErrorResponse
 from ochava.core.errors import FieldError
 from ochava.core.idempotency import IdempotentRequest, find_stored_response, store_response
 from ochava.core.permissions import Permission
@@ -114,9 +115,18 @@ class LongReadRoute(TenantRoute):
     has_long_reads = True
 
 
+def create_router(**options: Any) -> APIRouter:
+    """A router whose endpoints authenticate and open transactions themselves."""
+    return APIRouter(
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        **options,
+    )
+
+
 def create_tenant_router(
     permission: Permission, *, tag: str, route_class: type[TenantRoute] = TenantRoute
 ) -> APIRouter:
-    return APIRouter(
+    return create_router(
         route_class=route_class, tags=[tag], dependencies=[Depends(require_permission(permission))]
     )

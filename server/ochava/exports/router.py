@@ -2,18 +2,18 @@ from dataclasses import replace
 from typing import Literal
 
 from anyio import Semaphore
-from fastapi import APIRouter, Request
+from fastapi import Request
 
 from ochava.core.dependencies import RuntimeDependency
 from ochava.core.permissions import Permission
-from ochava.core.routing import authorize_request
+from ochava.core.routing import authorize_request, create_router
 from ochava.core.workbooks import WorkbookResponse
 from ochava.exports.workbook import build_export
 
 # Exports wait here, so that they never take more than one of the database's read slots.
 EXPORT_SEMAPHORE = Semaphore(1)
 
-router = APIRouter(tags=["exports"])
+router = create_router(tags=["exports"])
 
 
 @router.get("/export", response_class=WorkbookResponse)

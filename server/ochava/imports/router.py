@@ -3,7 +3,7 @@ from typing import Annotated
 from urllib.parse import unquote
 
 from anyio.to_thread import run_sync
-from fastapi import APIRouter, Form, Query, Request, Response, UploadFile
+from fastapi import Form, Query, Request, Response, UploadFile
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import ValidationError
@@ -13,7 +13,12 @@ from ochava.core.context import MemberContext
 from ochava.core.dependencies import Context, RuntimeDependency
 from ochava.core.pagination import Page, PageQuery, paginate
 from ochava.core.permissions import Permission
-from ochava.core.routing import authorize_request, create_tenant_router, execute_write
+from ochava.core.routing import (
+    authorize_request,
+    create_router,
+    create_tenant_router,
+    execute_write,
+)
 from ochava.core.workbooks import WorkbookResponse
 from ochava.imports.models import ImportJob, ResourceType
 from ochava.imports.runner import PARSER_LIMITER, ImportRunner
@@ -23,7 +28,7 @@ from ochava.imports.upload import build_job, read_upload
 
 router = create_tenant_router(Permission.ADMINISTRATION, tag="imports")
 # An upload enters the write path itself, after the file has been read.
-upload_router = APIRouter(tags=["imports"])
+upload_router = create_router(tags=["imports"])
 
 
 def parse_options(text: str) -> ImportOptions:

@@ -1,14 +1,14 @@
 from pathlib import Path
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Request, Response, UploadFile
+from fastapi import Form, Request, Response, UploadFile
 from fastapi.responses import FileResponse, JSONResponse
 
 from ochava.core.context import MemberContext
 from ochava.core.dependencies import Context, RuntimeDependency
 from ochava.core.errors import NotFoundError
 from ochava.core.permissions import Permission
-from ochava.core.routing import create_tenant_router
+from ochava.core.routing import create_router, create_tenant_router
 from ochava.core.schemas import Id
 from ochava.properties import photos
 from ochava.properties.models import Photo, Property
@@ -17,7 +17,7 @@ from ochava.properties.schemas import PhotoOrder, PhotoResponse, PropertyDetail
 
 router = create_tenant_router(Permission.RECORDS, tag="photos")
 # An upload enters the write path itself, after the image has been processed.
-upload_router = APIRouter(tags=["photos"])
+upload_router = create_router(tags=["photos"])
 
 
 def build_photo_response(path: Path) -> FileResponse:

@@ -3,7 +3,7 @@
 import hashlib
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request, Response, Security
+from fastapi import Depends, Query, Request, Response, Security
 from fastapi.responses import FileResponse
 from fastapi.security import APIKeyHeader
 from sqlalchemy.orm import Session
@@ -13,6 +13,7 @@ from ochava.accounts.models import Agency
 from ochava.core.dependencies import RuntimeDependency
 from ochava.core.errors import FieldError
 from ochava.core.pagination import Page
+from ochava.core.routing import create_router
 from ochava.core.schemas import ResponseSchema
 from ochava.listings.photos import serve_public_photo
 from ochava.listings.schemas import Listing, ListingQuery
@@ -24,7 +25,7 @@ from ochava.website.service import authenticate_website
 from ochava.website.throttling import limit_api_inquiries
 from ochava.website.urls import WEBSITE_URL_PREFIX, Origin
 
-router = APIRouter(prefix=WEBSITE_URL_PREFIX, tags=["website"])
+router = create_router(prefix=WEBSITE_URL_PREFIX, tags=["website"])
 key_header = APIKeyHeader(name="X-Website-Key", auto_error=False)
 
 

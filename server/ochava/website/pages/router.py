@@ -2,11 +2,12 @@
 
 from functools import partial
 
-from fastapi import APIRouter, Request, Response
+from fastapi import Request, Response
 from sqlalchemy.orm import Session
 
 from ochava.accounts.agencies import build_agency_context
 from ochava.core.dependencies import ClientAddress, RuntimeDependency
+from ochava.core.routing import create_router
 from ochava.listings.photos import serve_public_photo
 from ochava.website.links import select_linked_property
 from ochava.website.pages.catalog import render_catalog
@@ -24,7 +25,7 @@ from ochava.website.urls import Origin, build_catalog_path, build_link_path
 CATALOG_PATH = build_catalog_path("{slug}")
 LINK_PATH = build_link_path("{token}")
 
-router = APIRouter(include_in_schema=False)
+router = create_router(include_in_schema=False)
 
 
 def build_empty_form(request: Request) -> InquiryForm:
