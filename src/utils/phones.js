@@ -16,6 +16,12 @@ export function buildWhatsAppUrl(phone, country, message) {
   return `https://wa.me/${number}${message ? `?text=${encodeURIComponent(message)}` : ""}`;
 }
 
-export function buildCallUrl(phone) {
-  return `tel:${phone.replace(/[^\d+]/g, "")}`;
+/** A phone that a spreadsheet stored as a number has lost its leading 0 or +. */
+function restoreDialPrefix(phone, country) {
+  const parsedPhone = /^[1-9]\d+$/.test(phone) && parsePhoneNumberFromString(phone, country);
+  return parsedPhone && parsedPhone.isValid() ? parsedPhone.formatNational() : phone;
+}
+
+export function buildCallUrl(phone, country) {
+  return `tel:${restoreDialPrefix(phone, country).replace(/[^\d+]/g, "")}`;
 }

@@ -27,5 +27,5 @@ export default function usePhoneLinks() {
     return false;
   }
 
-  return { openUrl, openWhatsApp, dialPhone: (phone) => openUrl(buildCallUrl(phone)) };
+  return { openUrl, openWhatsApp, dialPhone: (phone) => openUrl(buildCallUrl(phone, country)) };
 }
