@@ -10,6 +10,8 @@ from ochava.migrations.runner import migrate_database
 from ochava.settings import Settings
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4_096
+# At the default of 700, an import walks its parsed rows again and again.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def serve_app(
@@ -21,6 +23,7 @@ def serve_app(
     app = create_app(settings, engine, mail_transport=mail_transport)
     # Otherwise every full collection during an import also walks the objects of all modules.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         app,
         host=host,

@@ -10,7 +10,6 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy import Engine, QueuePool, create_engine
 
 from ochava.core.geo import compute_distance_km
-from ochava.core.models import generate_id
 
 BUSY_TIMEOUT_SECONDS = 15
 POOL_SIZE = 16
@@ -34,7 +33,6 @@ def open_connection(database_uri: str) -> sqlite3.Connection:
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA foreign_keys = ON")
     connection.create_function("distance_km", 4, compute_distance_km, deterministic=True)
-    connection.create_function("generate_id", 0, generate_id)
     return connection
 
 

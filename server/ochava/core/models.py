@@ -8,12 +8,15 @@ from uuid import uuid4
 
 from sqlalchemy import (
     JSON,
+    ColumnElement,
     Enum,
     ForeignKey,
     ForeignKeyConstraint,
     Index,
     MetaData,
+    SQLColumnExpression,
     UniqueConstraint,
+    func,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -22,6 +25,15 @@ from ochava.core.columns import MoneyColumn, TimestampColumn
 
 def generate_id() -> str:
     return str(uuid4())
+
+
+def build_id_expression(neighbor_id: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """A new UUID for each row of an INSERT ... SELECT, without a call into Python.
+
+    It starts like `neighbor_id`, so the rows derived from one batch share index pages.
+    """
+    random_groups = (func.random().bitwise_and(2**bit_count - 1) for bit_count in (12, 48))
+    return func.printf("%.20s%03x-%012x", neighbor_id, *random_groups)
 
 
 class Base(DeclarativeBase):

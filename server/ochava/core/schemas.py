@@ -2,6 +2,7 @@
 
 from datetime import UTC, date, datetime
 from decimal import Decimal
+from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar, cast
 
 from email_validator import EmailNotValidError, validate_email
@@ -63,6 +64,8 @@ def make_partial(schema: type[SchemaT]) -> type[SchemaT]:
     return cast(type[SchemaT], create_model(schema.__name__, __base__=schema, **fields))
 
 
+# An import validates each address twice in a row, and validation is slow.
+@lru_cache(maxsize=16)
 def normalize_email(email: str) -> str:
     try:
         return validate_email(email, check_deliverability=False).normalized.lower()

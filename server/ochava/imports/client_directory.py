@@ -37,6 +37,8 @@ class ClientDirectory:
     def find_client_id(self, person: ClientCreate) -> str | None:
         """Require the name and a shared contact; without a contact, a name that only one has."""
         namesakes = self._contact_keys_by_name.get(build_name_key(person.name), {})
+        if not namesakes:
+            return None
         contact_keys = set(build_contact_keys(person.phones, person.email, self._country))
         if not contact_keys:
             return next(iter(namesakes)) if len(namesakes) == 1 else None

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, select
 
 from ochava.accounts.agencies import increment_counter
 from ochava.accounts.models import Agency
@@ -10,7 +10,9 @@ from ochava.clients.models import Client, ClientRole, ClientStage
 from ochava.clients.schemas import ClientCreate
 from ochava.clients.search import build_contact_keys
 from ochava.clients.service import add_role, change_stage, insert_client, prepare_client
+from ochava.core.models import Base
 from ochava.imports.batch import BatchContext
+from ochava.imports.bulk_insert import insert_columns
 from ochava.imports.client_directory import ClientDirectory
 from ochava.imports.models import ImportedRow
 from ochava.imports.parsing.clients import ClientDraft
@@ -25,15 +27,16 @@ from ochava.properties.service import prepare_property
 
 
 def mark_imported(
-    context: BatchContext, id_column: str, pairs: Iterable[tuple[str | None, str]]
+    context: BatchContext, id_column: str, fingerprints: Sequence[str | None], ids: Sequence[str]
 ) -> None:
-    """Store `pairs` of a row's fingerprint and the id of its record."""
-    rows = [
-        {"agency_id": context.agency_id, "fingerprint": fingerprint, id_column: record_id}
-        for fingerprint, record_id in pairs
-    ]
-    if rows:
-        context.session.connection().execute(insert(ImportedRow), rows)
+    """Store each row's fingerprint with the id of its record."""
+    columns: dict[str, Sequence[str | None]] = {
+        "agency_id": [context.agency_id] * len(ids),
+        "fingerprint": fingerprints,
+        id_column: ids,
+    }
+    table = Base.metadata.tables[ImportedRow.__tablename__]
+    insert_columns(context.session.connection(), table, columns)
 
 
 def load_known_clients(
@@ -45,20 +48,31 @@ def load_known_clients(
     return {client.id: client for client in clients}
 
 
+def confirm_known_owners(
+    context: BatchContext, directory: ClientDirectory, owners: Iterable[ClientCreate]
+) -> set[str]:
+    """Give the owner role to the clients that `owners` name, and return those that still exist."""
+    client_ids = {directory.find_client_id(owner) for owner in owners} - {None}
+    statement = select(Client.id, Client.roles).where(
+        Client.agency_id == context.agency_id, Client.id.in_(client_ids)
+    )
+    rows = context.session.execute(statement).all()
+    for client_id, roles in rows:
+        if ClientRole.OWNER not in roles:
+            add_role(context.get(Client, client_id), ClientRole.OWNER)
+    return {row.id for row in rows}
+
+
 def link_owner(
-    context: BatchContext,
-    directory: ClientDirectory,
-    known_clients: dict[str, Client],
-    owner: ClientCreate,
+    context: BatchContext, directory: ClientDirectory, known_ids: set[str], owner: ClientCreate
 ) -> str | None:
-    if client := known_clients.get(directory.find_client_id(owner) or ""):
-        add_role(client, ClientRole.OWNER)
-        return client.id
+    if (client_id := directory.find_client_id(owner)) in known_ids:
+        return client_id
     if not owner.phones and not owner.email:
         return None
     client = insert_client(context, owner)
     directory.add_client(client.id, client.name, client.phones, client.email)
-    known_clients[client.id] = client
+    known_ids.add(client.id)
     return client.id
 
 
@@ -68,13 +82,13 @@ def write_properties(
     """Return the number of new owners and of new matches."""
     drafts = {row.fingerprint: row.draft for row in rows if isinstance(row.draft, PropertyDraft)}
     owners = [draft.owner for draft in drafts.values() if draft.owner]
-    known_clients = load_known_clients(context, directory, owners)
+    known_owner_ids = confirm_known_owners(context, directory, owners)
     reference_number = increment_counter(context, Agency.last_reference_number, len(rows))
     for number, draft in enumerate(drafts.values(), start=reference_number - len(rows) + 1):
         record = draft.record
         record.reference_number = number
         if draft.owner:
-            record.owner_client_id = link_owner(context, directory, known_clients, draft.owner)
+            record.owner_client_id = link_owner(context, directory, known_owner_ids, draft.owner)
         prepare_property(context, record)
         context.add(record)
     owner_ids = [client.id for client in context.pending_records[Client.__tablename__]]
@@ -82,8 +96,8 @@ def write_properties(
 
     record_ids = [draft.record.id for draft in drafts.values()]
     record_initial_statuses(context, record_ids)
-    mark_imported(context, "property_id", zip(drafts, record_ids, strict=True))
-    mark_imported(context, "client_id", ((None, owner_id) for owner_id in owner_ids))
+    mark_imported(context, "property_id", list(drafts), record_ids)
+    mark_imported(context, "client_id", [None] * len(owner_ids), owner_ids)
     return len(owner_ids), refresh_matches(context, Property, record_ids)
 
 
@@ -127,5 +141,5 @@ def write_clients(
         interest_ids += [insert_interest(context, client.id, item).id for item in body.interests]
         client_ids.append(client.id)
     context.insert_records()
-    mark_imported(context, "client_id", zip(bodies, client_ids, strict=True))
+    mark_imported(context, "client_id", list(bodies), client_ids)
     return 0, refresh_matches(context, Interest, interest_ids)

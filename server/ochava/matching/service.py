@@ -3,12 +3,13 @@
 from collections.abc import Sequence
 from functools import cache
 
-from sqlalchemy import Delete, Insert, bindparam, delete, func, select
+from sqlalchemy import Delete, Insert, bindparam, delete, select
 from sqlalchemy.dialects.sqlite import insert
 
 from ochava.clients.models import Client
 from ochava.core.columns import TimestampColumn
 from ochava.core.context import AgencyContext
+from ochava.core.models import build_id_expression
 from ochava.interests.models import Interest
 from ochava.matching.condition import MATCH_CONDITION
 from ochava.matching.models import Match
@@ -42,7 +43,7 @@ def build_match_insertion(side: MatchSide) -> Insert:
     other_side = Interest if side is Property else Property
     pairs = (
         select(
-            func.generate_id(),
+            build_id_expression(side.id),
             Interest.agency_id,
             Interest.id,
             Property.id,

@@ -8,6 +8,7 @@ from sqlalchemy import func, insert, literal, select
 
 from ochava.core.columns import TimestampColumn
 from ochava.core.context import AgencyContext
+from ochava.core.models import build_id_expression
 from ochava.core.money import Currency
 from ochava.core.permissions import Permission
 from ochava.news.models import NewsKind, NewsRefType
@@ -48,7 +49,7 @@ def record_status(
 def record_initial_statuses(context: AgencyContext, property_ids: Sequence[str]) -> None:
     """`record_status` for many new properties, in two statements."""
     shared_values = {
-        "id": func.generate_id(),
+        "id": build_id_expression(Property.id),
         "agency_id": Property.agency_id,
         "created_at": literal(context.now, TimestampColumn()),
         "property_id": Property.id,
