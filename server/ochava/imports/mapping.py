@@ -12,6 +12,12 @@ from ochava.imports.parsing.row import is_blank
 from ochava.imports.vocabulary import HEADERS, find_exact_value, find_types, find_values
 
 SAMPLE_SIZE = 200
+CURRENCY_FIELDS_BY_AMOUNT_FIELD = {
+    "price": "currency",
+    "salePrice": "saleCurrency",
+    "rentPrice": "rentCurrency",
+    "buildingFee": "buildingFeeCurrency",
+}
 
 
 def has_digit(text: str) -> bool:
@@ -20,6 +26,10 @@ def has_digit(text: str) -> bool:
 
 def is_currency(text: str) -> bool:
     return fold_text(text) in CURRENCY_WORDS
+
+
+def is_flag(text: str) -> bool:
+    return find_exact_value("flag", text) is not None
 
 
 def is_operation(text: str) -> bool:
@@ -42,8 +52,12 @@ CELL_TESTS: dict[str, tuple[str, Callable[[str], object]]] = {
     "region": ("state", lambda text: not find_exact_value("status", text)),
     "zone": (".*", lambda text: not text.isdecimal()),
     "city": (".*", lambda text: not text.isdecimal()),
-    "salePrice": ("venta|sale", lambda text: re.search(r"\d\d", text)),
-    "rentPrice": ("alquiler|arriendo|rent", lambda text: re.search(r"\d\d", text)),
+    "forSale": (".*", is_flag),
+    "forRent": (".*", is_flag),
+    "ownerPhone": ("contacto|whatsapp", lambda text: re.search(r"\d{4}|\d{3}[ -]\d{3}", text)),
+    "areaCode": (".*", lambda text: re.fullmatch(r"[+(]?\d{1,5}\)?", text)),
+    "salePrice": ("venta|vta|sale", lambda text: re.search(r"\d\d", text)),
+    "rentPrice": ("alquiler|alq|arriendo|rent", lambda text: re.search(r"\d\d", text)),
     "totalM2": ("area|terreno", has_digit),
     "name": ("contacto|contact|cliente|client", lambda text: not re.search(r"\d{4}|@", text)),
     "phones": ("contacto|whatsapp", lambda text: re.search(r"\d{4}", text)),
@@ -64,21 +78,23 @@ def is_street_number_column(table: Table, header: str, mapping: Mapping[str, str
     """A bare "N°" is also the header of row numbers."""
     if "address" not in mapping:
         return False
-    follows_street = table.headers.index(header) == table.headers.index(mapping["address"]) + 1
+    offset = table.headers.index(header) - table.headers.index(mapping["address"])
+    if offset < 0 and len(split_header(header)) == 1 and fold_text(header) != "altura":
+        return False
     cells = sample_column(table, header)
     is_row_counter = cells == [str(number) for number in range(1, len(cells) + 1)]
     names_street = re.search("calle|street|altura", fold_text(f"{mapping['address']} {header}"))
-    return follows_street or (bool(names_street) and not is_row_counter)
+    return offset == 1 or (bool(names_street) and not is_row_counter)
 
 
 def is_plausible_column(table: Table, field: str, header: str, mapping: Mapping[str, str]) -> bool:
     if field == "streetNumber":
         return is_street_number_column(table, header, mapping)
-    if field == "alternatePrice":
+    if field.startswith("alternate"):
         return bool(find_header_currency(header))
-    if field in ("ownerPhone", "ownerEmail"):
+    if field in ("ownerPhone", "ownerEmail") and "ownerName" not in mapping:
         # In a portal's file, a phone without an owner's name is the broker's.
-        return "ownerName" in mapping
+        return False
     if field not in CELL_TESTS:
         return True
     ambiguous_pattern, passes_test = CELL_TESTS[field]
@@ -86,6 +102,24 @@ def is_plausible_column(table: Table, field: str, header: str, mapping: Mapping[
         return True
     cells = sample_column(table, header)
     return sum(bool(passes_test(cell)) for cell in cells) * 3 >= len(cells)
+
+
+def pair_currency_columns(table: Table, mapping: Mapping[str, str]) -> dict[str, str]:
+    """Give each of several columns named "Moneda" to the amount beside it."""
+    indexes = [
+        index
+        for index, header in enumerate(table.headers)
+        if "currency" in rank_fields(ResourceType.PROPERTIES, header)
+    ]
+    fields_by_index = {
+        table.headers.index(mapping[amount_field]): currency_field
+        for amount_field, currency_field in CURRENCY_FIELDS_BY_AMOUNT_FIELD.items()
+        if amount_field in mapping
+    }
+    for offset in (-1, 1):
+        if len(indexes) > 1 and all(index + offset in fields_by_index for index in indexes):
+            return {fields_by_index[index + offset]: table.headers[index] for index in indexes}
+    return {}
 
 
 def resolve_corrections(
@@ -129,4 +163,15 @@ def map_columns(
         }
         if ranks:
             mapping[field] = min(ranks, key=ranks.__getitem__)
-    return mapping
+    pairs = pair_currency_columns(table, mapping)
+    corrected_headers = {*chosen_headers.values(), *ignored_headers}
+    automatic_mapping = {
+        field: header
+        for field, header in mapping.items()
+        if header not in pairs.values() or header in corrected_headers
+    }
+    return automatic_mapping | {
+        field: header
+        for field, header in pairs.items()
+        if field not in chosen_headers and header not in corrected_headers
+    }

@@ -20,7 +20,7 @@ from ochava.imports.files.limits import (
     validate_row_count,
 )
 from ochava.imports.files.rows import SourceRow
-from ochava.imports.files.workbook import ZIP_SIGNATURE, iterate_sheet_rows, open_sheets
+from ochava.imports.files.workbook import ZIP_SIGNATURE, open_workbook
 
 # Old Excel files, PDF, and the HTML and JSON that some portals save under the name of a sheet.
 OTHER_FORMAT_PATTERN = re.compile(rb"\xd0\xcf\x11\xe0|%PDF|(\xef\xbb\xbf)?\s*(<|\{|\[\s*\{)")
@@ -37,6 +37,8 @@ class Table:
     rows: list[SourceRow]
     # For delimited text, the number of cells of a row whose columns are not shifted.
     cell_count: int | None = None
+    # The cells above the header.
+    titles: list[str] = field(default_factory=list)
     sheet_name: str | None = None
     sheet_names: list[str] = field(default_factory=list)
 
@@ -108,7 +110,10 @@ def build_table(
         width = min(width, len(header_row.cells))
         cell_count = Counter(len(row.cells) for row in [header_row, *rows]).most_common(1)[0][0]
     validate_column_count(width)
-    return Table(name_columns((header_row.cells + [""] * width)[:width]), rows, cell_count)
+    title_rows = all_rows[:HEADER_SEARCH_ROW_COUNT]
+    titles = [cell for row in title_rows if row.number < header_row.number for cell in row.cells]
+    headers = name_columns((header_row.cells + [""] * width)[:width])
+    return Table(headers, rows, cell_count, list(filter(None, titles)))
 
 
 def read_delimited_table(content: bytes, is_known_header: HeaderPredicate) -> Table:
@@ -127,20 +132,20 @@ def read_workbook_table(
     sheet_name: str | None,
     preferred_sheet_names: tuple[str, ...],
 ) -> Table:
-    with open_sheets(content) as sheets:
+    with open_workbook(content) as workbook:
         scores = {
-            name: score_rows(iterate_sheet_rows(sheet), is_known_header)
-            for name, sheet in sheets.items()
+            name: score_rows(workbook.iterate_rows(name), is_known_header)
+            for name in workbook.sheet_names
         }
         if sheet_name is None:
             sheet_name = max(
-                sheets, key=lambda name: (fold_text(name) in preferred_sheet_names, scores[name][0])
+                scores, key=lambda name: (fold_text(name) in preferred_sheet_names, scores[name][0])
             )
-        elif sheet_name not in sheets:
+        elif sheet_name not in scores:
             raise FieldError(
                 "options.sheetName", code="invalid", message=f"There is no sheet {sheet_name!r}."
             )
-        rows = iterate_sheet_rows(sheets[sheet_name])
+        rows = workbook.iterate_rows(sheet_name)
         table = build_table(rows, is_known_header, is_delimited=False)
     sheet_names = [name for name, (_, width) in scores.items() if width > 1 or name == sheet_name]
     return replace(table, sheet_name=sheet_name, sheet_names=sheet_names)

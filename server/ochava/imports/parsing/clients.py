@@ -33,7 +33,7 @@ class ClientDraft:
 
 
 def read_name(row: Row) -> str:
-    name = row.get_line("name")
+    name = f"{row.get_line('name')} {row.get_line('middleName')}".strip()
     last_name = f"{row.get_line('lastName')} {row.get_line('secondLastName')}".strip()
     return name if f" {last_name} " in f" {name} " and " " in name else f"{name} {last_name}"
 
@@ -57,6 +57,9 @@ def parse_client(context: ParsingContext, row: Row) -> ClientDraft:
     contact = read_contact(row, PHONE_FIELDS, "email")
     # A name under the header "Propietario" is an owner's.
     roles = list(find_values("role", row.get("roles") or context.headers_by_field.get("name", "")))
+    if not roles and not row.get("roles"):
+        heading_role = row.read_heading_value("roles", code="import_role_from_heading")
+        roles = [heading_role] if heading_role else []
     stage = find_exact_value("stage", row.get("stage"))
     lead_sources = find_values("leadSource", row.get("leadSource"))
     readings = {"roles": roles, "stage": stage, "leadSource": lead_sources}

@@ -19,6 +19,8 @@ from ochava.properties.enums import Operation
 INTEREST_FIELDS = ("operation", "types", "zones", "minPrice", "maxPrice", "minRooms", "minBedrooms")
 OPERATIONS_BY_ROLE = {ClientRole.BUYER: Operation.SALE, ClientRole.TENANT: Operation.RENT}
 INTEREST_FIELDS_BY_MEASURE = {"rooms": "minRooms", "bedroomCount": "minBedrooms"}
+# "2 o 3" and "2+" both have a minimum of 2.
+UPPER_COUNT_PATTERN = re.compile(r"\+| o m[aá]s|(?<=\d)(?: [oóa] | ?- ?)\d\b")
 
 
 def build_interest_error(field: str) -> RowError:
@@ -40,7 +42,7 @@ def read_interest_operation(context: ParsingContext, row: Row, roles: list[str])
 def read_minimum_counts(row: Row) -> dict[str, int]:
     counts: dict[str, int] = {}
     for measure, field in INTEREST_FIELDS_BY_MEASURE.items():
-        measures = parse_measure_cell(re.sub(r"\+| o m[aá]s", "", row.get(field)), measure)
+        measures = parse_measure_cell(UPPER_COUNT_PATTERN.sub("", row.get(field)), measure)
         if measures is None or not measures.keys() <= INTEREST_FIELDS_BY_MEASURE.keys():
             raise build_interest_error(field)
         counts |= {INTEREST_FIELDS_BY_MEASURE[name]: int(count) for name, count in measures.items()}

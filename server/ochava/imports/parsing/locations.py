@@ -41,6 +41,12 @@ def read_address(row: Row) -> tuple[str, str]:
     return field, ", ".join(localities.values()) or row.get_line(field)
 
 
+def read_zone(row: Row) -> str | None:
+    """Keep the last level of a path such as "Argentina | Capital Federal | Palermo"."""
+    path = row.get_line("zone") or row.get_line("city")
+    return path.replace(">", "|").strip("| ").rpartition("|")[2].strip() or None
+
+
 def read_unit_number(row: Row) -> str | None:
     parts = (remove_zero_fraction(row.get_line(field)) for field in ("floor", "unitNumber"))
     return " ".join(filter(None, parts)) or None

@@ -31,6 +31,9 @@ MEASURE_PATTERN = re.compile(
     r"(?:(?P<unit>m ?2|mts? ?2|mtr?s|metros(?: cuadrados)?|m|sqm|has?|hectareas?)\b)?"
     r"(?P<suffix>[a-z. ]*)"
 )
+DIMENSIONS_PATTERN = re.compile(
+    r"(\d+(?:[.,]\d\d?)?) ?m? ?[x×] ?(\d+(?:[.,]\d\d?)?) ?(?:m|mts)?\.?"
+)
 LABEL_FILLER_PATTERN = re.compile(r"\b(superficie|sup|area|del?|cantidad|aprox|completos?)\b|\.")
 
 Measures = dict[str, Decimal]
@@ -40,6 +43,8 @@ def parse_measure(text: str, default_field: str | None) -> tuple[str, Decimal]:
     """Read one number with its label. Raise ValueError for a range or an unknown label."""
     if STUDIO_PATTERN.fullmatch(text):
         return "rooms", Decimal(1)
+    if default_field == "totalM2" and (dimensions := DIMENSIONS_PATTERN.fullmatch(text)):
+        return default_field, parse_number(dimensions[1]) * parse_number(dimensions[2])
     match = MEASURE_PATTERN.fullmatch(text) if len(text) <= MAX_MEASURE_LENGTH else None
     if match is None:
         raise ValueError(f"{text!r} is not a measure.")

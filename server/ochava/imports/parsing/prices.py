@@ -4,10 +4,10 @@ import re
 from decimal import Decimal
 from functools import lru_cache
 
-from ochava.core.amounts import ParsedAmount, parse_amount, parse_currency
+from ochava.core.amounts import MULTIPLIERS, ParsedAmount, parse_amount, parse_currency
 from ochava.core.money import Currency, round_amount
 from ochava.core.text import fold_text
-from ochava.imports.headers import find_header_currency
+from ochava.imports.headers import find_header_currency, find_header_scale
 from ochava.imports.parsing.row import ParsingContext, Row, RowError
 from ochava.properties.enums import Operation
 
@@ -15,7 +15,11 @@ CURRENCY_FIELDS = {
     "salePrice": ("saleCurrency", "currency"),
     "rentPrice": ("rentCurrency", "currency"),
     "buildingFee": ("buildingFeeCurrency",),
-    "alternatePrice": (),
+    **dict.fromkeys(("alternatePrice", "alternateSalePrice", "alternateRentPrice"), ()),
+}
+PRICE_FIELDS_BY_OPERATION = {
+    Operation.SALE: ("salePrice", "alternateSalePrice"),
+    Operation.RENT: ("rentPrice", "alternateRentPrice"),
 }
 FEE_WORDS = r"(?:expensas?|exp|gastos? comun(?:es)?|gastos|g\.? ?c|ggcc|maintenance)\.?"
 # Words around an amount that do not change it.
@@ -29,6 +33,7 @@ STARTING_PRICE_PATTERN = re.compile(r"^(?:desde|a partir de|from)\b")
 NO_PRICE_PATTERN = re.compile(
     r"(?:a |bajo |por )?(?:consult\w*|convenir|confirmar|definir|tasar)|sin|(?:price )?on request"
 )
+MULTIPLIER_PATTERN = re.compile(rf"(?<=\d) ?(?:{'|'.join(MULTIPLIERS)})\b")
 MONTHLY_PERIODS = ("mensual", "mes", "monthly", "month", "total")
 # A bare "$" means money, not pesos, in a row that names its currency.
 LOCAL_SIGN_PATTERN = re.compile(r"\$[\d.,\s-]+(?:(?:/|por ) ?mes|mensual(?:es)?)? *|[\d.,\s]+\$")
@@ -71,17 +76,21 @@ def read_amount(
     if parsed is None or parsed.amount == 0:
         return None
 
+    header = context.headers_by_field.get(field, "")
+    scale = find_header_scale(header)
+    amount = (
+        parsed.amount if scale == 1 or MULTIPLIER_PATTERN.search(text) else parsed.amount * scale
+    )
     declared_currency = read_declared_currency(context, row, field)
     if declared_currency and (parsed.currency is None or LOCAL_SIGN_PATTERN.fullmatch(text)):
-        return parsed.amount, declared_currency
-    has_header_currency = find_header_currency(context.headers_by_field.get(field, ""))
-    if declared_currency not in (None, parsed.currency) and not has_header_currency:
+        return amount, declared_currency
+    if declared_currency not in (None, parsed.currency) and not find_header_currency(header):
         raise RowError(
             field,
             code="import_currency_conflict",
             message=f"The amount is in {parsed.currency}, but the row says {declared_currency}.",
         )
-    return parsed.amount, parsed.currency
+    return amount, parsed.currency
 
 
 def choose_default_currency(
@@ -119,8 +128,7 @@ def read_price(
     context: ParsingContext, row: Row, operation: Operation
 ) -> tuple[str, Decimal | None, Currency | None]:
     """Return the field that holds the price of `operation`, the price and its currency."""
-    operation_field = "salePrice" if operation is Operation.SALE else "rentPrice"
-    for field in (operation_field, "price", "alternatePrice"):
+    for field in (*PRICE_FIELDS_BY_OPERATION[operation], "price", "alternatePrice"):
         if (price := read_price_cell(context, row, field)) is None:
             continue
         if STARTING_PRICE_PATTERN.match(fold_text(row.get(field))):

@@ -10,7 +10,12 @@ from ochava.core.errors import ConflictError, FieldError
 from ochava.imports.parsing.classification import read_operation, read_status, read_type
 from ochava.imports.parsing.contacts import read_contact
 from ochava.imports.parsing.dates import read_creation_time
-from ochava.imports.parsing.locations import read_address, read_location, read_unit_number
+from ochava.imports.parsing.locations import (
+    read_address,
+    read_location,
+    read_unit_number,
+    read_zone,
+)
 from ochava.imports.parsing.measures import read_measures
 from ochava.imports.parsing.prices import read_building_fee, read_price
 from ochava.imports.parsing.row import (
@@ -74,14 +79,14 @@ def read_owner(row: Row) -> ClientCreate | None:
 
 def parse_property(context: ParsingContext, row: Row) -> PropertyDraft:
     address_field, address = read_address(row)
-    status = read_status(row)
+    status = read_status(context, row)
     operation = read_operation(context, row, status)
     price_field, price, currency = read_price(context, row, operation)
     building_fee, building_fee_currency = read_building_fee(context, row, price_field)
     values = {
         "address": address,
         "unitNumber": read_unit_number(row),
-        "zone": row.get_line("zone") or row.get_line("city") or None,
+        "zone": read_zone(row),
         "type": read_type(context, row),
         "operation": operation,
         "price": price,

@@ -52,6 +52,8 @@ class Row:
     number: int
     # Only the cells that are not blank.
     cells: dict[str, str]
+    # What the sheet's name, the titles and the section heading state, by field.
+    heading_values: Mapping[str, str]
     # Pairs of a code and a field.
     warnings: list[tuple[str, str | None]] = field(default_factory=list)
 
@@ -60,6 +62,12 @@ class Row:
 
     def get_line(self, field: str) -> str:
         return " ".join(self.cells[field].split()) if field in self.cells else ""
+
+    def read_heading_value(self, field: str, *, code: str) -> str | None:
+        """Warn with `code` if a heading gives the value."""
+        if value := self.heading_values.get(field):
+            self.warn(None, code=code)
+        return value
 
     def warn(self, field: str | None, *, code: str) -> None:
         self.warnings.append((code, field))

@@ -12,6 +12,7 @@ from ochava.imports.files.table import Table, count_filled_cells
 from ochava.imports.models import ResourceType
 from ochava.imports.parsing.clients import ClientDraft, parse_client
 from ochava.imports.parsing.contacts import SCIENTIFIC_NOTATION_PATTERN
+from ochava.imports.parsing.headings import apply_section_heading, parse_heading
 from ochava.imports.parsing.locations import remove_zero_fraction
 from ochava.imports.parsing.properties import PropertyDraft, parse_property
 from ochava.imports.parsing.row import ParsingContext, Row, RowError, is_blank
@@ -41,6 +42,13 @@ def compute_fingerprint(
     return hashlib.sha256(json.dumps([resource_type, identity]).encode()).hexdigest()[:32]
 
 
+def is_lone_cell(table: Table, source: SourceRow) -> bool:
+    """In a narrow table one cell may be a record, such as an address that awaits its price."""
+    if count_filled_cells(source.cells) != 1:
+        return False
+    return len(table.headers) > 3 or bool(parse_heading("".join(source.cells)))
+
+
 def validate_layout(table: Table, source: SourceRow, row: Row) -> None:
     """Reject a row whose cells may be under the wrong headers, or that is not a record."""
     cells = source.cells
@@ -54,12 +62,12 @@ def validate_layout(table: Table, source: SourceRow, row: Row) -> None:
             code="import_too_many_cells",
             message=f"The row has {len(cells)} cells for {len(table.headers)} columns.",
         )
-    filled_count = count_filled_cells(cells)
     first_text = next(filter(None, cells))[:MAX_REPORTED_VALUE_LENGTH].lower()
-    is_lone_text = filled_count == 1 and len(table.headers) > 3
-    if is_lone_text or TOTAL_ROW_PATTERN.fullmatch(first_text):
+    if is_lone_cell(table, source) or TOTAL_ROW_PATTERN.fullmatch(first_text):
         raise RowError(
-            None, code="import_not_a_record", message="The row is a total or has only one cell."
+            None,
+            code="import_not_a_record",
+            message="The row is a heading, a total or a single cell.",
         )
     if table.cell_count and len(cells) < min(table.cell_count, len(table.headers)):
         row.warn(None, code="import_too_few_cells")
@@ -86,6 +94,10 @@ def parse_table(
     parse_row = parse_property if resource_type is ResourceType.PROPERTIES else parse_client
     indexes = {field: table.headers.index(name) for field, name in context.headers_by_field.items()}
     header_keys = [fold_text(header) for header in table.headers]
+    table_values: dict[str, str] = {}
+    for title in (table.sheet_name or "", *table.titles):
+        table_values |= parse_heading(title)
+    section_values: dict[str, str] = {}
     parsed_rows, row_errors = [], []
     for source in table.rows:
         cells = {
@@ -93,7 +105,9 @@ def parse_table(
             for field, index in indexes.items()
             if index < len(source.cells) and not is_blank(source.cells[index])
         }
-        row = Row(source.number, cells)
+        if is_lone_cell(table, source):
+            section_values = apply_section_heading(section_values, "".join(source.cells))
+        row = Row(source.number, cells, table_values | section_values)
         try:
             validate_layout(table, source, row)
             draft = parse_row(context, row)

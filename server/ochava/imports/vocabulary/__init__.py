@@ -40,11 +40,21 @@ def find_values(section: str, text: str) -> tuple[str, ...]:
     return tuple(dict.fromkeys(VALUES_BY_TERM[section][term] for term in terms))
 
 
+@lru_cache(maxsize=1_024)
 def find_exact_value(section: str, text: str) -> str | None:
     """Return the value that all of `text` names, so that "no disponible" is not "disponible"."""
     words = normalize_words(text)
     values = VALUES_BY_TERM[section]
     return values.get(words) or values.get(re.sub(r"(a|o a)$", "o", words))
+
+
+@lru_cache(maxsize=256)
+def find_closed_status(text: str) -> str | None:
+    """Return the status that a heading or a header such as "Vendidas" names."""
+    status = find_exact_value("status", normalize_words(text).removesuffix("s"))
+    # Shorter terms, such as "no" and "0", are a status only in a cell of its column.
+    is_closed = status in ("reserved", "sold", "rented", "withdrawn") and len(text) > 3
+    return status if is_closed else None
 
 
 def find_types(text: str) -> tuple[str, ...]:

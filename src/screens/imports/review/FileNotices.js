@@ -5,7 +5,14 @@ import Notice from "../../../components/common/Notice";
 import OptionSheet from "../../../components/modals/OptionSheet";
 import { findField } from "./columnMapping";
 
-const PRICE_FIELDS = ["price", "alternatePrice", "salePrice", "rentPrice"];
+const PRICE_FIELDS = [
+  "price",
+  "alternatePrice",
+  "salePrice",
+  "alternateSalePrice",
+  "rentPrice",
+  "alternateRentPrice",
+];
 const LISTED_HEADER_COUNT = 6;
 
 /** Says which parts of the file are left out. */
