@@ -7,44 +7,9 @@ from dataclasses import dataclass, replace
 from rapidfuzz import fuzz, process
 
 from ochava.core.text import fold_text, quote_fts_phrase
+from ochava.search.parser.vocabulary import PLACE_ABBREVIATIONS, STOP_WORDS
 
 WORD_PATTERN = re.compile(r"[^\W_]+")
-STOP_WORDS = frozenset(
-    [
-        "a",
-        "al",
-        "av",
-        "avda",
-        "avenida",
-        "barrio",
-        "c",
-        "calle",
-        "cerca",
-        "comuna",
-        "con",
-        "de",
-        "del",
-        "e",
-        "el",
-        "en",
-        "la",
-        "las",
-        "los",
-        "nro",
-        "o",
-        "para",
-        "por",
-        "que",
-        "ref",
-        "referencia",
-        "sobre",
-        "u",
-        "un",
-        "una",
-        "y",
-        "zona",
-    ]
-)
 MAX_WORD_COUNT = 12
 MAX_ZONE_WORD_COUNT = 5
 MIN_ZONE_TYPO_LENGTH = 4
@@ -126,12 +91,16 @@ def build_text_query(
 
 
 def list_text_queries(text: str, zone_names: Sequence[str]) -> list[TextQuery]:
-    """Return the readings of `text` to try in order: as typed, then with zone typos corrected."""
+    """Return the readings of `text` to try in order: as typed, then with place names corrected."""
     words = split_words(text)[:MAX_WORD_COUNT]
     if not words:
         return []
     zones_by_key = {" ".join(split_words(name)): name for name in zone_names}
-    queries = (build_text_query(words, zones_by_key, allow_typos=flag) for flag in (False, True))
+    expanded_words = " ".join(PLACE_ABBREVIATIONS.get(word, word) for word in words).split()
+    queries = (
+        build_text_query(words, zones_by_key, allow_typos=False),
+        build_text_query(expanded_words, zones_by_key, allow_typos=True),
+    )
     return list(dict.fromkeys(queries))
 
 

@@ -37,6 +37,8 @@ def test_parse_query_reads_every_filter(case):
         ("casa o depto en venta", None),
         ("ph sin expensas villa urquiza", "villa urquiza"),
         ("casa usd 250 000 + expensas", None),
+        ("oficina usd 2.000 x mes + iva", None),
+        ("hola! tenés algo de 2 amb en villa crespo p/ alquilar?", "villa crespo"),
     ],
 )
 def test_parse_query_keeps_the_remaining_text(text, expected):

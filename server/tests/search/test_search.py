@@ -93,6 +93,19 @@ def test_two_zones_are_alternatives(api):
     assert search_addresses(api, "palermo o villa crespo") == ["In Villa Crespo", "In Palermo"]
 
 
+def test_chat_words_do_not_narrow_the_results(api):
+    create_property(api, address="Yerbal 780", zone="Boedo", rooms=2)
+    create_property(api, address="Quito 4000", zone="Boedo", rooms=2)
+
+    assert api.fetch("/search", q="hola, algo x boedo q tenga 2 amb")["totalCount"] == 2
+
+
+def test_abbreviated_zone_is_expanded(api):
+    create_property(api, address="Match", zone="Ciudad del Este")
+
+    assert search_addresses(api, "depto cde") == ["Match"]
+
+
 def test_word_that_no_property_has_is_ignored_and_reported(api):
     create_property(api, zone="Palermo")
 

@@ -46,7 +46,7 @@ def has_operand(tokens: TokenList, index: int) -> bool:
     """Tell whether a comparator belongs to what follows: "máximo 500 mil", "+ expensas"."""
     is_addition = tokens.get_word(index - 1) == "+" and (
         tokens.get_word(index) in vocabulary.AMENITY_WORDS
-        or tokens.match_after(index, vocabulary.FEE_PHRASES) > 0
+        or tokens.match_after(index, vocabulary.SURCHARGE_PHRASES) > 0
     )
     return is_addition or starts_quantity(tokens, index + (tokens.get_word(index) == "de"))
 

@@ -32,7 +32,7 @@ def names_type(tokens: TokenList, index: int, *, has_main_type: bool) -> bool:
     previous_word = tokens.get_word(index - 1)
     if tokens.match_after(index, vocabulary.NON_TYPE_PHRASES):
         return False
-    if previous_word in vocabulary.AMENITY_PREPOSITIONS:
+    if tokens.match_before(index, vocabulary.AMENITY_PREPOSITIONS):
         return False
     is_alternative = tokens.get_word(index + 1) in ALTERNATIVE_LINKS or (
         previous_word in ALTERNATIVE_LINKS
@@ -55,10 +55,12 @@ def parse_types(tokens: TokenList, parsed: ParsedQuery) -> None:
         if not names_type(tokens, index, has_main_type=bool(types) or (has_rooms and not is_home)):
             continue
         types.update(vocabulary.PROPERTY_TYPES[word])
-        if word in vocabulary.STUDIO_WORDS and parsed.min_rooms is None:
+        is_apartment = vocabulary.PROPERTY_TYPES[word] == (PropertyType.APARTMENT,)
+        studio_length = is_apartment * tokens.match_after(index + 1, vocabulary.STUDIO_QUALIFIERS)
+        if (word in vocabulary.STUDIO_WORDS or studio_length) and parsed.min_rooms is None:
             parsed.min_rooms = 1
         has_qualifier = tokens.get_word(index + 1) in vocabulary.TYPE_QUALIFIERS and (
             not tokens.match_after(index + 1, vocabulary.NON_TYPE_PHRASES)
         )
-        tokens.consume(index, index + 1 + has_qualifier, "types")
+        tokens.consume(index, index + 1 + (studio_length or has_qualifier), "types")
     parsed.types = sorted(types) or None

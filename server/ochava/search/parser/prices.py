@@ -50,6 +50,10 @@ def read_amount(tokens: TokenList, index: int, local_currency: Currency) -> Amou
     next_number = read_scaled_number(tokens, suffix_index + 1)
     if suffix_currency and not (next_number and next_number.value > number.value):
         currency, end = suffix_currency, suffix_index + 1
+        # The last word is the specific one: "$ americanos", "pesos uruguayos".
+        qualifier = vocabulary.CURRENCIES.get(tokens.get_word(end))
+        if qualifier and read_scaled_number(tokens, end + 1) is None:
+            currency, end = qualifier, end + 1
     return Amount(number.value, number.multiplier, currency, index, end)
 
 
@@ -75,13 +79,29 @@ def read_range(
     return (lower, upper) if (is_marked or is_compared) and is_proportionate else None
 
 
+def find_fee_start(tokens: TokenList, start: int) -> int | None:
+    """Return where a fee is named, if the amount at `start` is that fee: "expensas de 90 mil"."""
+    link_index = skip_prefix_link(tokens, start)
+    fee_length = tokens.match_before(link_index, vocabulary.FEE_PHRASES)
+    fee_start = link_index - fee_length
+    # "sin expensas 500 mil" and "con expensas 500 mil" state the price.
+    is_price = link_index == start and tokens.get_word(fee_start - 1) in ("sin", "con", "bajas")
+    return fee_start if fee_length and not is_price else None
+
+
+def measure_price_suffix(tokens: TokenList, end: int) -> int:
+    """Measure the words after a price that add no filter: "por mes", "+ expensas"."""
+    length = tokens.match_after(end, vocabulary.PRICE_SUFFIXES)
+    if tokens.get_word(end + length) in ("+", "mas"):
+        surcharge_length = tokens.match_after(end + length + 1, vocabulary.SURCHARGE_PHRASES)
+        return length + 1 + surcharge_length if surcharge_length else length
+    return length
+
+
 def consume_price(tokens: TokenList, start: int, end: int) -> bool:
     """Consume a price's words. Return False if the amount is a building fee instead."""
-    link_index = skip_prefix_link(tokens, start)
-    # "sin expensas 500 mil" and "500 mil más expensas" still state the price.
-    fee_length = tokens.match_before(link_index, vocabulary.FEE_PHRASES)
-    if fee_length and tokens.get_word(link_index - fee_length - 1) not in ("sin", "con", "bajas"):
-        tokens.consume(link_index - fee_length, end, UNSUPPORTED_GROUP)
+    if (fee_start := find_fee_start(tokens, start)) is not None:
+        tokens.consume(fee_start, end, UNSUPPORTED_GROUP)
         return False
     if tokens.get_word(end) == "de" and (
         fee_length := tokens.match_after(end + 1, vocabulary.FEE_PHRASES)
@@ -89,7 +109,7 @@ def consume_price(tokens: TokenList, start: int, end: int) -> bool:
         tokens.consume(start, end + 1 + fee_length, UNSUPPORTED_GROUP)
         return False
     start -= measure_price_prefix(tokens, start)
-    tokens.consume(start, end + tokens.match_after(end, vocabulary.PRICE_SUFFIXES), PRICE_GROUP)
+    tokens.consume(start, end + measure_price_suffix(tokens, end), PRICE_GROUP)
     return True
 
 

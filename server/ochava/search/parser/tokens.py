@@ -19,6 +19,7 @@ TOKEN_PATTERN = re.compile(
     | [1-9][0-9]{0,2}(?:\ [0-9]{3})?(?:\ 000)+(?![0-9])       # 250 000
     | [0-9]+(?:[.,][0-9]+)*
     | (?:mts|mt|m)[2²](?![0-9])
+    | (?<![^\W0-9_])e/(?=\s?(?:[0-9$]|u[sf$]))             # "e/ 100 y 150" is "entre"
     | [^\W0-9_]+
     | [,+/<>-]
     """,
@@ -29,6 +30,9 @@ MIN_DOUBLE_TYPO_LENGTH = 10
 
 
 def correct_typo(word: str) -> str:
+    # Chat spelling: "alkiler", "kinta".
+    if (respelled := re.sub(r"k(?=[ei])", "qu", word)) in vocabulary.KNOWN_WORDS:
+        return respelled
     if len(word) < MIN_TYPO_LENGTH or word in vocabulary.KNOWN_WORDS:
         return vocabulary.MISSPELLINGS.get(word, word)
     max_distance = 2 if len(word) >= MIN_DOUBLE_TYPO_LENGTH else 1

@@ -32,12 +32,12 @@ OPERATIONS = index_words(
     }
 )
 
-STUDIO_WORDS = split_words("monoambiente monoambientes monoamb mono")
+STUDIO_WORDS = split_words("monoambiente monoambientes monoamb mono studio")
 PROPERTY_TYPES: dict[str, tuple[PropertyType, ...]] = index_words(
     {
         (PropertyType.APARTMENT,): "departamento departamentos depto deptos dpto dptos dto dtos "
-        "depa depas dep depart apartamento apartamentos apto aptos apart semipiso penthouse loft "
-        "studio " + " ".join(STUDIO_WORDS),
+        "depa depas dep depart apartamento apartamentos apto aptos apart aparto semipiso "
+        "penthouse loft " + " ".join(STUDIO_WORDS),
         (PropertyType.HOUSE,): "casa casas casita casona casaquinta chalet chalets residencia "
         "quinta cabana duplex triplex townhouse",
         (PropertyType.APARTMENT, PropertyType.HOUSE): "ph vivienda viviendas",
@@ -54,15 +54,17 @@ AMENITY_WORDS = split_words(
     "cochera cocheras garage garaje estacionamiento estacionamientos bodega bodegas deposito "
     "salon terreno lote parcela sitio solar campo quinta duplex triplex chacra"
 )
-AMENITY_PREPOSITIONS = split_words("con c tenga incluya")
+AMENITY_PREPOSITIONS = split_phrases("con, c, c /, tenga, incluya")
 TYPE_QUALIFIERS = split_words("comercial comerciales industrial quinta")
 # Phrases in which a type word names something else.
 NON_TYPE_PHRASES = split_phrases(
     "apto credito, apto creditos, apto banco, apto bancos, apto prestamo, apto profesional, "
     "apto prof, apto mascota, apto mascotas, apto comercial, apto para, quinta normal, "
     "quinta region, campo grande, campo de mayo, casa blanca, casa de gobierno, "
-    "departamento central"
+    "departamento central, vivienda promovida, vivienda social, vivienda de interes social"
 )
+# Only after an apartment word: by itself an "estudio" is as often an office or a room.
+STUDIO_QUALIFIERS = split_phrases("estudio, tipo estudio")
 
 COUNT_UNITS = index_words(
     {
@@ -96,7 +98,10 @@ NUMBER_WORDS = {
         }
     ).items()
 }  # fmt: skip
-MULTIPLIERS = {**amounts.MULTIPLIERS, "mill": 1_000_000, "mills": 1_000_000}
+MULTIPLIERS = {
+    **amounts.MULTIPLIERS,
+    **index_words({1_000: "lks lk lukas luka luquitas", 1_000_000: "mill mills melones"}),
+}
 CURRENCIES = {
     **amounts.CURRENCIES_BY_MARKER,
     **index_words({Currency.USD: "verdes us dol", Currency.CLF: "ufs", Currency.PYG: "guarani"}),
@@ -118,19 +123,36 @@ PRICE_PREFIXES = split_phrases(
 PREFIX_LINKS = split_words("de los las unos unas un")
 MAXIMUM_SUFFIXES = split_phrases("max, maximo, como maximo, como mucho, tope, de tope, o menos")
 MINIMUM_SUFFIXES = split_phrases("minimo, como minimo, o mas, para arriba, en adelante, +")
-PRICE_SUFFIXES = split_phrases(
-    "por mes, al mes, mensual, mensuales, aprox, + expensas, mas expensas, + gc, mas gastos comunes"
-)
-RANGE_OPENERS = split_words("entre de desde")
+PRICE_SUFFIXES = split_phrases("por mes, x mes, al mes, mensual, mensuales, aprox")
+RANGE_OPENERS = split_words("entre e/ de desde")
 RANGE_LINKS = split_words("a y o - / hasta")
 FEE_PHRASES = split_phrases("expensas, exp, gastos comunes, gasto comun, gc, ggcc")
+# After "+" or "más", these are charged on top of the price.
+SURCHARGE_PHRASES = FEE_PHRASES + split_phrases("iva, impuestos, imp, gastos, servicios")
 
+# What a message says around the request, and its one-letter prepositions.
+CHAT_WORDS = split_words(
+    "hola holi buenas wena che porfa favor gracias urgente ok tenes tenis tienes tiene tienen hay "
+    "busco busca buscan buscando quiero quiere quieren necesito necesita puedo puede cliente "
+    "clienta tenga algo algun alguna q p pa x"
+)
 # Trimmed from the ends of the remaining text.
-CONNECTORS = split_words(
-    "a al con c de del e en o u para por que se un una unos unas y busco busca buscan buscando "
-    "quiero quiere quieren necesito necesita cliente tenga algo propiedad propiedades inmueble "
+CONNECTORS = CHAT_WORDS | split_words(
+    "a al con c de del e en o u para por que se un una unos unas y propiedad propiedades inmueble "
     "zona , - / + < >"
 )
+# Left out of the text search wherever they stand.
+STOP_WORDS = CHAT_WORDS | split_words(
+    "a al av avda avenida barrio bulevar bv bvar c calle cerca comuna con de del e el en la las "
+    "los nro o para pje por que ref referencia s sobre u un una y zona"
+)
+# Expanded when the text as typed finds nothing.
+PLACE_ABBREVIATIONS = {
+    "stgo": "santiago", "cde": "ciudad del este", "mdq": "mar del plata", "pde": "punta del este",
+    "mra": "mariano roque alonso", "sanber": "san bernardino", "fdo": "fernando", "pta": "punta",
+    "pte": "puente", "pto": "puerto", "pque": "parque", "nva": "nueva", "vte": "vicente",
+    "sta": "santa", "gral": "general", "mcal": "mariscal",
+}  # fmt: skip
 
 # Words that a typo may stand for, and real names that are one edit away from them.
 CORRECTABLE_WORDS = tuple(
@@ -150,6 +172,7 @@ KNOWN_WORDS = frozenset(
 # Too short for the edit distance to be safe.
 MISSPELLINGS = index_words(
     {
+        "alq": "alk",
         "venta": "benta vneta vetna vnta",
         "casa": "csa caas kasa",
         "depto": "detpo dpeto depot",
