@@ -19,6 +19,7 @@ MAX_TOKEN_COUNT = 30
 class Address:
     street: str
     number: int | None
+    has_leading_zero: bool
     cross_street: str | None
     # The most specific first.
     place_names: tuple[str, ...]
@@ -101,6 +102,7 @@ def parse_address(text: str) -> Address:
     return Address(
         street=" ".join(street),
         number=number,
+        has_leading_zero=number_index is not None and tokens[number_index].startswith("0"),
         cross_street=" ".join(cross_street) or None,
         place_names=tuple(
             name for name in place_names if name and name not in vocabulary.COUNTRY_NAMES

@@ -12,6 +12,7 @@ from ochava.geocoding.position import Position
 from ochava.geocoding.street_names import MIN_TYPO_LENGTH, StreetName, is_typo
 
 # The streets that share most of their words with the name come first, then the nearest ones.
+# Around a named place, 4 km weigh as much as a word: a common surname fills the limit.
 STREETS_SQL = text("""
     SELECT id, name, city FROM streets JOIN (
         SELECT street_id, count(*) AS shared_count FROM street_keys
@@ -19,7 +20,10 @@ STREETS_SQL = text("""
         GROUP BY street_id
     ) ON id = street_id
     WHERE :span IS NULL OR (abs(lat - :lat) < :span AND abs(lng - :lng) < :span)
-    ORDER BY shared_count - 0.4 * key_count DESC, abs(lat - :lat) + abs(lng - :lng), id
+    ORDER BY
+        shared_count - 0.4 * key_count
+            - iif(:span IS NULL, 0, 10 * (abs(lat - :lat) + abs(lng - :lng))) DESC,
+        abs(lat - :lat) + abs(lng - :lng), id
     LIMIT 120
 """)
 SIMILAR_KEYS_SQL = text("""
@@ -29,10 +33,10 @@ SIMILAR_KEYS_SQL = text("""
 NEIGHBOURS_SQL = text("""
     SELECT * FROM (
         SELECT number, lat, lng, district FROM points
-        WHERE street_id = :street_id AND number <= :number ORDER BY number DESC LIMIT 5
+        WHERE street_id = :street_id AND number <= :number ORDER BY number DESC LIMIT 10
     ) UNION ALL SELECT * FROM (
         SELECT number, lat, lng, district FROM points
-        WHERE street_id = :street_id AND number > :number ORDER BY number LIMIT 4
+        WHERE street_id = :street_id AND number > :number ORDER BY number LIMIT 10
     )
 """)
 POINTS_SQL = text(
@@ -41,6 +45,15 @@ POINTS_SQL = text(
 CITIES_SQL = text(
     "SELECT name, lat, lng, region FROM cities WHERE country = :country AND key = :key"
 )
+NEARBY_STREET_SQL = text("""
+    SELECT 1 FROM streets
+    WHERE country = :country
+        AND city IN (SELECT name FROM cities WHERE country = :country AND key = :key)
+        AND abs(lat - :lat) < :span AND abs(lng - :lng) < :span
+    LIMIT 1
+""")
+# Degrees, about 300 m.
+BORDER_SPAN = 0.003
 # Degrees around a named place. It is wide because a long street is indexed by its first point.
 PLACE_SPAN = 0.5
 
@@ -60,6 +73,11 @@ class AddressIndex:
     def find_cities(self, key: str) -> list[Place]:
         rows = self.connection.execute(CITIES_SQL, {"country": self.country, "key": key})
         return [Place(name, Position(lat, lng), region or None) for name, lat, lng, region in rows]
+
+    def is_beside_city(self, key: str, position: Position) -> bool:
+        """Tell whether a street of the city `key` starts within a few blocks of `position`."""
+        parameters = {"country": self.country, "key": key, "span": BORDER_SPAN}
+        return bool(self.connection.scalar(NEARBY_STREET_SQL, parameters | position._asdict()))
 
     def list_similar_keys(self, key: str) -> list[str]:
         if len(key) < MIN_TYPO_LENGTH:

@@ -9,7 +9,11 @@ from ochava.geocoding.address import Address, parse_address
 from ochava.geocoding.address_queries import AddressIndex, Street
 from ochava.geocoding.interpolation import BLOCK_KM, AddressPoint, Estimate, estimate_positions
 from ochava.geocoding.position import Position
-from ochava.geocoding.street_names import compare_street_names, parse_street_name
+from ochava.geocoding.street_names import (
+    OFFICIAL_NAMES_BY_KEYS,
+    compare_street_names,
+    parse_street_name,
+)
 from ochava.properties.enums import LocationPrecision
 
 MIN_NAME_SCORE = 0.55
@@ -30,6 +34,8 @@ class Candidate:
     city: str | None = None
     zone: str | None = None
     distance_penalty: float = 0
+    # How well the street's name alone fits.
+    name_score: float = 1
 
     @property
     def priority(self) -> float:
@@ -48,6 +54,7 @@ def build_candidate(estimate: Estimate, label: str, score: float, city: str | No
         score=score - estimate.uncertainty * PENALTY_PER_UNCERTAINTY,
         city=city,
         zone=estimate.zone,
+        name_score=score,
     )
 
 
@@ -110,6 +117,11 @@ class StreetFinder:
     is_bounded: bool
 
     def list_streets(self, name: str) -> list[tuple[float, Street]]:
+        official_name = OFFICIAL_NAMES_BY_KEYS.get(parse_street_name(name).keys)
+        official_matches = self.match_name(official_name) if official_name else []
+        return official_matches + self.match_name(name)
+
+    def match_name(self, name: str) -> list[tuple[float, Street]]:
         streets = self.index.find_streets(
             parse_street_name(name), center=self.center, is_bounded=self.is_bounded
         )

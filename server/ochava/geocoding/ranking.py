@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
 from ochava.core.countries import Country
+from ochava.geocoding.address_queries import AddressIndex
 from ochava.geocoding.candidates import Candidate
 from ochava.geocoding.localities import Place, build_place_key
 from ochava.geocoding.places import WORKING_AREA_KM, PlaceResolver
@@ -14,6 +15,7 @@ MIN_SCORE_MARGIN = 0.025
 SAME_ANSWER_KM = 0.6
 # These lower the score, and so make an answer unsure.
 OTHER_CITY_PENALTY = 0.25
+BORDER_PENALTY = 0.14
 REMOTE_PENALTY = 0.5
 # These only decide between candidates.
 EDGE_OF_PLACE_PENALTY = 0.12
@@ -21,7 +23,17 @@ EDGE_OF_STOCK_PENALTY = 0.15
 NEAR_STOCK_KM = 10
 
 
-def weigh_by_place(candidate: Candidate, place: Place, *, is_city: bool) -> Candidate | None:
+def penalize_other_city(candidate: Candidate, place: Place, index: AddressIndex) -> float:
+    """A street along the border of two cities is often listed under only one of them."""
+    is_on_border = candidate.score >= MIN_SURE_SCORE and index.is_beside_city(
+        build_place_key(place.name), candidate.position
+    )
+    return BORDER_PENALTY if is_on_border else OTHER_CITY_PENALTY
+
+
+def weigh_by_place(
+    candidate: Candidate, place: Place, index: AddressIndex, *, is_city: bool
+) -> Candidate | None:
     """Return None if `candidate` is outside `place`. `is_city`: streets are listed under it."""
     names = {build_place_key(name) for name in (candidate.city, candidate.zone) if name}
     distance_km = candidate.position.measure_km(place.position)
@@ -29,9 +41,10 @@ def weigh_by_place(candidate: Candidate, place: Place, *, is_city: bool) -> Cand
         return candidate
     if distance_km > place.radius_km:
         return None
+    penalty = penalize_other_city(candidate, place, index) if is_city and candidate.city else 0
     return replace(
         candidate,
-        score=candidate.score - (OTHER_CITY_PENALTY if is_city and candidate.city else 0),
+        score=candidate.score - penalty,
         distance_penalty=EDGE_OF_PLACE_PENALTY * distance_km / place.radius_km,
     )
 
@@ -44,7 +57,7 @@ def weigh_by_places(
         resolver.index.find_cities(build_place_key(places[0].name))
     )
     weighed = (
-        weigh_by_place(candidate, place, is_city=is_city)
+        weigh_by_place(candidate, place, resolver.index, is_city=is_city)
         for candidate in candidates
         for place in places
     )
@@ -69,6 +82,12 @@ def mark_unsure(ranked: list[Candidate]) -> list[Candidate]:
     return [replace(ranked[0], precision=LocationPrecision.LOCALITY), *ranked]
 
 
+def is_close_rival(best: Candidate, rival: Candidate) -> bool:
+    # Within a city a partial name needs a wider lead: "Perón" may be Eva or Juan Domingo.
+    name_margin = 1 - best.name_score if rival.city == best.city else 0
+    return best.priority - rival.priority < MIN_SCORE_MARGIN + name_margin
+
+
 def rank_candidates(
     candidates: Iterable[Candidate], places: Sequence[Place], resolver: PlaceResolver
 ) -> list[Candidate]:
@@ -84,5 +103,5 @@ def rank_candidates(
     if not ranked:
         return []
     best = ranked[0]
-    is_contested = len(ranked) > 1 and best.priority - ranked[1].priority < MIN_SCORE_MARGIN
+    is_contested = any(is_close_rival(best, rival) for rival in ranked[1:])
     return mark_unsure(ranked) if is_contested or best.score < MIN_SURE_SCORE else ranked

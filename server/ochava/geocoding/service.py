@@ -58,6 +58,11 @@ def has_unknown_comuna(address: Address, resolver: PlaceResolver) -> bool:
     return is_in_santiago and not resolver.list_places_within(names[0], names[1:])
 
 
+def has_mirrored_number(address: Address, resolver: PlaceResolver) -> bool:
+    """In Chile, 0193 and 193 lie on opposite sides of a street's origin. Points omit the 0."""
+    return resolver.context.country is Country.CL and address.has_leading_zero
+
+
 def locate_address(address: Address, resolver: PlaceResolver) -> list[Candidate]:
     context = resolver.context
     places = resolver.resolve(address.place_names)
@@ -76,7 +81,7 @@ def locate_address(address: Address, resolver: PlaceResolver) -> list[Candidate]
     )
     for candidates in sources:
         if ranked := rank_candidates(candidates, places, resolver):
-            if has_unknown_comuna(address, resolver):
+            if has_unknown_comuna(address, resolver) or has_mirrored_number(address, resolver):
                 ranked = mark_unsure(ranked)
             return [name_zone(ranked[0], address, resolver), *ranked[1:]]
     return convert_places(places)

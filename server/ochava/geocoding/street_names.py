@@ -1,7 +1,7 @@
 """Compares street names: "Gral. J. G. Artigas" is "Avenida José Gervasio de Artigas"."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import lru_cache
 
 from rapidfuzz.distance import OSA
@@ -19,7 +19,7 @@ SOUND_REPLACEMENTS = (
     (re.compile(r"ll|y"), "i"),
     (re.compile(r"([a-z])\1"), r"\1"),
 )
-ORDINAL_PATTERN = re.compile(r"0*([0-9]+)(?:o|a|ro|ero|er|do|to)?")
+ORDINAL_PATTERN = re.compile(r"0*([0-9]+)(?:er|(?:r|er|d|t)?[oa])?")
 APOSTROPHE_PATTERN = re.compile(r"['`´’]")
 MIN_TYPO_LENGTH = 5
 MIN_DOUBLE_TYPO_LENGTH = 9
@@ -31,6 +31,8 @@ OMITTED_WORD_PENALTY = 0.1
 ADDED_WORD_PENALTY = 0.16
 LAST_WORD_PENALTY = 0.08
 DISTINGUISHING_WORD_PENALTY = 0.3
+# "Vespucio 1200" is how people write "Vespucio Sur 1200": the number tells the stretch.
+OMITTED_DIRECTION_PENALTY = 0.1
 TYPE_OR_TITLE_PENALTY = 0.03
 # Pasajes are so numerous that one often resembles the typed name by chance.
 PASSAGE_PENALTY = 0.07
@@ -43,6 +45,7 @@ def build_sound_key(word: str) -> str:
     return key if len(key) > 1 else word
 
 
+DIRECTION_KEYS = frozenset(map(build_sound_key, vocabulary.DIRECTIONS))
 DISTINGUISHING_KEYS = frozenset(map(build_sound_key, vocabulary.DISTINGUISHING_WORDS))
 
 
@@ -82,10 +85,16 @@ def parse_street_name(text: str) -> StreetName:
     )
 
 
+OFFICIAL_NAMES_BY_KEYS = {
+    parse_street_name(alias).keys: name for alias, name in vocabulary.STREET_ALIASES.items()
+}
+
+
 def is_typo(first: str, second: str) -> bool:
     length = min(len(first), len(second))
     max_distance = 2 if length >= MIN_DOUBLE_TYPO_LENGTH else 1
-    return length >= MIN_TYPO_LENGTH and OSA.distance(first, second) <= max_distance
+    is_plural = first == f"{second}es" or second == f"{first}es"
+    return length >= MIN_TYPO_LENGTH and (is_plural or OSA.distance(first, second) <= max_distance)
 
 
 def is_initial_pair(first: str, second: str) -> bool:
@@ -104,10 +113,19 @@ def penalize_unmatched(keys: list[str], name: StreetName, word_penalty: float) -
     )
 
 
+def omits_direction(typed: StreetName, known: StreetName) -> bool:
+    """A numbered street always needs its direction: "3 Norte" and "3 Poniente" cross."""
+    has_name = len(known.keys) > 1 and not known.keys[-2].isdecimal()
+    return has_name and known.keys[-1] in DIRECTION_KEYS and DIRECTION_KEYS.isdisjoint(typed.keys)
+
+
 def compare_street_names(typed: StreetName, known: StreetName) -> float:
     """Return 1 for the same name, less for a variant of it and 0 for another name."""
     if not typed.keys:
         return 0
+    if omits_direction(typed, known):
+        score = compare_street_names(typed, replace(known, keys=known.keys[:-1]))
+        return max(score - OMITTED_DIRECTION_PENALTY, 0)
     added, omitted = list(typed.keys), list(known.keys)
     score = 1.0
     for is_pair, penalty in (

@@ -48,22 +48,30 @@ ABBREVIATIONS = index_words(
         "santa": "sta", "santo": "sto", "francisco": "fco", "republica": "rep rca",
         "diagonal": "diag", "nuestra": "ntra", "senora": "sra",
         "hermanos": "hnos", "bartolome": "bme", "fernandez": "fdez", "punta": "pta",
-        "1": "uno primero", "2": "dos segundo ii", "3": "tres iii", "4": "cuatro", "5": "cinco",
-        "6": "seis", "7": "siete", "8": "ocho", "9": "nueve", "10": "diez", "11": "once",
-        "12": "doce", "18": "dieciocho", "20": "veinte", "21": "veintiuno", "25": "veinticinco",
+        "libertador": "lib", "bernardo": "bdo", "vicuna": "vic", "oriente": "ote",
+        "1": "uno primero primera", "2": "dos segundo segunda ii", "3": "tres tercera iii",
+        "4": "cuatro cuarta", "5": "cinco", "6": "seis", "7": "siete", "8": "ocho", "9": "nueve",
+        "10": "diez", "11": "once", "12": "doce", "13": "trece", "14": "catorce", "15": "quince",
+        "16": "dieciseis", "17": "diecisiete", "18": "dieciocho", "19": "diecinueve",
+        "20": "veinte", "21": "veintiuno", "25": "veinticinco",
     }
 )  # fmt: skip
 PARTICLES = split_words("de del la las el los lo y don")
 # With one of these, a name is another street: "Nueva Providencia", "Los Aromos Sur".
-DISTINGUISHING_WORDS = split_words(
-    "norte sur este oeste oriente poniente nueva nuevo interior san santa santo"
-)
+DIRECTIONS = split_words("norte sur este oeste oriente poniente")
+DISTINGUISHING_WORDS = DIRECTIONS | split_words("nueva nuevo interior san santa santo")
+# Everyday names of streets whose official name is different.
+STREET_ALIASES = {
+    "alameda": "avenida libertador bernardo ohiggins",
+    "gran avenida": "avenida gran avenida jose miguel carrera",
+    "propios": "bulevar jose batlle y ordonez",
+}
 
 UNIT_WORDS = split_words(
     "piso depto dpto dto dep departamento apto ap apartamento of oficina unidad uf torre block "
     "local casa lote pb bis timbre"
 )
-CORNER_WORDS = split_words("esq esquina casi")
+CORNER_WORDS = split_words("esq esquina casi con")
 BETWEEN_WORDS = split_words("entre")
 NUMBER_MARKERS = split_words("n no nro num numero al altura")
 
@@ -79,6 +87,9 @@ PLACE_ALIASES = {
     "stgo": "santiago",
     "santiago centro": "santiago",
     "santiago de chile": "santiago",
+    "pte alto": "puente alto",
+    "est central": "estacion central",
+    "pac": "pedro aguirre cerda",
     "cde": "ciudad del este",
     "bariloche": "san carlos de bariloche",
     "tucuman": "san miguel de tucuman",
