@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, Path, Pattern, Rect } from "react-native-svg";
 
@@ -52,10 +52,23 @@ function DraggablePin({ point, onDrop }) {
  * `fireEvent(getByTestId("map"), "press" | "movePin", {lat, lng})`.
  */
 export default function FakeMap(props) {
-  const { viewport, circle, pin, markers = [], onPress, onMovePin, onPressMarker } = props;
+  const {
+    viewport,
+    circle,
+    pin,
+    markers = [],
+    onPress,
+    onMovePin,
+    onPressMarker,
+    onChangeScale,
+  } = props;
   const [layout, setLayout] = useState({ width: 358, height: 170 });
   const { pixelsPerKm, project, unproject } = createProjection(viewport, layout);
   const center = circle && project(circle);
+
+  useEffect(() => {
+    onChangeScale?.(pixelsPerKm);
+  }, [onChangeScale, pixelsPerKm]);
 
   return (
     <View
@@ -102,7 +115,7 @@ export default function FakeMap(props) {
       )}
       {markers.map((marker) => {
         const { x, y } = project(marker);
-        const position = { left: x - MARKER_WIDTH / 2, top: y - 14, zIndex: +marker.isSelected };
+        const position = { left: x - MARKER_WIDTH / 2, top: y - 14, zIndex: marker.zIndex };
         return (
           <View key={marker.id} style={[styles.overlay, styles.marker, position]}>
             <Pressable

@@ -39,7 +39,10 @@ export default [
     name: "map",
     async open(app) {
       await app.navigate("Search", { showsMap: true });
-      await app.press("USD 370 mil");
+      await app.page
+        .getByText(/^USD \d+ (mil|k)$/)
+        .first()
+        .click();
     },
   },
   {

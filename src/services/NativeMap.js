@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import MapView, { Circle, Marker } from "react-native-maps";
 
 import { colors } from "../styles/theme";
-import { convertToLatLng, getViewportSpans } from "../utils/geo";
+import { convertToLatLng, getKmPerLongitudeDegree, getViewportSpans } from "../utils/geo";
 
 const ANIMATION_MS = 300;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -21,7 +21,8 @@ function buildRegion(viewport) {
  * Draws a map; it looks nothing up. Positions are `{lat, lng}`.
  *
  * `viewport` and `circle` also have `radiusKm`; the map moves whenever `viewport` changes. `pin` is
- * one location, draggable with `onMovePin`. `markers` are `{id, lat, lng, content, isSelected}`.
+ * one location, draggable with `onMovePin`. `markers` are `{id, lat, lng, content, zIndex}`.
+ * `onChangeScale` receives the points per km whenever the map comes to rest.
  * Without `isInteractive` the map does not pan or zoom, so that the screen around it can scroll.
  */
 export default function NativeMap({
@@ -33,8 +34,10 @@ export default function NativeMap({
   onPress,
   onMovePin,
   onPressMarker,
+  onChangeScale,
 }) {
   const mapRef = useRef(null);
+  const widthRef = useRef(0);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -44,6 +47,10 @@ export default function NativeMap({
   function handlePress(event) {
     // A press on a marker also reaches the map.
     if (event.nativeEvent.action !== "marker-press") onPress?.(readPosition(event));
+  }
+
+  function reportScale({ latitude, longitudeDelta }) {
+    onChangeScale?.(widthRef.current / (longitudeDelta * getKmPerLongitudeDegree(latitude)));
   }
 
   return (
@@ -59,6 +66,10 @@ export default function NativeMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
+      onLayout={({ nativeEvent }) => {
+        widthRef.current = nativeEvent.layout.width;
+      }}
+      onRegionChangeComplete={reportScale}
       onPress={handlePress}
       onPoiClick={handlePress}
     >
@@ -84,7 +95,7 @@ export default function NativeMap({
           key={marker.id}
           coordinate={convertToLatLng(marker)}
           anchor={CENTER_ANCHOR}
-          zIndex={marker.isSelected ? 1 : 0}
+          zIndex={marker.zIndex}
           stopPropagation
           onPress={() => onPressMarker?.(marker.id)}
         >

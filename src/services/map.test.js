@@ -64,6 +64,19 @@ test("does not report a marker's press as a press on the map", () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
+test("reports its scale in points per km", () => {
+  const onChangeScale = jest.fn();
+  render(<map.View viewport={VIEWPORT} onChangeScale={onChangeScale} />);
+  fireEvent(screen.getByTestId("map"), "layout", { nativeEvent: { layout: { width: 278 } } });
+
+  fireEvent(screen.getByTestId("map"), "regionChangeComplete", {
+    latitude: -60,
+    longitudeDelta: 0.1,
+  });
+
+  expect(onChangeScale.mock.lastCall[0]).toBeCloseTo(50);
+});
+
 test("moves to a new viewport once the map is ready", () => {
   render(<map.View viewport={VIEWPORT} />);
   fireEvent(screen.getByTestId("map"), "mapReady");

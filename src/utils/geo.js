@@ -15,10 +15,17 @@ export function isPreciselyLocated({ lat, locationPrecision }) {
   return lat != null && locationPrecision !== "locality";
 }
 
+export function getKmPerLongitudeDegree(lat) {
+  return KM_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
 /** Returns the degrees that a map must show to contain a circle, with a margin. */
 export function getViewportSpans({ lat, radiusKm }) {
-  const latSpan = (2 * radiusKm * VIEWPORT_MARGIN) / KM_PER_LATITUDE_DEGREE;
-  return { latSpan, lngSpan: latSpan / Math.cos((lat * Math.PI) / 180) };
+  const spanKm = 2 * radiusKm * VIEWPORT_MARGIN;
+  return {
+    latSpan: spanKm / KM_PER_LATITUDE_DEGREE,
+    lngSpan: spanKm / getKmPerLongitudeDegree(lat),
+  };
 }
 
 export function buildPinViewport({ lat, lng }, precision) {
