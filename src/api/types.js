@@ -17,7 +17,6 @@
  * @property {boolean} isComplete Every page is loaded.
  * @property {boolean} isLoading
  * @property {import("./ApiError").ApiError | null} error Set only when there is nothing to show.
- * @property {boolean} isRefreshing
  * @property {() => Promise<void>} refresh
  * @property {() => void} loadMore
  * @property {boolean} isLoadingMore

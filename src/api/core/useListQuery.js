@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { isAccessError } from "../../offline/cachePersistence";
 import { buildListItems } from "./listOverlay";
@@ -26,7 +26,6 @@ import { useRefetchWindow } from "./useRefetchWindow";
 export function useListQuery(list) {
   const { resource, matchesFilters, deriveFields, compare, enabled = true } = list;
   const { api, queryClient, entries, observerOptions } = useQueryContext(list);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const queryOptions = getListQueryOptions(api, list);
   const query = useInfiniteQuery(
     {
@@ -52,10 +51,7 @@ export function useListQuery(list) {
   }, [isHidden, pages, entries, resource, filtersJson, matchesFilters, deriveFields, compare]);
 
   async function refresh() {
-    if (!observerOptions.enabled) return;
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
+    if (observerOptions.enabled) await query.refetch();
   }
 
   function loadMore() {
@@ -75,7 +71,6 @@ export function useListQuery(list) {
     isLoading,
     error: hasContent || !observerOptions.enabled ? null : query.error,
     hasPreviousResults: query.isPlaceholderData,
-    isRefreshing,
     refresh,
     loadMore,
     isLoadingMore: query.isFetchingNextPage,

@@ -8,6 +8,7 @@ import ErrorState from "./ErrorState";
 import GroupedItem from "./GroupedItem";
 import HeaderOverlap from "./HeaderOverlap";
 import NoResultsState from "./NoResultsState";
+import PullToRefresh from "./PullToRefresh";
 import SectionLabel from "./SectionLabel";
 import Skeleton from "./Skeleton";
 
@@ -33,7 +34,7 @@ export default function PagedList({
   ...listProps
 }) {
   const paddingBottom = useContext(ContentInsetContext);
-  const { items, error, isLoading, isRefreshing, isLoadingMore, refresh, loadMore } = query;
+  const { items, error, isLoading, isLoadingMore, refresh, loadMore } = query;
   const visibleItems = error?.status === 403 ? [] : items;
 
   function isGroupStart(index) {
@@ -97,8 +98,7 @@ export default function PagedList({
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first?.item && query.reportVisibleItem?.(first.item)
       }
-      onRefresh={refresh}
-      refreshing={Boolean(isRefreshing)}
+      refreshControl={refresh && <PullToRefresh overlap={overlap} onRefresh={refresh} />}
       {...listProps}
     />
   );

@@ -1,16 +1,16 @@
 import { useContext } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { colors, spacing } from "../../styles/theme";
+import { spacing } from "../../styles/theme";
 import { ContentInsetContext } from "./ContentInsetContext";
 import HeaderOverlap from "./HeaderOverlap";
 import KeyboardScrollView from "./KeyboardScrollView";
+import PullToRefresh from "./PullToRefresh";
 
 /** The scrolling body of a Screen. With `overlap`, the first child must be a card. */
 export default function ScrollContent({
   overlap = false,
   onRefresh,
-  isRefreshing = false,
   contentStyle,
   children,
   ...scrollViewProps
@@ -19,16 +19,7 @@ export default function ScrollContent({
   return (
     <KeyboardScrollView
       contentContainerStyle={[styles.container, { paddingBottom }]}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-          />
-        )
-      }
+      refreshControl={onRefresh && <PullToRefresh overlap={overlap} onRefresh={onRefresh} />}
       {...scrollViewProps}
     >
       {overlap && <HeaderOverlap />}

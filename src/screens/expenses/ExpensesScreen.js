@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useExpense, useExpenseCategories, useExpenses } from "../../api/expenses";
@@ -7,7 +7,6 @@ import ChipRow from "../../components/common/ChipRow";
 import EmptyState from "../../components/common/EmptyState";
 import FilterChip from "../../components/common/FilterChip";
 import FloatingButton from "../../components/common/FloatingButton";
-import ListRow from "../../components/common/ListRow";
 import PagedList from "../../components/common/PagedList";
 import PeriodStepper from "../../components/common/PeriodStepper";
 import QueryState from "../../components/common/QueryState";
@@ -15,13 +14,14 @@ import Screen from "../../components/common/Screen";
 import useFormatters from "../../i18n/useFormatters";
 import { spacing } from "../../styles/theme";
 import { addPeriodMonths, getMonthRange } from "../../utils/dates";
-import { foldText, joinParts } from "../../utils/text";
+import { foldText } from "../../utils/text";
+import ExpenseRow from "./ExpenseRow";
 import ExpenseSheet from "./ExpenseSheet";
 import MonthSummary from "./MonthSummary";
 
 function MonthScreen({ navigation, initialExpense }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatPeriod, getToday } = useFormatters();
+  const { formatPeriod, getToday } = useFormatters();
   const today = getToday();
   const [period, setPeriod] = useState((initialExpense?.date ?? today).slice(0, 7));
   const [category, setCategory] = useState(null);
@@ -32,6 +32,7 @@ function MonthScreen({ navigation, initialExpense }) {
     label: name,
   }));
   const openNewExpense = () => setSheet({});
+  const editExpense = useCallback((expense) => setSheet({ expense }), []);
 
   function showSavedExpense(expense) {
     setPeriod(expense.date.slice(0, 7));
@@ -95,15 +96,7 @@ function MonthScreen({ navigation, initialExpense }) {
             onAction={openNewExpense}
           />
         }
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.category}
-            subtitle={joinParts([formatDate(item.date), item.note])}
-            value={formatMoney(item.amount, item.currency)}
-            isPending={item.isPending}
-            onPress={() => setSheet({ expense: item })}
-          />
-        )}
+        renderItem={({ item }) => <ExpenseRow expense={item} onPress={editExpense} />}
       />
       {sheet && (
         <ExpenseSheet

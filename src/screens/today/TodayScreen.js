@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { useToday } from "../../api/today";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
@@ -22,18 +20,11 @@ export default function TodayScreen() {
   const agenda = useTodayAgenda(query.data);
   const headerProps = useTodayHeader(query.data);
   const canSell = useHasPermission("sales");
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const isFirstRun = query.data?.hasProperties === false;
-
-  async function refreshToday() {
-    setIsRefreshing(true);
-    await query.refresh();
-    setIsRefreshing(false);
-  }
 
   return (
     <Screen {...headerProps} floatingButton={!isFirstRun && <QuickAddButton />}>
-      <ScrollContent overlap onRefresh={refreshToday} isRefreshing={isRefreshing}>
+      <ScrollContent overlap onRefresh={query.refresh}>
         <QueryState query={query}>
           {(today) => (
             <>

@@ -41,7 +41,7 @@ export default function PartnerList({ query, onInvite, onShowProperties }) {
   );
 
   return (
-    <ScrollContent onRefresh={query.refresh} isRefreshing={query.isRefreshing}>
+    <ScrollContent onRefresh={query.refresh}>
       <QueryState query={query}>
         {(partnerships) =>
           partnerships.length === 0 && (
