@@ -58,6 +58,9 @@ test("a price typed as U$S 185.000 reaches the matching client from Today", asyn
   await renderApp({ agency, role: "agent" });
 
   await press("Agregar propiedad");
+  expect(screen.getByLabelText("Precio")).toHaveProp("keyboardType", "decimal-pad");
+  await press("Escribir con letras");
+  expect(screen.getByLabelText("Precio")).toHaveProp("keyboardType", "default");
   await fillForm({ Dirección: "Honduras 5540", Precio: "U$S 185.000" });
   await saveNewProperty();
   await waitForText("USD 185.000");
