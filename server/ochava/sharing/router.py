@@ -21,6 +21,7 @@ from ochava.sharing.schemas import (
 )
 
 HOURLY_INVITATION_LIMIT = 60
+PHOTO_HEADERS = {"Cache-Control": "no-store"}
 
 router = create_tenant_router(Permission.SALES, tag="sharing")
 require_administration = Depends(require_permission(Permission.ADMINISTRATION))
@@ -80,9 +81,7 @@ def get_shared_photo(
     context: Context, runtime: RuntimeDependency, shared_photo_id: str
 ) -> FileResponse:
     photo = get_listing_photo(context.session, select_received_properties(context), shared_photo_id)
-    return build_listing_photo_response(
-        runtime, photo, is_thumbnail=False, cache_control="no-store"
-    )
+    return build_listing_photo_response(runtime, photo, is_thumbnail=False, headers=PHOTO_HEADERS)
 
 
 @router.get("/shared/photos/{shared_photo_id}/thumbnail")
@@ -90,4 +89,4 @@ def get_shared_thumbnail(
     context: Context, runtime: RuntimeDependency, shared_photo_id: str
 ) -> FileResponse:
     photo = get_listing_photo(context.session, select_received_properties(context), shared_photo_id)
-    return build_listing_photo_response(runtime, photo, is_thumbnail=True, cache_control="no-store")
+    return build_listing_photo_response(runtime, photo, is_thumbnail=True, headers=PHOTO_HEADERS)

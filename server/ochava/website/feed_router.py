@@ -4,7 +4,6 @@ import hashlib
 from typing import Annotated
 
 from fastapi import Depends, Query, Request, Response, Security
-from fastapi.responses import FileResponse
 from fastapi.security import APIKeyHeader
 from sqlalchemy.orm import Session
 
@@ -12,6 +11,7 @@ from ochava.accounts.agencies import build_agency_context
 from ochava.accounts.models import Agency
 from ochava.core.dependencies import RuntimeDependency
 from ochava.core.errors import FieldError
+from ochava.core.etags import matches_etag
 from ochava.core.pagination import Page
 from ochava.core.routing import create_router
 from ochava.core.schemas import ResponseSchema
@@ -42,7 +42,7 @@ def build_conditional_response(request: Request, body: ResponseSchema) -> Respon
     content = body.model_dump_json().encode()
     etag = f'"{hashlib.sha256(content).hexdigest()[:32]}"'
     headers = {"ETag": etag, "Cache-Control": "private, no-cache", "Vary": "X-Website-Key"}
-    if etag in request.headers.get("if-none-match", ""):
+    if matches_etag(request, etag):
         return Response(status_code=304, headers=headers)
     return Response(content, media_type="application/json", headers=headers)
 
@@ -100,12 +100,12 @@ async def create_inquiry(
 
 
 @router.get("/photos/{photo_id}")
-async def get_website_photo(runtime: RuntimeDependency, photo_id: str) -> FileResponse:
+async def get_website_photo(request: Request, photo_id: str) -> Response:
     visible = feed.select_public_properties()
-    return await serve_public_photo(runtime, visible, photo_id, is_thumbnail=False)
+    return await serve_public_photo(request, visible, photo_id, is_thumbnail=False)
 
 
 @router.get("/photos/{photo_id}/thumbnail")
-async def get_website_thumbnail(runtime: RuntimeDependency, photo_id: str) -> FileResponse:
+async def get_website_thumbnail(request: Request, photo_id: str) -> Response:
     visible = feed.select_public_properties()
-    return await serve_public_photo(runtime, visible, photo_id, is_thumbnail=True)
+    return await serve_public_photo(request, visible, photo_id, is_thumbnail=True)

@@ -132,3 +132,17 @@ def test_feed_query_count_does_not_grow_with_the_page(server, api, headers):
         return len(statements)
 
     assert count_statements() == count_statements()
+
+
+def test_cached_photo_is_revalidated_until_it_is_unpublished(server, api, headers):
+    record = create_property(api, publishWeb=True)
+    url = f"/website{create_photo(api, record)['url']}"
+    photo_headers = server.http.get(url).headers
+    condition = {"If-None-Match": photo_headers["etag"]}
+    published = server.http.get(url, headers=condition)
+
+    REMOVALS["unpublished"](api, record)
+
+    assert photo_headers["cache-control"] == "private, no-cache"
+    assert (published.status_code, published.content) == (304, b"")
+    assert server.http.get(url, headers=condition).status_code == 404

@@ -89,12 +89,12 @@ async def submit_link_inquiry(
 
 
 @router.get(LINK_PATH + "/photos/{photo_id}")
-async def get_link_photo(runtime: RuntimeDependency, token: str, photo_id: str) -> Response:
+async def get_link_photo(request: Request, token: str, photo_id: str) -> Response:
     visible = select_linked_property(token)
-    return await serve_public_photo(runtime, visible, photo_id, is_thumbnail=False)
+    return await serve_public_photo(request, visible, photo_id, is_thumbnail=False)
 
 
 @router.get(LINK_PATH + "/photos/{photo_id}/thumbnail")
-async def get_link_thumbnail(runtime: RuntimeDependency, token: str, photo_id: str) -> Response:
+async def get_link_thumbnail(request: Request, token: str, photo_id: str) -> Response:
     visible = select_linked_property(token)
-    return await serve_public_photo(runtime, visible, photo_id, is_thumbnail=True)
+    return await serve_public_photo(request, visible, photo_id, is_thumbnail=True)
