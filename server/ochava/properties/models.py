@@ -54,7 +54,7 @@ class Property(TenantRecord):
         # Answers a search within a radius without reading the table.
         tenant_index("lat", "lng", "location_precision", *FILTER_COLUMNS),
         # These two give the order of partners' lists and of the website feed.
-        tenant_index("shared"),
+        tenant_index("shared", "row_id", *FILTER_COLUMNS),
         tenant_index("publish_web", "status", "reference_number", "zone_key", "zone"),
         Index(
             "ix_properties_located",

@@ -17,12 +17,16 @@ from ochava.sharing.search import build_own_or_received_condition
 BOUNDING_BOX_MARGIN = 1.1
 
 
+def includes_partners(query: SearchQuery) -> bool:
+    # A filter on a private field would reveal that field of a partner's property.
+    return query.include_partners and not (query.owner_client_id or query.agent_id)
+
+
 def build_search_scope(context: MemberContext, query: SearchQuery) -> ColumnElement[bool]:
     """Return which properties a search ranges over."""
     if query.include_partners:
         context.require_permission(Permission.SALES)
-    # A filter on a private field would reveal that field of a partner's property.
-    if query.include_partners and not (query.owner_client_id or query.agent_id):
+    if includes_partners(query):
         return build_own_or_received_condition(context)
     return Property.agency_id == context.agency_id
 

@@ -21,33 +21,38 @@ ItemT = TypeVar("ItemT", bound=ResponseSchema)
 
 
 @dataclass(frozen=True)
-class Ranking:
-    """Disjoint statements over properties, the best first, and the order within each."""
-
-    statements: Sequence[Select[Any]]
-    # Never null, and it ends with a unique column.
+class Rank:
+    statement: Select[Any]
+    # Never null, and it ends with a column that is unique within `statement`.
     order_by: Sequence[SQLColumnExpression[Any]]
+
+
+@dataclass(frozen=True)
+class Ranking:
+    """Disjoint ranks of properties, the best first. Their sort keys have the same types."""
+
+    ranks: Sequence[Rank]
     descending: bool = True
 
 
 def list_keys(
     session: Session, ranking: Ranking, cursor: str | None, limit: int
 ) -> list[tuple[Any, ...]]:
-    """Return up to `limit` tuples of row id, statement index and sort key."""
-    sort_key = tuple_(*ranking.order_by)
-    value_types = (int, *(column.type.python_type for column in sort_key.clauses))
+    """Return up to `limit` tuples of row id, rank index and sort key."""
+    key_columns = tuple_(*ranking.ranks[0].order_by).clauses
+    value_types = (int, *(column.type.python_type for column in key_columns))
     first_index, *position = decode_cursor(cursor, value_types) if cursor else (0,)
     keys: list[tuple[Any, ...]] = []
-    for index, statement in enumerate(ranking.statements):
+    for index, rank in enumerate(ranking.ranks):
         if index < first_index or len(keys) == limit:
             continue
         key_statement = (
-            statement.with_only_columns(Property.row_id, *ranking.order_by)
-            .order_by(*(key.desc() if ranking.descending else key for key in ranking.order_by))
+            rank.statement.with_only_columns(Property.row_id, *rank.order_by)
+            .order_by(*(key.desc() if ranking.descending else key for key in rank.order_by))
             .limit(limit - len(keys))
         )
         if position and index == first_index:
-            last_key = tuple(position)
+            sort_key, last_key = tuple_(*rank.order_by), tuple(position)
             is_after = sort_key < last_key if ranking.descending else sort_key > last_key
             key_statement = key_statement.where(is_after)
         rows: Sequence[Sequence[Any]] = session.execute(key_statement).all()

@@ -1,7 +1,18 @@
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Integer, Select, SQLColumnExpression, String, func, select, type_coerce
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    String,
+    and_,
+    func,
+    select,
+    true,
+    type_coerce,
+)
 
 from ochava.core.context import AgencyContext, MemberContext
 from ochava.core.errors import FieldError
@@ -11,7 +22,7 @@ from ochava.properties.models import Property
 from ochava.properties.schemas import PropertySummary
 from ochava.search import conditions
 from ochava.search.currency import infer_currency
-from ochava.search.paging import Ranking, paginate_ranking
+from ochava.search.paging import Rank, Ranking, paginate_ranking
 from ochava.search.parser.query import parse_query
 from ochava.search.parser.result import ParsedQuery
 from ochava.search.schemas import (
@@ -28,6 +39,7 @@ from ochava.search.text_index import (
     rank_by_text,
 )
 from ochava.search.text_query import TextQuery
+from ochava.sharing.access import select_received_properties
 from ochava.sharing.search import replace_partner_results
 
 
@@ -63,9 +75,6 @@ def get_area(query: SearchQuery) -> tuple[float, float, float] | None:
 
 
 def build_sort_key(query: SearchQuery) -> list[SQLColumnExpression[Any]]:
-    if query.order is SearchOrder.RELEVANCE:
-        # Reference numbers repeat across agencies.
-        return [Property.row_id if query.include_partners else Property.reference_number]
     if query.order is SearchOrder.DISTANCE and (area := get_area(query)):
         return [conditions.build_distance_key(*area[:2]), Property.row_id]
     # Prices in different currencies are not comparable, so each currency is its own run.
@@ -76,6 +85,20 @@ def build_sort_key(query: SearchQuery) -> list[SQLColumnExpression[Any]]:
     ]
 
 
+def rank_by_recency(
+    context: AgencyContext, query: SearchQuery, filter_conditions: list[ColumnElement[bool]]
+) -> Ranking:
+    """Own properties precede partners', so that each rank reads an index in order."""
+    ranks = [Rank(context.select(Property).where(*filter_conditions), [Property.reference_number])]
+    if conditions.includes_partners(query):
+        # The function call keeps the planner off the matcher's index, which needs a full sort.
+        is_match = func.coalesce(and_(true(), *filter_conditions), False)
+        received = select_received_properties(context).where(is_match)
+        # Reference numbers repeat across agencies.
+        ranks.append(Rank(received, [Property.row_id]))
+    return Ranking(ranks)
+
+
 def build_ranking(
     statement: Select[Any], text_query: TextQuery | None, query: SearchQuery
 ) -> Ranking:
@@ -83,8 +106,8 @@ def build_ranking(
         return rank_by_text(statement, text_query)
     if text_query:
         statement = join_text_matches(statement, text_query.build_expression())
-    is_descending = query.order in (SearchOrder.RELEVANCE, SearchOrder.HIGHEST_PRICE)
-    return Ranking([statement], build_sort_key(query), descending=is_descending)
+    is_descending = query.order is SearchOrder.HIGHEST_PRICE
+    return Ranking([Rank(statement, build_sort_key(query))], descending=is_descending)
 
 
 def search_properties(context: MemberContext, query: SearchQuery) -> SearchPage:
@@ -101,7 +124,10 @@ def search_properties(context: MemberContext, query: SearchQuery) -> SearchPage:
     if text_query:
         filters.zones, filters.terms = list(text_query.zones), list(text_query.terms)
         filters.ignored_text += text_query.ignored_terms
-    ranking = build_ranking(statement, text_query, query)
+    if text_query or query.order is not SearchOrder.RELEVANCE:
+        ranking = build_ranking(statement, text_query, query)
+    else:
+        ranking = rank_by_recency(context, query, filter_conditions)
     page = paginate_ranking(
         context.session, ranking, query, schema=PropertySummary, max_count=MAX_RESULT_COUNT
     )

@@ -7,7 +7,7 @@ from sqlalchemy import Integer, Select, column, table, text
 
 from ochava.core.context import AgencyContext
 from ochava.properties.models import Property
-from ochava.search.paging import Ranking
+from ochava.search.paging import Rank, Ranking
 from ochava.search.text_query import TextQuery, list_text_queries, relax_text_query
 
 properties_fts = table("properties_fts", column("rowid", Integer), column("properties_fts"))
@@ -72,4 +72,4 @@ def rank_by_text(statement: Select[Any], text_query: TextQuery) -> Ranking:
     """
     expressions = text_query.build_ranked_expressions()
     statements = [join_text_matches(statement, expression) for expression in expressions]
-    return Ranking(statements, order_by=[properties_fts.c.rowid])
+    return Ranking([Rank(matches, [properties_fts.c.rowid]) for matches in statements])

@@ -152,15 +152,30 @@ def test_search_omits_partners_by_default(api, partner):
     assert list_addresses(api, "/search") == []
 
 
-def test_search_pages_through_equal_reference_numbers(api, partner):
-    create_property(api, address="Own")
-    create_property(partner, address="Received", shared=True)
+def test_search_pages_through_own_and_then_partners_equal_reference_numbers(server, api, partner):
+    other_partner = server.create_agency(name="Sur")
+    create_partnership(api, other_partner)
+    for agency in (api, partner, other_partner):
+        create_property(agency, shared=True)
 
-    first_page = api.fetch("/search", includePartners=True, limit=1)
-    [own] = api.list_items("/search", includePartners=True, cursor=first_page["nextCursor"])
+    pages = [api.fetch("/search", includePartners=True, limit=1)]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(api.fetch("/search", includePartners=True, limit=1, cursor=cursor))
 
-    assert first_page["items"][0]["agency"]["name"] == "Norte"
-    assert (own["address"], "agency" in own) == ("Own", False)
+    agencies = [item.get("agency") for page in pages for item in page["items"]]
+    assert [agency and agency["name"] for agency in agencies] == [None, "Sur", "Norte"]
+    assert pages[0]["totalCount"] == 3
+
+
+def test_filtered_search_reads_partners_from_the_index_of_shared_properties(server, api, partner):
+    with server.capture_statements() as statements:
+        api.fetch("/search", includePartners=True, preferAvailable=True, q="depto en venta")
+    statement, parameters = next(item for item in statements if "partnerships" in item[0])
+
+    with server.engine.connect() as connection:
+        plan = str(connection.exec_driver_sql(f"EXPLAIN QUERY PLAN {statement}", parameters).all())
+
+    assert "COVERING INDEX ix_properties_agency_id_shared_row_id" in plan
 
 
 def test_search_cannot_filter_a_partner_by_owner(api, partner):

@@ -858,7 +858,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_properties_agency_id_shared"), "properties", ["agency_id", "shared"], unique=False
+        op.f(
+            "ix_properties_agency_id_shared_row_id_operation_type_status_currency_price_rooms_bedroom_count"
+        ),
+        "properties",
+        [
+            "agency_id",
+            "shared",
+            "row_id",
+            "operation",
+            "type",
+            "status",
+            "currency",
+            "price",
+            "rooms",
+            "bedroom_count",
+        ],
+        unique=False,
     )
     op.create_index(
         op.f("ix_properties_agency_id_status_created_at_relisted_at_id"),
