@@ -5,6 +5,7 @@ import { PREFETCHED_LISTS } from "../api/prefetchedLists";
 import { createCachePersistence } from "./cachePersistence";
 import { createThrottle } from "./createThrottle";
 import { createWriteQueue } from "./createWriteQueue";
+import { discardPartnerQueries } from "./discardPartnerQueries";
 import { createLiveUpdates } from "./liveUpdates";
 import { createQueueStorage } from "./queueStorage";
 import { sendEntry } from "./sendEntry";
@@ -50,7 +51,10 @@ export function createMemberSync({
   const liveUpdates = createLiveUpdates({
     apiUrl,
     getAccessToken: () => credentials.get().accessToken,
-    onChange: scheduleInvalidation,
+    onChange(resources) {
+      if (resources.includes("revoked-shares")) discardPartnerQueries(queryClient);
+      scheduleInvalidation();
+    },
     // Events sent while the socket was closed are lost, so everything is stale.
     onReady() {
       connectivity.setState({ isReachable: true });

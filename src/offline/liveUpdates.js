@@ -37,8 +37,8 @@ export function createLiveUpdates({
 
   function handleMessage({ data }) {
     resetHeartbeatTimer();
-    const { type } = JSON.parse(data);
-    if (type === "change") onChange();
+    const { type, resources } = JSON.parse(data);
+    if (type === "change") onChange(resources);
     // A connection that fails right after its handshake must keep backing off.
     if (type === "ready") onReady();
     else failureCount = 0;

@@ -73,6 +73,24 @@ test("a partner's match is never stored, and closes when the partner revokes", a
   expect(storedText).not.toMatch(/Nicaragua|5555-0900/);
 });
 
+test("a revoked property is not displayed again offline", async () => {
+  const agency = await createAgency();
+  const partner = await seedPartner(agency);
+  await seedProperty(partner, { address: "Nicaragua 4632", shared: true });
+  const app = await renderApp({ agency, role: "agent" });
+  await openSharing();
+  await press(/Nicaragua 4632/);
+  await waitForText(/Solo lectura/);
+  await partner.api.post(`/partnerships/${partner.partnershipId}/revoke`);
+  await waitForText("Ya no está compartida");
+
+  await app.goOffline();
+  await press("Volver");
+
+  await waitForText("Reintentar");
+  await waitForNoText(/Nicaragua 4632/);
+});
+
 test("search labels a partner's property, and can leave it out", async () => {
   const agency = await createAgency();
   await seedProperty(agency, { address: "Gorriti 4820" });

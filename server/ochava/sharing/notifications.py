@@ -17,6 +17,9 @@ from ochava.news.service import delete_news, publish_news
 from ochava.properties.models import Property
 from ochava.sharing.access import is_visible_to_partners, select_partner_ids
 
+# The change event on which an app discards the partners' properties that it holds in memory.
+REVOKED_SHARES_RESOURCE = "revoked-shares"
+
 
 def list_partner_contexts(context: AgencyContext) -> Sequence[AgencyContext]:
     statement = select(Agency).where(Agency.id.in_(select_partner_ids(context)))
@@ -46,7 +49,7 @@ def announce_share(context: AgencyContext, record: Property) -> None:
 def retract_share(context: AgencyContext, record: Property) -> None:
     for partner_context in list_partner_contexts(context):
         delete_news(partner_context, record.id)
-    mark_partners_changed(context, "shared-properties")
+    mark_partners_changed(context, REVOKED_SHARES_RESOURCE)
 
 
 def notify_partners(context: AgencyContext, record: Property, *, was_visible: bool) -> None:

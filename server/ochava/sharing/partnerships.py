@@ -14,6 +14,7 @@ from ochava.news.service import delete_news, publish_news
 from ochava.properties.models import Property
 from ochava.sharing.access import select_partnerships, select_received_properties
 from ochava.sharing.models import Partnership, PartnershipStatus
+from ochava.sharing.notifications import REVOKED_SHARES_RESOURCE
 from ochava.sharing.schemas import (
     PartnershipCreate,
     PartnershipParties,
@@ -161,6 +162,7 @@ def revoke_partnership(context: AgencyContext, partnership: Partnership) -> None
         return
     for party_context in set_status(context, partnership, PartnershipStatus.REVOKED):
         delete_share_news(party_context, partnership.get_partner(party_context.agency_id))
+        mark_changed(context.session, party_context.agency_id, REVOKED_SHARES_RESOURCE)
 
 
 def revoke_all_partnerships(context: AgencyContext) -> None:

@@ -126,7 +126,15 @@ def test_revocation_reaches_the_partner_socket(api, partner):
     with open_socket(api) as socket:
         revoke_partnership(partner)
 
-        assert socket.receive_json() == {"type": "change", "resources": ["partnerships"]}
+        assert socket.receive_json()["resources"] == ["partnerships", "revoked-shares"]
+
+
+def test_unsharing_reaches_the_partner_socket(api, partner):
+    record = create_property(partner, shared=True)
+    with open_socket(api) as socket:
+        partner.update(f"/properties/{record['id']}", {"shared": False})
+
+        assert "revoked-shares" in socket.receive_json()["resources"]
 
 
 def test_client_filter_applies_the_matcher(api, partner):
