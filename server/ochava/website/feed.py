@@ -29,21 +29,30 @@ def select_public_properties() -> Select[Property]:
     )
 
 
+def prefix_logo_url(listing: Listing, origin: str) -> Listing:
+    if listing.agency.logo_url:
+        listing.agency.logo_url = origin + listing.agency.logo_url
+    return listing
+
+
 def list_published_listings(
     context: AgencyContext, query: ListingQuery, *, origin: str = ""
 ) -> Page[Listing]:
-    return paginate_listings(
+    page = paginate_listings(
         context,
         select_published_properties(context),
         query,
         order_by=Property.reference_number,
         url_prefix=origin + WEBSITE_URL_PREFIX,
     )
+    page.items = [prefix_logo_url(listing, origin) for listing in page.items]
+    return page
 
 
 def get_published_listing(context: AgencyContext, property_id: str, *, origin: str) -> Listing:
     statement = select_published_properties(context).where(Property.id == property_id)
-    return get_listing(context.session, statement, origin + WEBSITE_URL_PREFIX)
+    listing = get_listing(context.session, statement, origin + WEBSITE_URL_PREFIX)
+    return prefix_logo_url(listing, origin)
 
 
 def list_published_zones(context: AgencyContext) -> list[str]:

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import get_error
-from tests.support.records import create_photo, create_property, set_statuses
+from tests.support.records import create_photo, create_property, encode_image, set_statuses
 from tests.support.sharing import create_key_headers
 
 
@@ -146,3 +146,14 @@ def test_cached_photo_is_revalidated_until_it_is_unpublished(server, api, header
     assert photo_headers["cache-control"] == "private, no-cache"
     assert (published.status_code, published.content) == (304, b"")
     assert server.http.get(url, headers=condition).status_code == 404
+
+
+def test_logo_url_is_absolute_in_the_list_and_the_detail(server, api, headers):
+    logo_path = api.request("PUT", "/agency/logo", files={"file": encode_image()}).json()["logoUrl"]
+    record = create_property(api, publishWeb=True)
+    create_property(api, publishWeb=True)
+
+    listings = get_feed(server, headers).json()["items"]
+    listings.append(server.http.get(f"/website/properties/{record['id']}", headers=headers).json())
+
+    assert {item["agency"]["logoUrl"] for item in listings} == {f"http://testserver{logo_path}"}
