@@ -160,6 +160,31 @@ def test_form_discards_a_filled_honeypot(server, api, catalog):
     assert api.list_items("/clients") == []
 
 
+def test_discarded_spam_does_not_count_against_the_rate_limit(server, api, catalog):
+    create_property(api, publishWeb=True)
+    for _ in range(10):
+        server.http.post(f"{catalog}/1", data={**INQUIRY, "subject": "Oferta"})
+
+    assert server.http.post(f"{catalog}/1", data=INQUIRY).status_code == 200
+
+
+def test_form_says_that_the_phone_is_the_invalid_field(server, api, catalog):
+    create_property(api, publishWeb=True)
+
+    response = server.http.post(f"{catalog}/1", data={**INQUIRY, "phone": "no tengo"})
+
+    assert "Escribí el teléfono en números, con el código de área." in response.text
+
+
+@pytest.mark.parametrize("path_suffix", ["", "?type=house", "/99"])
+def test_page_without_properties_offers_the_agency_contact(server, api, catalog, path_suffix):
+    api.update("/agency", {"email": "hola@example.com"})
+
+    main_html = server.http.get(catalog + path_suffix).text.partition("</main>")[0]
+
+    assert 'href="mailto:hola%40example.com"' in main_html
+
+
 def test_form_is_rate_limited_per_visitor(server, api, catalog):
     create_property(api, publishWeb=True)
 

@@ -118,6 +118,10 @@ async def submit_inquiry(
     inquiry = form.inquiry
     if page is None or inquiry is None:
         return await serve_property_page(runtime, find_page, form, origin=origin, status_code=422)
+    confirmation = RedirectResponse(f"{page.path}?enviada=1#consulta", 303)
+    # Before the rate limit, so that discarded spam does not lock real visitors out.
+    if form.is_automated:
+        return confirmation
     try:
         limit_form_inquiries(runtime, page.agency.id, address)
     except RateLimitError as error:
@@ -129,6 +133,5 @@ async def submit_inquiry(
         # The lead is kept even if the property left the market while the visitor was typing.
         receive_inquiry(context, inquiry, session.scalar(page.statement))
 
-    if not form.is_automated:
-        await runtime.database.run_write(store_inquiry)
-    return RedirectResponse(f"{page.path}?enviada=1#consulta", 303)
+    await runtime.database.run_write(store_inquiry)
+    return confirmation

@@ -255,7 +255,7 @@ textarea {
   height: 72px;
 }
 
-.empty-state .icon {
+.empty-state .tinted-icon .icon {
   width: 34px;
   height: 34px;
 }

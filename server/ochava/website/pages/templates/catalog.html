@@ -60,12 +60,16 @@
     <h2>No encontramos propiedades con esos filtros</h2>
     <p>{{ wording.choose_variant("Probá", "Prueba") }} con una búsqueda más amplia.</p>
     <a class="button" href="{{ catalog_path }}">Ver todas</a>
+    {% include "contact_button.html" %}
   </section>
   {% else %}
   <section class="empty-state">
     <span class="tinted-icon">{{ icon("home") }}</span>
     <h2>Todavía no hay propiedades publicadas</h2>
+    {% if agency.phone or agency.email %}
     <p>{{ wording.choose_variant("Contanos qué buscás", "Cuéntanos qué buscas") }} y te avisamos.</p>
+    {% endif %}
+    {% include "contact_button.html" %}
   </section>
   {% endif %}
   {% if page.next_cursor or query.cursor %}

@@ -6,14 +6,14 @@
   "invalid_email": "El correo no es válido.",
   "too_long": "El texto es demasiado largo.",
 } %}
-{% macro field(name, label) %}
+{% macro field(name, label, invalid_message="Este dato no es válido.") %}
 <div class="field">
   <label for="{{ name }}">{{ label }}</label>
   {% set attributes = {"id": name, "name": name} %}
   {% set error_attributes = {"aria-invalid": "true", "aria-describedby": name ~ "-error"} if name in form.errors else {} %}
   {{ caller(dict(attributes, **error_attributes) | xmlattr, form.values.get(name, "")) }}
   {% if name in form.errors %}
-  <p id="{{ name }}-error" class="field-error" role="alert">{{ error_messages.get(form.errors[name], "Este dato no es válido.") }}</p>
+  <p id="{{ name }}-error" class="field-error" role="alert">{{ error_messages.get(form.errors[name], invalid_message) }}</p>
   {% endif %}
 </div>
 {% endmacro %}
@@ -33,7 +33,7 @@
     {% call(attributes, value) field("name", "Nombre y apellido") %}
     <input{{ attributes }} value="{{ value }}" autocomplete="name" maxlength="200" required>
     {% endcall %}
-    {% call(attributes, value) field("phone", "Teléfono") %}
+    {% call(attributes, value) field("phone", "Teléfono", type_verb ~ " el teléfono en números, con el código de área.") %}
     <input{{ attributes }} value="{{ value }}" type="tel" autocomplete="tel" maxlength="40">
     {% endcall %}
     {% call(attributes, value) field("email", "Correo") %}

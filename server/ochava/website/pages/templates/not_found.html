@@ -13,6 +13,7 @@
   <p>{{ wording.choose_variant("Consultanos", "Consúltanos") }} por otras propiedades parecidas.</p>
   {% endif %}
   {% if catalog_path %}<a class="button" href="{{ catalog_path }}">Ver otras propiedades</a>{% endif %}
+  {% include "contact_button.html" %}
   {% else %}
   <h1>Esta página no está disponible</h1>
   <p>Puede que el enlace esté incompleto o que la inmobiliaria lo haya dado de baja.</p>

@@ -38,9 +38,8 @@
       </div>
       <h1>{{ text.location }}</h1>
       <p class="caption">
-        {{ text.heading }}
-        {% if text.building_fee %}· {{ text.building_fee }} {% endif %}
-        · Ref.&nbsp;{{ listing.reference_number }}
+        {{ text.heading }} · Ref.&nbsp;{{ listing.reference_number }}
+        {% if text.building_fee %}<br>{{ text.building_fee }}{% endif %}
       </p>
       {% if text.facts %}
       <ul class="figures">
