@@ -62,6 +62,12 @@ def test_title_gives_the_operation_with_a_warning(api):
     assert list_warnings(job) == [(None, "import_operation_from_heading")]
 
 
+def test_letterhead_that_lists_both_operations_gives_none(api):
+    job = preview_sheet(api, "Hoja1", [["Gómez | Ventas | Alquileres"], HEADER, ROW])
+
+    assert list_previewed(job, "operation") == [("sale",)]
+
+
 def test_section_heading_applies_until_another_replaces_it(api):
     rows = [HEADER]
     for number, heading in enumerate(["VENDIDAS", "EN VENTA", "EN ALQUILER", "Casas", "Varios"]):
@@ -84,6 +90,20 @@ def test_sheet_name_gives_the_role_of_clients(api):
     job = preview_sheet(api, "Propietarios", rows, "clients")
 
     assert list_previewed(job, "roles", "phones") == [(["owner"], ["1144445555"])]
+
+
+def test_header_of_two_rows_is_joined(api):
+    rows = [
+        ["Dirección", "Barrio", "Precio", None, "Superficie", None],
+        [None, None, "U$S", "$", "Cubierta", "Total"],
+        ["Sucre 10", "Belgrano", None, 450_000, 40, 45],
+    ]
+
+    job = preview_sheet(api, "Hoja1", rows)
+
+    assert list_previewed(job, "price", "currency", "coveredM2", "totalM2") == [
+        (450_000, "ARS", 40, 45)
+    ]
 
 
 def test_row_counter_is_not_the_street_number(api):
@@ -113,6 +133,8 @@ def test_each_currency_column_belongs_to_the_amount_beside_it(api, rows):
         ({"Precio (miles de USD)": "85,5"}, {"price": 85_500, "currency": "USD"}),
         ({"Precio (millones Gs.)": "950 millones"}, {"price": 950_000_000, "currency": "PYG"}),
         ({"Valor MM$": "120"}, {"price": 120_000_000, "currency": "ARS"}),
+        ({"Valor $": "163.323.590", "Valor UF": "4.250"}, {"price": 4_250, "currency": "CLF"}),
+        ({"Valor UF": "2.862,42", "Valor $": "110.000.000"}, {"price": 110_000_000}),
         ({"Alquiler $": "", "Alq. U$S": "2.500"}, {"operation": "rent", "currency": "USD"}),
         ({"Venta": "", "Alquiler": "X", "Precio": "900"}, {"operation": "rent", "price": 900}),
         ({"Precio": "900", "Vendida": "Sí"}, {"status": "sold"}),

@@ -4,7 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass, field, replace
-from itertools import islice
+from itertools import islice, zip_longest
 
 from openpyxl.utils import get_column_letter
 
@@ -25,6 +25,7 @@ from ochava.imports.files.workbook import ZIP_SIGNATURE, open_workbook
 # Old Excel files, PDF, and the HTML and JSON that some portals save under the name of a sheet.
 OTHER_FORMAT_PATTERN = re.compile(rb"\xd0\xcf\x11\xe0|%PDF|(\xef\xbb\xbf)?\s*(<|\{|\[\s*\{)")
 NUMBER_PATTERN = re.compile(r"\d[\d.,-]{3}")
+NAME_PATTERN = re.compile(r"[^\W\d]|[$₲]")
 MAX_HEADER_LENGTH = 200
 
 HeaderPredicate = Callable[[str], bool]
@@ -73,6 +74,22 @@ def find_header_row(rows: list[SourceRow], is_known_header: HeaderPredicate) -> 
     return first_row
 
 
+def join_header_rows(
+    upper_cells: list[str], lower_cells: list[str], is_known_header: HeaderPredicate
+) -> list[str] | None:
+    """Join "Precio" with the "USD" and "$" under it. Return None if the lower row is data."""
+    cells = []
+    group = ""
+    for upper, lower in zip_longest(upper_cells, lower_cells, fillvalue=""):
+        # Only the first of several merged cells has the text.
+        group = upper or group
+        cell = f"{group} {lower}"[:MAX_HEADER_LENGTH] if lower else upper
+        if lower and not (group and NAME_PATTERN.search(lower) and is_known_header(cell)):
+            return None
+        cells.append(cell)
+    return cells
+
+
 def name_columns(cells: list[str]) -> list[str]:
     headers: list[str] = []
     for number, cell in enumerate(cells, start=1):
@@ -101,6 +118,8 @@ def build_table(
     validate_row_count(len(rows))
     # A printed report repeats its header on every page.
     rows = [row for row in rows if row.cells != header_row.cells]
+    if rows and (cells := join_header_rows(header_row.cells, rows[0].cells, is_known_header)):
+        header_row, rows = replace(header_row, cells=cells), rows[1:]
     if not rows:
         raise empty_error
 

@@ -1,6 +1,7 @@
 """Reads what a sheet's name, a title or a section heading says about the rows under it."""
 
 import re
+from collections import Counter
 
 from ochava.imports.vocabulary import (
     TERM_PATTERNS,
@@ -39,12 +40,16 @@ def parse_heading_segment(text: str) -> dict[str, str]:
     return {field: found[0] for field, found in values.items() if len(found) == 1}
 
 
-def parse_heading(text: str) -> dict[str, str]:
-    """Return the values that `text` states, by field."""
-    values: dict[str, str] = {}
-    for segment in SEGMENT_SEPARATOR_PATTERN.split(text[:MAX_HEADING_LENGTH]):
-        values |= parse_heading_segment(segment)
-    return values
+def parse_heading(*texts: str) -> dict[str, str]:
+    """Return the values that `texts` state, by field. "Ventas | Alquileres" states none."""
+    pairs = {
+        pair
+        for text in texts
+        for segment in SEGMENT_SEPARATOR_PATTERN.split(text[:MAX_HEADING_LENGTH])
+        for pair in parse_heading_segment(segment).items()
+    }
+    value_counts = Counter(field for field, _ in pairs)
+    return {field: value for field, value in pairs if value_counts[field] == 1}
 
 
 def apply_section_heading(heading_values: dict[str, str], text: str) -> dict[str, str]:

@@ -1,6 +1,7 @@
 """Reads amounts and decides their currency."""
 
 import re
+from collections.abc import Mapping
 from decimal import Decimal
 from functools import lru_cache
 
@@ -124,13 +125,30 @@ def read_price_cell(
     return read_amount(context, row, field, STARTING_PRICE_PATTERN.sub("", text))
 
 
+def choose_price_field(
+    context: ParsingContext, row: Row, prices: Mapping[str, tuple[Decimal, Currency | None]]
+) -> str:
+    """Of "Valor UF" and "Valor $", the rounder amount is the price and the other a conversion."""
+    headers = context.headers_by_field
+    if len(prices) == 1 or not all(find_header_currency(headers[field]) for field in prices):
+        return next(iter(prices))
+    field = min(prices, key=lambda name: len(prices[name][0].normalize().as_tuple().digits))
+    row.warn(field, code="import_one_of_two_prices")
+    return field
+
+
 def read_price(
     context: ParsingContext, row: Row, operation: Operation
 ) -> tuple[str, Decimal | None, Currency | None]:
     """Return the field that holds the price of `operation`, the price and its currency."""
-    for field in (*PRICE_FIELDS_BY_OPERATION[operation], "price", "alternatePrice"):
-        if (price := read_price_cell(context, row, field)) is None:
+    for fields in (PRICE_FIELDS_BY_OPERATION[operation], ("price", "alternatePrice")):
+        prices = {
+            field: price for field in fields if (price := read_price_cell(context, row, field))
+        }
+        if not prices:
             continue
+        field = choose_price_field(context, row, prices)
+        price = prices[field]
         if STARTING_PRICE_PATTERN.match(fold_text(row.get(field))):
             row.warn(field, code="import_starting_price")
         period = fold_text(row.get("pricePeriod"))

@@ -94,9 +94,7 @@ def parse_table(
     parse_row = parse_property if resource_type is ResourceType.PROPERTIES else parse_client
     indexes = {field: table.headers.index(name) for field, name in context.headers_by_field.items()}
     header_keys = [fold_text(header) for header in table.headers]
-    table_values: dict[str, str] = {}
-    for title in (table.sheet_name or "", *table.titles):
-        table_values |= parse_heading(title)
+    table_values = parse_heading(*table.titles) | parse_heading(table.sheet_name or "")
     section_values: dict[str, str] = {}
     parsed_rows, row_errors = [], []
     for source in table.rows:
