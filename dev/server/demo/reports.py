@@ -13,6 +13,14 @@ APPRAISALS = (
     ("Guatemala 4670", 117, 70, (171_000, 179_000)),
     ("Ciudad de la Paz 2540", 65, 45, (114_000, 121_000)),
 )
+# days ago, role, client
+COMPLETED_FOLLOW_UPS = (
+    (62, "admin", "Valeria Montes"),
+    (48, "agent", "Camila Duarte"),
+    (41, "admin", "Valeria Montes"),
+    (35, "agent", "Federico Almada"),
+    (33, "admin", "Ignacio Ferro"),
+)
 COMPARABLE_ADDRESSES = ("Moldes 1850", "Soler 4420")
 
 
@@ -34,6 +42,13 @@ def appraise_sold_properties(demo: DemoAgency) -> None:
             demo.post("/appraisals", {**body, "currency": "USD"})
 
 
+def complete_follow_ups(demo: DemoAgency) -> None:
+    for age_days, role, name in COMPLETED_FOLLOW_UPS:
+        start = demo.format_timestamp(-age_days, "10:30")
+        body = {"type": "call", "start": start, "clientId": demo.clients[name]["id"], "done": True}
+        demo.post("/agenda", body, role=role)
+
+
 def take_over_lease(demo: DemoAgency) -> None:
     """Its index has no values yet, so this month's adjustment is pending."""
     terms = {
@@ -52,6 +67,7 @@ def take_over_lease(demo: DemoAgency) -> None:
 def seed_report_cases(demo: DemoAgency) -> None:
     withdraw_listing(demo)
     appraise_sold_properties(demo)
+    complete_follow_ups(demo)
     demo.patch(f"/properties/{demo.properties['Plaza 3715']['id']}", {"publishWeb": False})
     with demo.backdate(days=min(3, demo.get_date().day - 1)):
         take_over_lease(demo)

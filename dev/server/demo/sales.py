@@ -69,8 +69,12 @@ def build_stage_terms(demo: DemoAgency, stage: str, age_days: int, is_reserved: 
     return {}
 
 
+def get_agent_role(record: Record) -> str:
+    return "agent" if record["referenceNumber"] % 2 else "admin"
+
+
 def create_deal(demo: DemoAgency, address: str, name: str, price: int, stages: tuple) -> None:
-    role = "agent" if demo.properties[address]["referenceNumber"] % 2 else "admin"
+    role = get_agent_role(demo.properties[address])
     body = {
         "propertyId": get_property_id(demo, address),
         "clientId": demo.clients[name]["id"],
@@ -90,8 +94,8 @@ def create_deal(demo: DemoAgency, address: str, name: str, price: int, stages: t
 def seed_deals(demo: DemoAgency) -> None:
     for age_days, name, source, price, listing in SALES:
         with demo.backdate(days=age_days + DAYS_ON_MARKET):
-            create_property(demo, listing)
-            create_client(demo, name, leadSource=source)
+            role = get_agent_role(create_property(demo, listing))
+            create_client(demo, name, role=role, leadSource=source)
         offsets = {"offer": 38, "reserved": 34, "contract": 21, "closed": 0}
         stages = tuple((age_days + offset, stage) for stage, offset in offsets.items())
         create_deal(demo, listing[0], name, price, stages)
