@@ -16,6 +16,13 @@ export default [
   { name: "funnel", open: openReport("clients-conversion-by-stage") },
   { name: "hours", open: openReport("calls-by-hour") },
   { name: "detail", open: openReport("rentals-overdue-charges") },
+  {
+    name: "group",
+    async open(app) {
+      await openReport("expenses-by-category")(app);
+      await app.press("Sueldos");
+    },
+  },
   { name: "empty", role: "newAdmin", open: openReport("sales-closings") },
   { name: "forbidden", role: "agent", open: openReport("expenses-monthly") },
   {

@@ -9,6 +9,11 @@ function parsePage({ rows, ...page }, cursor) {
   return { ...page, items: rows.map((row, index) => ({ ...row, id: `${cursor}:${index}` })) };
 }
 
+/** With a row's `group` among `filters`, the rows are the records of that group. */
+function getReportUrl(reportId, filters) {
+  return `/reports/${reportId}${"group" in filters ? "/records" : ""}`;
+}
+
 /** @returns {import("./types").ListQuery<"ReportEntry">} */
 export function useReportCatalog() {
   return useListQuery({ resource: "reports", url: "/reports" });
@@ -18,7 +23,7 @@ export function useReportCatalog() {
 export function useReport(reportId, filters) {
   const query = useListQuery({
     resource: "reportRows",
-    url: `/reports/${reportId}`,
+    url: getReportUrl(reportId, filters),
     filters: { ...filters, limit: SCREEN_PAGE_SIZE },
     parsePage,
   });
@@ -31,7 +36,7 @@ export function useFetchWholeReport(reportId, filters) {
   const { api } = useDataRuntime();
   const params = { ...removeEmptyFilters(filters), limit: EXPORT_PAGE_SIZE };
   const fetchPage = (cursor) =>
-    api.send({ url: `/reports/${reportId}`, params: { ...params, cursor } });
+    api.send({ url: getReportUrl(reportId, filters), params: { ...params, cursor } });
 
   return async function fetchWholeReport(maxRowCount = Infinity) {
     const firstPage = await fetchPage();

@@ -28,7 +28,7 @@ function listTranslationKeys(report) {
     `reports.dateBases.${report.dateBasis}`,
     `reports.presets.${report.defaultRange}`,
     ...report.filters.map((name) => `reports.filters.${name}`),
-    ...[...report.columns, report.headline].flatMap((column) => [
+    ...[...report.columns, ...report.recordColumns, report.headline].flatMap((column) => [
       `reports.columns.${column.key}`,
       ...column.choices.map((choice) => getChoiceKey(column, choice)),
     ]),
@@ -44,13 +44,14 @@ test.each(["es", "en"])("every report of the server has its own texts in %s", as
   expect(new Set(titles).size).toBe(items.length);
 });
 
-test("a row opens its record, and a favourite survives a restart", async () => {
+test("a group lists its records, a row opens its record, and a favourite survives a restart", async () => {
   const agency = await createAgency();
   await seedProperty(agency, { address: "Gorriti 4820", description: "Con balcón" });
   const app = await renderApp({ agency, role: "agent" });
 
-  await openReport("Sin fotos");
+  await openReport("Cartera por estado");
   await press("Agregar a favoritos");
+  await press(/^Disponible/);
   await press(/^Gorriti 4820/);
   await waitForText("Con balcón");
   await app.restart();

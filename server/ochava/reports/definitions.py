@@ -40,16 +40,16 @@ class RangePreset(StrEnum):
 class Dataset:
     """One row per fact. Related values are subqueries, so that they cannot multiply a sum."""
 
-    # Has an agency_id column, which the executor always filters; detail reports also need row_id.
+    # Has an agency_id column, which the executor always filters, and a unique row_id.
     table: FromClause
     permission: Permission
     date: DateBasis
     count: Measure
+    # The record that a row opens: its type and its id.
+    record: tuple[str | Expression, Expression]
     where: Sequence[Condition] = ()
     currency: Expression | None = None
     filters: Mapping[Filter, Expression] = field(default_factory=dict)
-    # The record that a row of a detail report opens: its type and its id.
-    record: tuple[str, Expression] | None = None
 
     def restrict(self, name: Filter, value: str) -> "Dataset":
         """Fix the value of a filter, which the app then no longer offers."""

@@ -13,7 +13,7 @@ from ochava.core.money import Currency
 from ochava.core.pagination import SqliteInteger, decode_cursor
 from ochava.core.text import fold_text
 from ochava.reports.definitions import Filter, Report
-from ochava.reports.fields import ColumnType, Condition, Field, Measure
+from ochava.reports.fields import ONE, ColumnType, Condition, Field, Measure
 from ochava.reports.local_time import build_time_parameters
 from ochava.reports.schemas import HeadlineValue, ReportColumn, ReportQuery, ReportResult, Row
 from ochava.reports.statements import Statement, count_sort_keys, select_page, select_totals
@@ -58,12 +58,6 @@ def fetch_rows(context: AgencyContext, statement: Statement) -> Sequence[StoredR
     return context.session.connection().execute(statement, parameters).mappings().all()
 
 
-def get_record_type(report: Report) -> str | None:
-    if report.group_by:
-        return report.group_by.record_type
-    return report.dataset.record[0] if report.dataset.record else None
-
-
 def build_row(report: Report, stored: StoredRow) -> Row:
     currency = stored["row_currency"]
     row: Row = {
@@ -74,8 +68,10 @@ def build_row(report: Report, stored: StoredRow) -> Row:
     }
     if report.currency is not None:
         row["currency"] = currency
-    if (record_type := get_record_type(report)) and stored["record_id"]:
-        row |= {"recordType": record_type, "recordId": stored["record_id"]}
+    if stored["record_type"] and stored["record_id"]:
+        row |= {"recordType": stored["record_type"], "recordId": stored["record_id"]}
+    if report.group_by:
+        row["group"] = "" if stored["group_value"] is None else str(stored["group_value"])
     return row
 
 
@@ -108,7 +104,8 @@ def build_totals(report: Report, rows: Sequence[StoredRow]) -> list[Row]:
 def build_headline(report: Report, rows: Sequence[StoredRow]) -> list[HeadlineValue]:
     measure = report.headline_measure
     # A rate, such as collected over billed, can divide amounts; so it follows the totals.
-    related_measures = [measure] if measure.denominator is None else report.measures
+    is_ratio_of_sums = measure.denominator is not None and measure.denominator is not ONE
+    related_measures = report.measures if is_ratio_of_sums else [measure]
     return [
         HeadlineValue(value=compute_measure(measure, group, currency), currency=currency)
         for currency, group in split_by_currency(related_measures, rows)

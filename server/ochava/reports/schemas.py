@@ -40,6 +40,10 @@ class ReportQuery(DateRangeQuery):
     currency: Currency | None = None
 
 
+class GroupQuery(ReportQuery):
+    group: str = Field(default="", max_length=8_000, description="The `group` of a row.")
+
+
 class ReportColumn(ResponseSchema):
     key: str
     type: ColumnType
@@ -55,6 +59,7 @@ class ReportEntry(ResponseSchema):
     default_range: RangePreset = Field(description="The app's; without `from` and `to`, all dates.")
     filters: list[Filter]
     columns: list[ReportColumn]
+    record_columns: list[ReportColumn] = Field(description="Of the records of one group.")
     headline: ReportColumn
 
 
@@ -65,7 +70,9 @@ class HeadlineValue(ResponseSchema):
 
 class ReportResult(ResponseSchema):
     columns: list[ReportColumn]
-    rows: list[Row] = Field(description="By column key, with `recordType` and `recordId` to open.")
+    rows: list[Row] = Field(
+        description="By column key, with `recordType` and `recordId`, and a group's `group`."
+    )
     totals: list[Row] = Field(description="One per currency, over all pages. First page only.")
     headline: list[HeadlineValue] = Field(
         description="The most used currency first. First page only."

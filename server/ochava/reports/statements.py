@@ -10,6 +10,7 @@ from sqlalchemy import (
     ColumnElement,
     Label,
     Select,
+    String,
     case,
     func,
     literal,
@@ -149,12 +150,13 @@ def select_record_page(
         for column in report.columns
         if isinstance(column, Field)
     ]
-    record_id = report.dataset.record[1] if report.dataset.record else null()
+    record_type, record_id = report.dataset.record
     statement = select(
         *page.c,
         *fields,
         *list_parts(report, is_aggregated=False),
         label_currency(report),
+        type_coerce(record_type, String).label("record_type"),
         label_stored(record_id, "record_id"),
     ).join_from(page, table, table.c.row_id == page.c[len(keys) - 1])
     return order_rows(statement, list(page.c), ascending=report.ascending)
@@ -193,11 +195,12 @@ def select_group_page(
         keys, ascending = [currency, func.coalesce(ratio, 0), identity], report.ascending
     else:
         keys = [build_group_order(group_by, groups.c.group_value), identity, currency]
-        ascending = group_by.type not in NEWEST_FIRST_TYPES
+        ascending = report.ascending or group_by.type not in NEWEST_FIRST_TYPES
     page = limit_to_page(select(groups), keys, position, limit, ascending=ascending).subquery()
     statement = select(
         page,
         label_stored(group_by.build_label(page.c.group_value), group_by.key),
+        literal(group_by.record_type, String).label("record_type"),
         page.c.group_value.label("record_id"),
     )
     return order_rows(statement, list(page.c)[-len(keys) :], ascending=ascending)

@@ -25,6 +25,7 @@ FILTER_VALUES = {
     "category": "Sueldos",
     "currency": "USD",
 }
+GROUPED_ENTRIES = [entry for entry in CATALOG if entry.is_grouped]
 
 for_every_report = pytest.mark.parametrize("report_id", REPORTS_BY_ID)
 
@@ -105,6 +106,16 @@ def test_pages_add_up_to_the_whole_report(demo, demo_results, report_id):
 
     assert [row for page in pages for row in page["rows"]] == expected["rows"]
     assert (pages[0]["totals"], pages[0]["headline"]) == (expected["totals"], expected["headline"])
+
+
+@pytest.mark.parametrize("entry", GROUPED_ENTRIES, ids=lambda entry: entry.id)
+def test_records_of_a_group_add_up_to_its_row(demo, demo_results, entry):
+    row = demo_results[entry.id]["rows"][-1]
+    currency = {"currency": row["currency"]} if "currency" in row else {}
+
+    records = fetch_report(demo, f"{entry.id}/records", group=row["group"], **currency)
+
+    assert [item["value"] for item in records["headline"]] == [row[entry.columns[1].key]]
 
 
 @pytest.mark.parametrize("entry", CATALOG, ids=lambda entry: entry.id)

@@ -28,9 +28,9 @@ export default function ColumnChart({ points }) {
   const slotWidth = width / points.length;
   const columnWidth = Math.min(slotWidth * 0.78, MAX_COLUMN_WIDTH);
   const valueWidth = measureLongestText(points.map((point) => point.text));
-  const labelStep = Math.ceil(
-    (measureLongestText(points.map((point) => point.label)) + 2) / slotWidth,
-  );
+  const labelWidth = measureLongestText(points.map((point) => point.label));
+  const labelStep = Math.ceil((labelWidth + 2) / slotWidth);
+  const clampCenter = (x, textWidth) => Math.min(Math.max(x, textWidth / 2), width - textWidth / 2);
   const magnitudes = points.map((point) => Math.abs(point.value));
   const largestIndex = magnitudes.indexOf(Math.max(...magnitudes));
 
@@ -48,7 +48,6 @@ export default function ColumnChart({ points }) {
             const center = (index + 0.5) * slotWidth;
             const y = LABEL_HEIGHT + column.y;
             const hasValue = valueWidth <= slotWidth ? column.value !== 0 : index === largestIndex;
-            const valueX = Math.min(Math.max(center, valueWidth / 2), width - valueWidth / 2);
             return (
               <G key={column.key}>
                 <Rect
@@ -60,12 +59,12 @@ export default function ColumnChart({ points }) {
                   fill={colors[column.color]}
                 />
                 {hasValue && (
-                  <Text x={valueX} y={y - 6} {...TEXT_PROPS}>
+                  <Text x={clampCenter(center, valueWidth)} y={y - 6} {...TEXT_PROPS}>
                     {column.text}
                   </Text>
                 )}
                 {(points.length - 1 - index) % labelStep === 0 && (
-                  <Text x={center} y={HEIGHT - 5} {...TEXT_PROPS}>
+                  <Text x={clampCenter(center, labelWidth)} y={HEIGHT - 5} {...TEXT_PROPS}>
                     {column.label}
                   </Text>
                 )}

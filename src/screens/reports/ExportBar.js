@@ -7,38 +7,22 @@ import Button from "../../components/common/Button";
 import useAction from "../../components/modals/useAction";
 import { useServices } from "../../services/ServicesContext";
 import { useAgency } from "../../stores/session";
-import { joinParts } from "../../utils/text";
 import { buildReportCsv, buildReportDocument } from "./reportFiles";
 
 // About 60 pages; a phone's print view runs out of memory on much longer documents.
 const MAX_PDF_ROW_COUNT = 2000;
 
-export default function ExportBar({ report, query, filters, filterOptions, locale }) {
+export default function ExportBar({ report, query, filters, title, scopeText, locale }) {
   const { t } = useTranslation();
   const agency = useAgency();
   const { apiUrl, printing, sharing } = useServices();
   const fetchWholeReport = useFetchWholeReport(report.id, filters);
-  const { formatNumericDate, getToday } = locale.formatters;
-  const title = t(`reportCatalog.${report.id}.title`);
+  const { getToday } = locale.formatters;
   const name = `${title} ${filters.from ? `${filters.from}_${filters.to}` : getToday()}`;
 
   // A report that is whole on screen also exports offline.
   const loadResult = async (maxRowCount) =>
     query.isComplete ? query : fetchWholeReport(maxRowCount);
-
-  function describeScope() {
-    const rangeText = filters.from
-      ? t("reports.rangeText", {
-          from: formatNumericDate(filters.from),
-          to: formatNumericDate(filters.to),
-        })
-      : t("reports.presets.all");
-    const filterTexts = filterOptions.map((filter) => {
-      const option = filter.options.find(({ value }) => value === filters[filter.name]);
-      return option && `${filter.label}: ${option.label}`;
-    });
-    return joinParts([rangeText, ...filterTexts]);
-  }
 
   const [exportCsv, isExportingCsv] = useAction(async () => {
     const text = buildReportCsv(report, (await loadResult()).items, locale);
@@ -51,7 +35,7 @@ export default function ExportBar({ report, query, filters, filterOptions, local
       agency,
       apiUrl,
       title,
-      subtitle: describeScope(),
+      subtitle: scopeText,
       locale,
     });
     await printing.sharePdf({ html, name });

@@ -5,9 +5,11 @@ import ListRow from "../../components/common/ListRow";
 import { canOpenRecord, useOpenRecord } from "../../navigation/useOpenRecord";
 
 /** The figure shares the title's line, which leaves the whole width to the other columns. */
-export default function ReportRow({ row, title, value, subtitle }) {
+export default function ReportRow({ row, title, value, subtitle, onOpenGroup }) {
   const openRecord = useOpenRecord();
-  const canOpen = canOpenRecord(row.recordType);
+  const hasRecord = canOpenRecord(row.recordType);
+  const canOpen = hasRecord || "group" in row;
+  const openRow = () => (hasRecord ? openRecord(row.recordType, row.recordId) : onOpenGroup(row));
   return (
     <ListRow
       title={title}
@@ -20,7 +22,7 @@ export default function ReportRow({ row, title, value, subtitle }) {
       }
       subtitle={subtitle}
       hasChevron={canOpen}
-      onPress={canOpen ? () => openRecord(row.recordType, row.recordId) : undefined}
+      onPress={canOpen ? openRow : undefined}
     />
   );
 }

@@ -1,35 +1,26 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useReport, useReportCatalog } from "../../api/reports";
-import AppText from "../../components/common/AppText";
 import ChipRow from "../../components/common/ChipRow";
 import EmptyState from "../../components/common/EmptyState";
 import FilterChip from "../../components/common/FilterChip";
 import ForbiddenState from "../../components/common/ForbiddenState";
-import PagedList from "../../components/common/PagedList";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
-import SectionLabel from "../../components/common/SectionLabel";
-import useFormatters from "../../i18n/useFormatters";
-import { spacing } from "../../styles/theme";
+import { joinParts } from "../../utils/text";
 import ExportBar from "./ExportBar";
 import RangeChip from "./RangeChip";
 import { RANGE_PRESETS } from "./rangePresets";
-import ReportRow from "./ReportRow";
-import ReportSummary from "./ReportSummary";
-import { createReportText, getValueColumn } from "./reportText";
+import ReportTable from "./ReportTable";
 import useFavoriteReports from "./useFavoriteReports";
 import useFilterOptions from "./useFilterOptions";
+import useReportLocale from "./useReportLocale";
 
-function ReportView({ report, initialFilters }) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
-  const locale = useMemo(
-    () => ({ t, formatters, text: createReportText(t, formatters) }),
-    [t, formatters],
-  );
+function ReportView({ navigation, report, initialFilters }) {
+  const locale = useReportLocale();
+  const { t, formatters, text } = locale;
   const { favoriteIds, toggleFavorite } = useFavoriteReports();
   const [filters, setFilters] = useState(
     initialFilters ?? RANGE_PRESETS[report.defaultRange](formatters.getToday()),
@@ -43,11 +34,22 @@ function ReportView({ report, initialFilters }) {
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
   const isFavorite = favoriteIds.includes(report.id);
   const hasRows = query.items.length > 0;
-  const valueColumn = getValueColumn(report);
+  const title = t(`reportCatalog.${report.id}.title`);
+  const description = t(`reportCatalog.${report.id}.description`);
+  const scopeText = text.describeScope(filters, filterOptions);
+
+  function openGroup(row) {
+    navigation.push("ReportGroup", {
+      groupedReport: report,
+      filters: { ...filters, currency: row.currency, group: row.group },
+      groupTitle: text.formatTitle(report, row),
+      scopeText,
+    });
+  }
 
   return (
     <Screen
-      title={t(`reportCatalog.${report.id}.title`)}
+      title={title}
       headerActions={[
         {
           icon: isFavorite ? "star" : "star-outline",
@@ -60,7 +62,7 @@ function ReportView({ report, initialFilters }) {
           <RangeChip
             report={report}
             range={range}
-            hint={locale.text.describeRange(report)}
+            hint={text.describeRange(report)}
             onChange={updateFilters}
           />
           {filterOptions.map(({ name, ...chipProps }) => (
@@ -79,57 +81,47 @@ function ReportView({ report, initialFilters }) {
             report={report}
             query={query}
             filters={filters}
-            filterOptions={filterOptions}
+            title={title}
+            scopeText={scopeText}
             locale={locale}
           />
         )
       }
     >
-      <PagedList
-        overlap
+      <ReportTable
+        report={report}
         query={query}
-        dividerInset={spacing.lg}
-        header={hasRows && <ReportSummary report={report} result={query} locale={locale} />}
-        heading={
-          <SectionLabel
-            title={t("reports.detail")}
-            right={
-              valueColumn && (
-                <AppText variant="caption" color="secondaryText">
-                  {locale.text.getLabel(valueColumn)}
-                </AppText>
-              )
-            }
-          />
-        }
+        locale={locale}
+        caption={joinParts([description, text.describeRange(report)], " ")}
+        onOpenGroup={openGroup}
         isFiltered={report.filters.some((name) => filters[name])}
         onClearFilters={() => setFilters(range)}
         emptyState={
           <EmptyState
             icon="bar-chart-outline"
             title={t(range.from ? "reports.emptyRangeTitle" : "reports.emptyTitle")}
-            message={t(`reportCatalog.${report.id}.description`)}
+            message={description}
             actionLabel={t("reports.showAllDates")}
             actionVariant="outline"
             onAction={range.from && (() => setFilters(RANGE_PRESETS.all()))}
           />
         }
-        renderItem={({ item }) => (
-          <ReportRow row={item} {...locale.text.describeRow(report, item)} />
-        )}
       />
     </Screen>
   );
 }
 
 /** Renders any report. `filters` in the route replaces its default range. */
-export default function ReportScreen({ route }) {
+export default function ReportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { reportId, filters } = route.params;
   const catalog = useReportCatalog();
   const report = catalog.items.find(({ id }) => id === reportId);
 
-  if (report) return <ReportView key={reportId} report={report} initialFilters={filters} />;
+  if (report)
+    return (
+      <ReportView key={reportId} navigation={navigation} report={report} initialFilters={filters} />
+    );
   return (
     <Screen title={t(`reportCatalog.${reportId}.title`)}>
       <ScrollContent>

@@ -1,8 +1,10 @@
 import { addPeriodMonths } from "../../utils/dates";
+import { getCurrencyLabel } from "../../utils/money";
 import { getValueColumn } from "./reportText";
 
 const MAX_BAR_COUNT = 6;
 const MAX_COLUMN_COUNT = 24;
+const MONTHS_PER_YEAR = 12;
 
 /** How the groups of a column chart follow one another, so that gaps show as gaps. */
 const SCALES = {
@@ -24,16 +26,19 @@ function buildColumnPoints(report, rows, { text, formatters }) {
   const [group] = report.columns;
   const valueColumn = getValueColumn(report);
 
+  const keys = listScaleValues(
+    group,
+    rows.map((row) => row[group.key]),
+  );
+  const monthPattern = keys.length > MONTHS_PER_YEAR ? "MMM yy" : "MMM";
+
   function formatLabel(key) {
-    if (group.type === "month") return formatters.formatPattern(`${key}-01`, "MMM");
+    if (group.type === "month") return formatters.formatPattern(`${key}-01`, monthPattern);
     if (group.type === "hour") return String(parseInt(key, 10));
     return group.type === "year" ? key : text.formatCell(group, { [group.key]: key }).slice(0, 3);
   }
 
-  return listScaleValues(
-    group,
-    rows.map((row) => row[group.key]),
-  ).map((key) => {
+  return keys.map((key) => {
     const value = rows.find((row) => row[group.key] === key)?.[valueColumn.key] ?? 0;
     const valueText =
       valueColumn.type === "percentage"
@@ -53,17 +58,20 @@ function buildBarPoints(report, rows, { text }) {
   }));
 }
 
-/** Returns `{kind, points}` in the headline's first currency, or null where a chart would not help. */
+/** Returns `{kind, title, points}` in the headline's first currency, or null where a chart would not help. */
 export function buildChart(report, { items, headline }, locale) {
   const currency = headline[0]?.currency;
   const rows = items.filter((row) => row.currency === (currency ?? undefined));
   if (!report.isGrouped || rows.length < 2) return null;
 
+  const title =
+    headline.length > 1 &&
+    locale.t("reports.chartCurrency", { currency: getCurrencyLabel(currency) });
   const [group] = report.columns;
   if (group.type in SCALES || group.key === "weekday") {
-    return { kind: "columns", points: buildColumnPoints(report, rows, locale) };
+    return { kind: "columns", title, points: buildColumnPoints(report, rows, locale) };
   }
   const points = buildBarPoints(report, rows, locale);
   const isRanking = points.every(({ value }, index) => value >= (points[index + 1]?.value ?? 0));
-  return report.isOrdinal || isRanking ? { kind: "bars", points } : null;
+  return report.isOrdinal || isRanking ? { kind: "bars", title, points } : null;
 }

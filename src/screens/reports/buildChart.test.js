@@ -37,6 +37,25 @@ test("a monthly chart keeps one currency and shows empty months", () => {
   ]);
 });
 
+test("a chart of more than twelve months labels their years, and names its currency", () => {
+  const items = [
+    { month: "2025-03", amount: 10, currency: "ARS" },
+    { month: "2024-03", amount: 20, currency: "ARS" },
+  ];
+
+  const { title, points } = buildChart(
+    { isGrouped: true, columns },
+    { items, headline: [{ currency: "ARS" }, { currency: "USD" }] },
+    locale,
+  );
+
+  expect([title, points[0].label, points.at(-1).label]).toEqual([
+    "Gráfico en ARS",
+    "mar 24",
+    "mar 25",
+  ]);
+});
+
 test("a range of months covers whole months", () => {
   expect(RANGE_PRESETS.last6Months("2024-02-10")).toEqual({ from: "2023-09-01", to: "2024-02-29" });
 });

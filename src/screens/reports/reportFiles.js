@@ -25,6 +25,8 @@ export function buildReportCsv(report, rows, locale) {
 
   function buildCell(column, row) {
     const number = row[column.key];
+    if (report.isGrouped && column === report.columns[0] && !isNumericColumn(column))
+      return locale.text.formatTitle(report, row);
     if (!isNumericColumn(column) || number === null) return formatFileCell(column, row, locale);
     return {
       number,
@@ -66,7 +68,14 @@ export function buildReportDocument(report, result, { locale, ...document }) {
         <div class="figure">${joinParts(headline.values)}</div>
         <div>${t(`reportCatalog.${report.id}.description`)}</div>
       </div>
-      ${chart && html`<div class="chart">${renderChart(chart)}</div>`} ${table}`,
+      ${
+        chart &&
+        html`<div class="chart">
+          <div>${chart.title}</div>
+          ${renderChart(chart)}
+        </div>`
+      }
+      ${table}`,
     footer: joinParts(
       [
         text.describeRange(report),

@@ -126,5 +126,28 @@ export function createReportText(t, formatters) {
     return t("reports.rangeHint", { date: t(`reports.dateBases.${dateBasis}`) });
   }
 
-  return { describeHeadline, describeRange, describeRow, formatCell, formatTitle, getLabel };
+  /** The range and the chosen filters, in words. */
+  function describeScope(filters, filterOptions) {
+    const rangeText = filters.from
+      ? t("reports.rangeText", {
+          from: formatters.formatNumericDate(filters.from),
+          to: formatters.formatNumericDate(filters.to),
+        })
+      : t("reports.presets.all");
+    const filterTexts = filterOptions.map((filter) => {
+      const option = filter.options.find(({ value }) => value === filters[filter.name]);
+      return option && `${filter.label}: ${option.label}`;
+    });
+    return joinParts([rangeText, ...filterTexts]);
+  }
+
+  return {
+    describeHeadline,
+    describeRange,
+    describeRow,
+    describeScope,
+    formatCell,
+    formatTitle,
+    getLabel,
+  };
 }

@@ -11,6 +11,7 @@ from ochava.reports.catalog import (
     stock,
 )
 from ochava.reports.executor import describe_column, describe_columns
+from ochava.reports.groups import build_group_report
 from ochava.reports.schemas import Area, ReportEntry
 
 REPORTS_BY_AREA = {
@@ -34,6 +35,9 @@ CATALOG = [
         default_range=report.default_range,
         filters=list(report.filters),
         columns=describe_columns(report),
+        record_columns=describe_columns(build_group_report(report, report.group_by, ""))
+        if report.group_by
+        else [],
         headline=describe_column(report.headline_measure),
     )
     for area, reports in REPORTS_BY_AREA.items()

@@ -35,6 +35,7 @@ REPORTS = [
         LEADS,
         [clients.NAME, clients.DAYS_SINCE_CALL, clients.STAGE, clients.PHONE, clients.AGENT],
         where=[clients.IS_OPEN, clients.HAS_NO_RECENT_CONTACT],
+        ascending=True,
         default_range=RangePreset.ALL,
     ),
     Report(

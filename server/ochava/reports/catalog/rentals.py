@@ -81,6 +81,7 @@ REPORTS = [
         group_by=leases.END.month,
         where=[leases.IS_ACTIVE],
         date=leases.END,
+        ascending=True,
         default_range=RangePreset.ALL,
     ),
     Report(

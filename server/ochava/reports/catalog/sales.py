@@ -35,12 +35,8 @@ REPORTS = [
         [deals.COMMISSION_RATE, deals.COMMISSION, deals.VOLUME],
         group_by=deals.AGENT,
     ),
-    Report(
-        "sales-volume-by-zone", CLOSED_SALES, VOLUMES, group_by=deals.ZONE, where=[deals.IS_SALE]
-    ),
-    Report(
-        "sales-volume-by-type", CLOSED_SALES, VOLUMES, group_by=deals.TYPE, where=[deals.IS_SALE]
-    ),
+    Report("sales-volume-by-zone", CLOSED_SALES, VOLUMES, group_by=deals.ZONE),
+    Report("sales-volume-by-type", CLOSED_SALES, VOLUMES, group_by=deals.TYPE),
     Report(
         "sales-asking-against-closing",
         deals.CLOSINGS,

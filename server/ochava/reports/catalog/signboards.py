@@ -55,6 +55,7 @@ REPORTS = [
         signboards.DATASET,
         [signboards.CODE, signboards.DAYS_UNUSED, signboards.SIZE],
         where=[signboards.IS_STORED],
+        order_by=signboards.DAYS_UNUSED,
         default_range=RangePreset.ALL,
     ),
     Report(

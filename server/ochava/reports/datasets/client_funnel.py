@@ -7,9 +7,10 @@ from sqlalchemy import and_, case, func, literal, select, union_all
 from ochava.clients.models import Client, ClientStage, ClientStageChange
 from ochava.core.permissions import Permission
 from ochava.reports.datasets.clients import IS_CLOSED, IS_LEAD, IS_LOST
+from ochava.reports.datasets.lookups import select_by_row_id
 from ochava.reports.dates import TimestampBasis
 from ochava.reports.definitions import AGENCY_ID, Dataset, Filter
-from ochava.reports.fields import define_choice, define_count, define_rate
+from ochava.reports.fields import define_choice, define_count, define_rate, define_text
 
 STAGES = [stage for stage in ClientStage if stage is not ClientStage.LOST]
 RANKS = {stage: rank for rank, stage in enumerate(STAGES)}
@@ -22,6 +23,7 @@ furthest_past_rank = (
 # A lost lead counts up to the furthest stage of its history.
 leads = (
     select(
+        Client.row_id.label("client_row_id"),
         Client.agency_id,
         Client.created_at,
         Client.agent_id,
@@ -42,8 +44,14 @@ stages = union_all(
     )
 ).subquery()
 rows = (
-    select(leads, stages.c.stage).join_from(leads, stages, stages.c.rank <= leads.c.rank).subquery()
+    select(
+        leads, stages.c.stage, (leads.c.client_row_id * len(STAGES) + stages.c.rank).label("row_id")
+    )
+    .join_from(leads, stages, stages.c.rank <= leads.c.rank)
+    .subquery()
 )
+
+client_id = select_by_row_id(Client.id, rows.c.client_row_id)
 
 COUNT = replace(define_count("clients"), has_total=False)
 DATASET = Dataset(
@@ -52,8 +60,13 @@ DATASET = Dataset(
     TimestampBasis("registrationDate", rows.c.created_at),
     COUNT,
     filters={Filter.AGENT: rows.c.agent_id},
+    record=("client", client_id),
 )
 
+CLIENT = define_text("client", select_by_row_id(Client.name, rows.c.client_row_id))
+CURRENT_STAGE = define_choice(
+    "clientStage", select_by_row_id(Client.stage, rows.c.client_row_id), ClientStage
+)
 STAGE = define_choice("clientStage", rows.c.stage, STAGES, is_ordinal=True)
 
 CLOSING_RATE = replace(define_rate("closingRate", rows.c.is_closed), has_total=False)

@@ -16,6 +16,8 @@ from ochava.rentals.settlements.models import Settlement
 from ochava.reports.datasets.costs import IS_UNRECOVERED
 from ochava.reports.datasets.lookups import (
     define_property,
+    select_address,
+    select_by_row_id,
 )
 from ochava.reports.dates import DateBasis
 from ochava.reports.definitions import AGENCY_ID, Dataset
@@ -24,6 +26,7 @@ from ochava.reports.fields import (
     define_choice,
     define_count,
     define_sum,
+    define_text,
     get_stored_value,
 )
 
@@ -37,10 +40,14 @@ class EntryKind(StrEnum):
     PROPERTY_COST = "propertyCost"
 
 
+SOURCE_MODELS = (Deal, Ad, PropertyCost, Expense, Settlement)
+
+
 def select_entries(
     model: Any, kind: Expression, date: Expression, amount: Expression, property_id: Expression
 ) -> Select[*tuple[Any, ...]]:
     return select(
+        (model.row_id * len(SOURCE_MODELS) + SOURCE_MODELS.index(model)).label("row_id"),
         model.agency_id,
         kind.label("kind"),
         type_coerce(date, Date).label("date"),
@@ -76,9 +83,24 @@ fees = select_entries(
 
 entries = union_all(commissions, ads, costs, expenses, fees).subquery()
 
+source_row_id = entries.c.row_id // len(SOURCE_MODELS)
+IS_EXPENSE = entries.c.kind == EntryKind.EXPENSE
+# The fees of a period come from many leases, so they have no record.
+record_type = case((IS_EXPENSE, "expense"), else_="property")
+record_id = case(
+    (IS_EXPENSE, select_by_row_id(Expense.id, source_row_id)), else_=entries.c.property_id
+)
+
 DATE = DateBasis("date", entries.c.date)
 COUNT = define_count("entries")
-DATASET = Dataset(entries, Permission.ADMINISTRATION, DATE, COUNT, currency=entries.c.currency)
+DATASET = Dataset(
+    entries,
+    Permission.ADMINISTRATION,
+    DATE,
+    COUNT,
+    currency=entries.c.currency,
+    record=(record_type, record_id),
+)
 
 IS_INCOME = entries.c.kind.in_(
     [EntryKind.SALE_COMMISSION, EntryKind.RENTAL_COMMISSION, EntryKind.MANAGEMENT_FEE]
@@ -87,6 +109,13 @@ HAS_PROPERTY = entries.c.property_id.is_not(None)
 
 KIND = define_choice("entryKind", entries.c.kind, EntryKind)
 PROPERTY = define_property(entries.c.property_id)
+DETAIL = define_text(
+    "detail",
+    case(
+        (IS_EXPENSE, select_by_row_id(Expense.category, source_row_id)),
+        else_=select_address(entries.c.property_id),
+    ),
+)
 
 INCOME = define_sum("income", entries.c.amount, IS_INCOME)
 OUTGOINGS = define_sum("outgoings", entries.c.amount, ~IS_INCOME)

@@ -22,6 +22,13 @@ def select_related(column: InstrumentedAttribute[Any], record_id: Expression) ->
     return value.correlate_except(related).scalar_subquery()
 
 
+def select_by_row_id(column: InstrumentedAttribute[Any], row_id: Expression) -> ColumnElement[Any]:
+    """Like `select_related`, for datasets that carry only the row_id, which every index holds."""
+    related: Any = aliased(column.class_)
+    value = select(getattr(related, column.key)).where(related.row_id == row_id)
+    return value.correlate_except(related).scalar_subquery()
+
+
 def select_address(property_id: Expression) -> ColumnElement[Any]:
     related = aliased(Property)
     address = related.address + func.coalesce(", " + func.nullif(related.unit_number, ""), "")

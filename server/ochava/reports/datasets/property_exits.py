@@ -6,7 +6,7 @@ from ochava.properties.models import PropertyStatusChange
 from ochava.reports.datasets.lookups import build_property_filters, define_member, define_property
 from ochava.reports.dates import TimestampBasis
 from ochava.reports.definitions import Dataset
-from ochava.reports.fields import define_count
+from ochava.reports.fields import define_choice, define_count
 
 Change = PropertyStatusChange
 
@@ -29,6 +29,7 @@ DATASET = Dataset(
 )
 
 PROPERTY = define_property(Change.property_id)
+STATUS = define_choice("propertyStatus", Change.status, PropertyStatus)
 MEMBER = define_member(Change.member_id, "recordedBy")
 
 SOLD_COUNT = define_count("sold", IS_SOLD)

@@ -4,6 +4,7 @@ from tests.tenancy.case import Case
 CASES = {
     "GET /reports": Case(),
     "GET /reports/{id}": Case(path={"id": "stock-without-photos"}),
+    "GET /reports/{id}/records": Case(path={"id": "stock-by-status"}, query={"group": "available"}),
 }
 
 
