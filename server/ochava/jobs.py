@@ -1,5 +1,6 @@
 """Recurring work. Every job is idempotent; the hourly ones also run at startup."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
@@ -37,9 +38,10 @@ async def run_hourly_jobs(runtime: Runtime) -> None:
 
 
 @asynccontextmanager
-async def schedule_jobs(runtime: Runtime) -> AsyncIterator[None]:
+async def schedule_jobs(runtime: Runtime) -> AsyncIterator[dict[str, asyncio.Task[None]]]:
+    """Yield the lifespan state. Requests are served while its `startup_task` catches up."""
     await fail_interrupted_imports(runtime)
-    await run_hourly_jobs(runtime)
+    startup_task = asyncio.create_task(run_hourly_jobs(runtime))
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     # On the hour, because every agency's day starts on one.
     scheduler.add_job(run_hourly_jobs, "cron", minute=0, args=[runtime])
@@ -48,6 +50,8 @@ async def schedule_jobs(runtime: Runtime) -> AsyncIterator[None]:
     )
     scheduler.start()
     try:
-        yield
+        yield {"startup_task": startup_task}
     finally:
         scheduler.shutdown()
+        # Cancelling would roll back a transaction that a worker thread still uses.
+        await startup_task

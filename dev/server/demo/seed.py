@@ -1,5 +1,7 @@
 """A fictional Buenos Aires agency, with dates relative to today."""
 
+import asyncio
+
 from fastapi.testclient import TestClient
 from sqlalchemy import Engine
 
@@ -39,6 +41,7 @@ STEPS = (
 def seed_demo(settings: Settings, engine: Engine) -> None:
     clock = DemoClock()
     with TestClient(create_app(settings, engine, clock=clock)) as http:
+        http.portal.call(asyncio.wait, [http.app_state["startup_task"]])
         demo = DemoAgency(http, clock)
         for step in STEPS:
             step(demo)

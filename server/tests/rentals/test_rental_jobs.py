@@ -1,5 +1,9 @@
-import pytest
+import asyncio
 
+import pytest
+from fastapi.testclient import TestClient
+
+from ochava import jobs
 from tests.support.rentals import (
     create_charge,
     create_lease,
@@ -91,3 +95,14 @@ def test_today_lists_a_due_charge_under_rentals_and_not_again_under_news(api):
     today = api.fetch("/today")
     assert [charge["period"] for charge in today["rentals"]["dueCharges"]["items"]] == ["2025-03"]
     assert [entry["kind"] for entry in today["news"]] == ["newProperty"]
+
+
+def test_server_answers_while_the_startup_jobs_run(isolated_server, monkeypatch):
+    release_event = asyncio.Event()
+    monkeypatch.setattr(jobs, "HOURLY_JOBS", [lambda _: asyncio.wait_for(release_event.wait(), 30)])
+
+    with TestClient(isolated_server.http.app) as http:
+        result = (http.get("/health").status_code, http.app_state["startup_task"].done())
+        http.portal.call(release_event.set)
+
+    assert result == (200, False)

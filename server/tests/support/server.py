@@ -1,5 +1,6 @@
 """The real app on its own database file, with a fake clock."""
 
+import asyncio
 import shutil
 from contextlib import contextmanager
 
@@ -66,5 +67,6 @@ def start_server(data_directory, migrated_database_path, **app_options):
     mailbox = []
     app_options = {"clock": clock, "mail_transport": mailbox.append, **app_options}
     with TestClient(create_app(settings, engine, **app_options)) as http:
+        http.portal.call(asyncio.wait, [http.app_state["startup_task"]])
         yield Server(http, clock, mailbox)
     engine.dispose()
