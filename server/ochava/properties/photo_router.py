@@ -13,6 +13,7 @@ from ochava.core.schemas import Id
 from ochava.properties import photos
 from ochava.properties.models import Photo, Property
 from ochava.properties.photo_upload import execute_upload
+from ochava.properties.queries import build_property_detail
 from ochava.properties.schemas import PhotoOrder, PhotoResponse, PropertyDetail
 
 router = create_tenant_router(Permission.RECORDS, tag="photos")
@@ -46,7 +47,7 @@ async def upload_photo(
 def reorder_photos(context: Context, property_id: str, body: PhotoOrder) -> PropertyDetail:
     record = context.get(Property, property_id)
     photos.reorder_photos(context, record, body.photo_ids)
-    return PropertyDetail.model_validate(record)
+    return build_property_detail(context, record)
 
 
 @router.delete("/properties/{property_id}/photos/{photo_id}", status_code=204)

@@ -4,6 +4,7 @@ from sqlalchemy.orm import joinedload
 from ochava.core.context import AgencyContext
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import COMPACT_LIST_SIZE, MAX_TOTAL_COUNT, Page, paginate
+from ochava.properties.enums import PropertyStatus
 from ochava.properties.models import Property
 from ochava.properties.schemas import (
     PropertyCompact,
@@ -11,6 +12,7 @@ from ochava.properties.schemas import (
     PropertyQuery,
     PropertySummary,
 )
+from ochava.rentals.guards import has_active_lease
 from ochava.search.paging import paginate_ranking
 from ochava.search.text_index import interpret_text, rank_by_text
 
@@ -64,11 +66,18 @@ def list_compact_properties(context: AgencyContext) -> list[PropertyCompact]:
     return [PropertyCompact.model_validate(row) for row in rows]
 
 
+def build_property_detail(context: AgencyContext, record: Property) -> PropertyDetail:
+    detail = PropertyDetail.model_validate(record)
+    if record.status in (PropertyStatus.RENTED, PropertyStatus.WITHDRAWN):
+        detail.has_active_lease = has_active_lease(context, record.id)
+    return detail
+
+
 def get_property_detail(context: AgencyContext, property_id: str) -> PropertyDetail:
     record = context.get(
         Property, property_id, joinedload(Property.owner), joinedload(Property.agent)
     )
-    return PropertyDetail.model_validate(record)
+    return build_property_detail(context, record)
 
 
 def list_zones(context: AgencyContext) -> list[str]:

@@ -54,7 +54,7 @@ def get_property(context: Context, property_id: str) -> PropertyDetail:
 def update_property(context: Context, property_id: str, body: PropertyUpdate) -> PropertyDetail:
     record = context.get(Property, property_id)
     service.update_property(context, record, body)
-    return PropertyDetail.model_validate(record)
+    return queries.build_property_detail(context, record)
 
 
 @router.post("/properties/{property_id}/status")
@@ -64,7 +64,7 @@ def change_property_status(
     record = context.get(Property, property_id)
     validate_no_binding_deal(context, record.id)
     service.change_status(context, record, body.status, at=body.at)
-    return PropertyDetail.model_validate(record)
+    return queries.build_property_detail(context, record)
 
 
 @router.delete(

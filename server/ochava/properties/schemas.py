@@ -134,8 +134,12 @@ class PropertyDetail(PropertySummary):
     photos: list[PhotoResponse]
     owner: ClientContact | None
     agent_name: str | None
+    has_active_lease: bool = False
 
     @computed_field  # type: ignore[prop-decorator]
     @property
     def allowed_statuses(self) -> list[PropertyStatus]:
-        return get_allowed_statuses(self.status, self.operation)
+        statuses = get_allowed_statuses(self.status, self.operation)
+        if self.has_active_lease:
+            return [status for status in statuses if status != PropertyStatus.AVAILABLE]
+        return statuses

@@ -7,9 +7,14 @@ from ochava.rentals.models import Charge, Lease
 from ochava.rentals.settlements.models import Deduction, Settlement
 
 
-def validate_no_active_lease(context: AgencyContext, property_id: str) -> None:
+def has_active_lease(context: AgencyContext, property_id: str) -> bool:
     leases = context.select(Lease).where(Lease.property_id == property_id)
-    if LeaseStatus.ACTIVE in context.session.scalars(leases.with_only_columns(Lease.status)).all():
+    statuses = context.session.scalars(leases.with_only_columns(Lease.status)).all()
+    return LeaseStatus.ACTIVE in statuses
+
+
+def validate_no_active_lease(context: AgencyContext, property_id: str) -> None:
+    if has_active_lease(context, property_id):
         raise ConflictError(
             code="property_has_active_lease", message="The property has an active lease."
         )

@@ -91,7 +91,8 @@ def test_active_leases_cannot_overlap(api):
 
 def test_renewed_lease_ends_when_its_term_does(api):
     lease = create_lease(api, end="2025-04-01")
-    create_lease(api, propertyId=lease["propertyId"], start="2025-04-01")
+    parties = {name: lease[name] for name in ("propertyId", "tenantClientId")}
+    create_lease(api, start="2025-04-01", **parties)
 
     run_jobs_on(api, "2025-04-02")
 

@@ -27,8 +27,13 @@ STEPS_TO_RENTED = {
 }
 
 
+def list_property_leases(context: AgencyContext, property_id: str) -> Sequence[Lease]:
+    statement = context.select(Lease).where(Lease.property_id == property_id)
+    return context.session.scalars(statement).all()
+
+
 def list_active_leases(context: AgencyContext, property_id: str) -> Sequence[Lease]:
-    leases = context.session.scalars(context.select(Lease).where(Lease.property_id == property_id))
+    leases = list_property_leases(context, property_id)
     return [lease for lease in leases if lease.status == LeaseStatus.ACTIVE]
 
 
@@ -43,11 +48,19 @@ def validate_no_overlap(context: AgencyContext, lease: Lease) -> None:
             )
 
 
+def is_renewal(successor: Lease, lease: Lease) -> bool:
+    """A lease to another tenant is no renewal: the outgoing tenant is still owed the deposit."""
+    return (
+        successor.status != LeaseStatus.DRAFT
+        and successor.tenant_client_id == lease.tenant_client_id
+        and lease.start < successor.start < successor.effective_end
+    )
+
+
 def update_renewals(context: AgencyContext, property_id: str) -> None:
-    """Mark the property's leases that another active one follows."""
-    leases = list_active_leases(context, property_id)
+    leases = list_property_leases(context, property_id)
     for lease in leases:
-        is_renewed = any(other.start > lease.start for other in leases)
+        is_renewed = any(is_renewal(other, lease) for other in leases)
         if lease.is_renewed != is_renewed:
             lease.is_renewed = is_renewed
             sync_lease(context, lease)
@@ -94,6 +107,11 @@ def end_lease(context: AgencyContext, lease: Lease, body: LeaseEnd) -> None:
     if ended_on > max(lease.end, context.today):
         raise FieldError(
             "endedOn", code="date_after_lease_end", message=f"endedOn is after {lease.end}."
+        )
+    # Only a lease that has not started can be cancelled with an earlier date.
+    if ended_on < min(lease.start, context.today):
+        raise FieldError(
+            "endedOn", code="date_before_lease_start", message=f"endedOn is before {lease.start}."
         )
     lease.ended_on = ended_on
     lease.effective_end = min(lease.end, ended_on)

@@ -58,7 +58,7 @@ export default function ChangeStatusButton({ property }) {
       <ActionSheet
         visible={isOpen}
         title={t("properties.status.change")}
-        subtitle={t("properties.status.current", {
+        subtitle={t(`properties.status.${property.hasActiveLease ? "leased" : "current"}`, {
           status: t(`common.propertyStatuses.${property.status}`),
         })}
         onClose={() => setIsOpen(false)}

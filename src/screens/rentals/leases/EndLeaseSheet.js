@@ -10,12 +10,14 @@ import { formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
 import useTextContext from "../useTextContext";
 
-export default function EndLeaseSheet({ lease, onClose }) {
+export default function EndLeaseSheet({ lease, charges, onClose }) {
   const { t, formatMoney, getToday } = useTextContext();
   const endLease = useEndLease();
   const today = getToday();
+  // Ending again replaces the unpaid penalty, so changing only the date must send it back.
+  const penalty = charges.find(({ kind, paid }) => kind === "penalty" && !paid)?.rent ?? null;
   const form = useForm({
-    defaultValues: { endedOn: lease.endedOn ?? [today, lease.end].sort()[0], penalty: null },
+    defaultValues: { endedOn: lease.endedOn ?? [today, lease.end].sort()[0], penalty },
   });
   const submitEnd = useSubmit(form, (values) => endLease(lease, values), {
     successMessage: t("common.saved"),
@@ -44,6 +46,7 @@ export default function EndLeaseSheet({ lease, onClose }) {
         name="endedOn"
         label={t("rentals.fields.endedOn")}
         hint={t("rentals.end.hint")}
+        minimumDate={[today, lease.start].sort()[0]}
         maximumDate={[today, lease.end].sort()[1]}
         required
       />

@@ -31,7 +31,13 @@ function BilledLeaseSections({ lease }) {
       <ChargesSection lease={lease} query={chargesQuery} />
       <PaymentsSection filters={{ leaseId: lease.id }} />
       <LeaseSettlementsSection leaseId={lease.id} />
-      {isEnding && <EndLeaseSheet lease={lease} onClose={() => setIsEnding(false)} />}
+      {isEnding && (
+        <EndLeaseSheet
+          lease={lease}
+          charges={chargesQuery.items}
+          onClose={() => setIsEnding(false)}
+        />
+      )}
     </>
   );
 }
