@@ -13,8 +13,8 @@ async function openOverdueCharge(app) {
 }
 
 async function openReceipt(app) {
-  const { items } = await app.callApi("GET", "/payments?limit=1");
-  await app.navigate("Receipt", { paymentId: items[0].id });
+  const { items } = await app.callApi("GET", "/payments");
+  await app.navigate("Receipt", { paymentId: items.find((item) => !item.voidedAt).id });
 }
 
 async function openDraft(app) {

@@ -1,7 +1,7 @@
 import { mergeRecords } from "../offline/effects";
 import { useListQuery } from "./core/useListQuery";
 import { useRecordQuery } from "./core/useRecordQuery";
-import { useQueuedWrite } from "./core/useWrite";
+import { useOnlineWrite, useQueuedWrite } from "./core/useWrite";
 import { buildCommand, buildCreate } from "./core/writes";
 
 const resource = "payments";
@@ -53,4 +53,13 @@ export function useVoidPayment() {
       effects: [mergeRecords("receipts", { id: receipt.id }, preview)],
     });
   });
+}
+
+/** Online only, because `amount` must still be the lease's credit when the server records it. */
+export function useCreateRefund() {
+  return useOnlineWrite((lease, values) => ({
+    method: "POST",
+    url: "/refunds",
+    data: { ...values, leaseId: lease.id, amount: lease.refundableCredit },
+  }));
 }

@@ -9,7 +9,7 @@ export function getStatementTitle(statement, t) {
   return t("rentals.statement.title", { number: formatDocumentNumber(statement.number) });
 }
 
-/** A settlement with a negative collection reverses a payment that was voided after its issue. */
+/** A settlement with a negative collection holds a refund, or a payment voided after its issue. */
 export function formatSettlementCaption(settlement, { t, formatPeriod }) {
   return joinParts([
     formatPeriod(settlement.period),

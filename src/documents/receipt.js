@@ -9,6 +9,18 @@ import { joinParts } from "../utils/text";
 import { html } from "./html";
 import { renderDocument, renderSignature, renderTable } from "./layout";
 
+export function isRefund(receipt) {
+  return receipt.chargeKind === "refund";
+}
+
+/** Returns the money that changed hands, as `{label, value}`. A refund is stored as negative. */
+export function getReceiptFigure(receipt, { t, formatMoney }) {
+  return {
+    label: t(isRefund(receipt) ? "rentals.refund.amount" : "rentals.receipt.received"),
+    value: formatMoney(Math.abs(receipt.settledAmount), receipt.settlementCurrency),
+  };
+}
+
 /** Returns what the payment covered, as `{label, amount}`. */
 export function listReceiptItems(receipt, context) {
   const { t } = context;
@@ -18,7 +30,7 @@ export function listReceiptItems(receipt, context) {
   return [
     {
       label: isRent ? joinParts([t("rentals.charge.rent"), chargeTitle]) : chargeTitle,
-      amount: receipt.rentAmount,
+      amount: Math.abs(receipt.rentAmount),
     },
     { label: t("rentals.charge.interest"), amount: receipt.interestAmount },
     { label: [...lineTitles].join(", "), amount: receipt.lineAmount },
@@ -51,12 +63,22 @@ export function renderReceipt(receipt, context) {
   const { t, agency, apiUrl, formatMoney, formatNumericDate, formatPeriod } = context;
   const formatAmount = (amount) => formatMoney(amount, receipt.currency);
   const title = getReceiptTitle(receipt, t);
-  const statement = t("rentals.receipt.statement", {
-    tenant: joinParts([receipt.tenantName, receipt.tenantTaxId && `(${receipt.tenantTaxId})`], " "),
-    owner: receipt.ownerName,
-    address: formatLeaseAddress(receipt),
-    period: formatPeriod(receipt.period),
-  });
+  const figure = getReceiptFigure(receipt, context);
+  const statement = t(
+    isRefund(receipt) ? "rentals.refund.statement" : "rentals.receipt.statement",
+    {
+      tenant: joinParts(
+        [receipt.tenantName, receipt.tenantTaxId && `(${receipt.tenantTaxId})`],
+        " ",
+      ),
+      owner: receipt.ownerName,
+      address: formatLeaseAddress(receipt),
+      period: formatPeriod(receipt.period),
+    },
+  );
+  const signature = isRefund(receipt)
+    ? renderSignature(receipt.tenantName, t("rentals.statement.signature"))
+    : renderSignature(receipt.memberName, agency.name);
 
   return renderDocument({
     agency,
@@ -73,8 +95,8 @@ export function renderReceipt(receipt, context) {
         </p>`
       }
       <div class="panel">
-        <div>${t("rentals.receipt.received")}</div>
-        <div class="figure">${formatMoney(receipt.settledAmount, receipt.settlementCurrency)}</div>
+        <div>${figure.label}</div>
+        <div class="figure">${figure.value}</div>
       </div>
       <p>${statement}</p>
       <h2>${t("rentals.receipt.breakdown")}</h2>
@@ -87,11 +109,10 @@ export function renderReceipt(receipt, context) {
           label,
           formatAmount(amount),
         ]),
-        [[t("rentals.total"), formatAmount(receipt.amount)]],
+        [[t("rentals.total"), formatAmount(Math.abs(receipt.amount))]],
       )}
       <h2>${t("rentals.fields.notes")}</h2>
-      ${listReceiptNotes(receipt, context).map((note) => html`<p>${note}</p>`)}
-      ${renderSignature(receipt.memberName, agency.name)}`,
+      ${listReceiptNotes(receipt, context).map((note) => html`<p>${note}</p>`)} ${signature}`,
     footer: t("rentals.receipt.notInvoice"),
   });
 }

@@ -24,6 +24,8 @@ class ChargeKind(StrEnum):
     PENALTY = "penalty"
     # An index difference that arrives when the lease has no rent left to bill.
     ADJUSTMENT = "adjustment"
+    # A negative index difference returned to the tenant. Its amount and its payment are negative.
+    REFUND = "refund"
 
 
 class ChargeStatus(StrEnum):

@@ -70,7 +70,7 @@ class Ledger:
         self.charged_interest -= waived_interest
         self.unpaid_interest -= waived_interest
 
-        interest = min(entry.amount, self.unpaid_interest)
+        interest = min(max(entry.amount, ZERO), self.unpaid_interest)
         rent = min(entry.amount - interest, self.unpaid_rent)
         lines = entry.amount - interest - rent
         self.unpaid_interest -= interest

@@ -182,3 +182,13 @@ def test_value_is_entered_once(api):
     response = api.post("/index-values", {"indexName": "ICL", "date": "2024-04-01", "value": 11})
 
     assert get_error(response) == (409, "index_value_exists")
+
+
+def test_corrected_value_lowers_a_difference_that_is_already_overdue(api, pending_lease):
+    value = add_index_value(api, "ICL", "2024-04-01", 108)
+    run_jobs_on(api, "2024-05-01")
+    set_day(api, "2024-05-20")
+
+    api.update(f"/index-values/{value['id']}", {"value": 10.80})
+
+    assert get_amounts(api, pending_lease)["2024-05"] == 574_493.92

@@ -2080,6 +2080,7 @@ def upgrade() -> None:
                 "openingDebt",
                 "penalty",
                 "adjustment",
+                "refund",
                 name="chargekind",
                 native_enum=False,
                 length=32,

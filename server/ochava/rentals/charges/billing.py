@@ -11,7 +11,7 @@ from ochava.rentals.models import ZERO, Charge, Lease
 from ochava.rentals.periods import format_period, get_period_day, shift_period
 from ochava.rentals.schedule import Installment, get_index_date
 
-INTEREST_FREE_KINDS = (ChargeKind.OPENING_DEBT, ChargeKind.PENALTY)
+INTEREST_FREE_KINDS = (ChargeKind.OPENING_DEBT, ChargeKind.PENALTY, ChargeKind.REFUND)
 
 
 def list_lease_charges(context: AgencyContext, lease: Lease) -> list[Charge]:

@@ -56,6 +56,14 @@ def compute_unbilled_difference(charges: Sequence[Charge]) -> Decimal:
     return sum_differences(charges) - sum(charge.carried_adjustment for charge in charges)
 
 
+def reduce_excess_carry(charges: Sequence[Charge], rent_charges: Sequence[Charge]) -> None:
+    """Take a credit off unpaid carried differences, so a mistyped value bears no interest."""
+    for charge in reversed(rent_charges):
+        if charge.carried_adjustment > 0 and not charge.paid:
+            credit = max(-compute_unbilled_difference(charges), ZERO)
+            charge.carried_adjustment -= min(credit, charge.carried_adjustment)
+
+
 def carry_differences(context: AgencyContext, charges: list[Charge]) -> None:
     """Add each difference to the next charge that is not yet due, so it bears no past interest."""
     rent_charges = [charge for charge in charges if charge.kind == ChargeKind.RENT]
@@ -65,6 +73,7 @@ def carry_differences(context: AgencyContext, charges: list[Charge]) -> None:
             break
         charge.carried_adjustment = ZERO
         open_charges.insert(0, charge)
+    reduce_excess_carry(charges, rent_charges)
     for index, charge in enumerate(open_charges):
         difference = compute_unbilled_difference(charges) - sum_differences(open_charges[index:])
         charge.carried_adjustment = max(difference, -charge.rent)

@@ -49,6 +49,8 @@ def validate_is_not_void(charge: Charge) -> None:
 def create_line(context: AgencyContext, body: ChargeLineCreate) -> ChargeLine:
     charge = context.get_reference(Charge, body.charge_id, field="chargeId")
     validate_is_not_void(charge)
+    if charge.kind == ChargeKind.REFUND:
+        raise FieldError("chargeId", code="invalid", message="A refund takes no lines.")
     validate_precision(body.amount, charge.currency, field="amount")
     if charge.amount + body.amount > MAX_AMOUNT:
         raise FieldError(

@@ -27,6 +27,7 @@ from ochava.rentals.leases.schemas import (
 from ochava.rentals.leases.service import has_payments
 from ochava.rentals.leases.terms import prepare_terms
 from ochava.rentals.models import ZERO, Lease
+from ochava.rentals.payments.refunds import compute_refundable_credit
 from ochava.rentals.schedule import Installment, build_schedule, filter_billable
 
 SUBJECT_COLUMNS = (
@@ -72,6 +73,7 @@ def get_lease_detail(context: AgencyContext, lease: Lease) -> LeaseDetail:
             (item.balance for item in charges if item.due_on < context.today), ZERO
         ),
         unbilled_adjustment=compute_unbilled_difference(charges),
+        refundable_credit=compute_refundable_credit(lease, schedule, charges),
         has_payments=has_payments(context, lease),
         advance_period=find_advance_period(context, lease, schedule, charges),
         last_adjustment=past_adjustments[-1] if past_adjustments else None,

@@ -7,13 +7,14 @@ from ochava.core.pagination import Page
 from ochava.core.permissions import Permission
 from ochava.core.routing import create_tenant_router
 from ochava.rentals.models import Payment
-from ochava.rentals.payments import queries, service
+from ochava.rentals.payments import queries, refunds, service
 from ochava.rentals.payments.schemas import (
     PaymentCreate,
     PaymentQuery,
     PaymentResponse,
     PaymentVoid,
     ReceiptResponse,
+    RefundCreate,
 )
 
 router = create_tenant_router(Permission.RENTALS, tag="payments")
@@ -29,6 +30,11 @@ def list_payments(
 @router.post("/payments", status_code=201)
 def create_payment(context: Context, body: PaymentCreate) -> PaymentResponse:
     return PaymentResponse.model_validate(service.create_payment(context, body))
+
+
+@router.post("/refunds", status_code=201)
+def create_refund(context: Context, body: RefundCreate) -> PaymentResponse:
+    return PaymentResponse.model_validate(refunds.create_refund(context, body))
 
 
 @router.get("/payments/{payment_id}")

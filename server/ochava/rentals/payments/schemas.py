@@ -31,6 +31,13 @@ class PaymentCreate(RequestSchema):
     )
 
 
+class RefundCreate(RequestSchema):
+    lease_id: Id
+    amount: PositiveAmount = Field(description="The lease's refundableCredit.")
+    paid_on: CalendarDate | None = None
+    method: PaymentMethod = PaymentMethod.TRANSFER
+
+
 class PaymentVoid(RequestSchema):
     reason: Name
 

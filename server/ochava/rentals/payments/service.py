@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 
@@ -7,7 +8,9 @@ from ochava.core.context import AgencyContext
 from ochava.core.errors import ConflictError, FieldError
 from ochava.core.money import MAX_AMOUNT, round_amount, validate_precision
 from ochava.rentals.balances import list_valid_payments, update_charge_totals, update_lease_balance
+from ochava.rentals.charges.billing import void_charge
 from ochava.rentals.charges.service import validate_is_not_void
+from ochava.rentals.enums import ChargeKind
 from ochava.rentals.indexes.series import find_unit_value
 from ochava.rentals.ledger import compute_payable_amount
 from ochava.rentals.models import Charge, Payment
@@ -81,7 +84,13 @@ def create_payment(context: AgencyContext, body: PaymentCreate) -> Payment:
             code="amount_above_balance",
             message=f"amount exceeds the balance of {payable_amount:f} on {payment.paid_on}.",
         )
+    return record_payment(context, charge, payment, payments)
 
+
+def record_payment(
+    context: AgencyContext, charge: Charge, payment: Payment, payments: Sequence[Payment]
+) -> Payment:
+    """Number `payment` and apply it to `charge`, whose other valid payments are `payments`."""
     payment.receipt_number = increment_counter(context, Agency.last_receipt_number)
     allocation = update_charge_totals(charge, [*payments, payment]).allocations[payment]
     payment.interest_amount = allocation.interest
@@ -102,7 +111,10 @@ def void_payment(context: AgencyContext, payment: Payment, reason: str) -> None:
     payment.void_reason = reason
     payment.voided_by_member_id = context.member_id
     charge = payment.charge
-    update_charge_totals(charge, list_valid_payments(context, charge))
+    if charge.kind == ChargeKind.REFUND:
+        void_charge(context, charge)
+    else:
+        update_charge_totals(charge, list_valid_payments(context, charge))
     reconcile_period(context, charge.lease, charge.period)
     # A charge past the lease's end was kept only because of this payment.
     sync_lease(context, charge.lease)

@@ -31,6 +31,7 @@ CASES = {
     "DELETE /charge-lines/{charge_line_id}": Case(RENTALS),
     "GET /payments": Case(RENTALS),
     "POST /payments": Case(RENTALS, body={"chargeId": "{charge_id}", "amount": 1}),
+    "POST /refunds": Case(RENTALS, body={"leaseId": "{lease_id}", "amount": 1}),
     "GET /payments/{payment_id}": Case(RENTALS),
     "POST /payments/{payment_id}/void": Case(RENTALS, body={"reason": "Error"}),
     "GET /index-values": Case(RENTALS),

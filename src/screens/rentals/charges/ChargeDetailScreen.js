@@ -57,7 +57,9 @@ export default function ChargeDetailScreen({ navigation, route }) {
                   onPress={() => navigation.navigate("LeaseDetail", { leaseId: charge.leaseId })}
                 />
               </RowGroup>
-              {charge.status !== "void" && <LinesSection charge={charge} />}
+              {charge.status !== "void" && charge.kind !== "refund" && (
+                <LinesSection charge={charge} />
+              )}
               <PaymentsSection filters={{ chargeId: charge.id }} />
             </>
           )}

@@ -7,19 +7,35 @@ import FormSheet from "../../../components/forms/FormSheet";
 import TextField from "../../../components/forms/TextField";
 import useSubmit from "../../../components/forms/useSubmit";
 import { buildOptions } from "../../../i18n/buildOptions";
-import { formatChargeTitle } from "../../../utils/rentals";
+import { PESOS_BY_UNIT, formatChargeTitle } from "../../../utils/rentals";
 import useTextContext from "../useTextContext";
+import { computeLineAmount } from "./lineAmount";
+import UnitAmountFields from "./UnitAmountFields";
 
 export default function LineSheet({ charge, onClose }) {
   const context = useTextContext();
   const { t } = context;
   const createLine = useCreateChargeLine();
-  const form = useForm({ defaultValues: { kind: "buildingFee", concept: "", amount: null } });
+  const pesoCurrency = PESOS_BY_UNIT[charge.currency];
+  const form = useForm({
+    defaultValues: {
+      kind: "buildingFee",
+      concept: "",
+      amount: null,
+      currency: pesoCurrency ?? charge.currency,
+      exchangeRate: null,
+    },
+  });
   const { control } = form;
   const isOther = useWatch({ control, name: "kind" }) === "other";
   const submitLine = useSubmit(
     form,
-    (values) => createLine(charge, { ...values, concept: isOther ? values.concept : null }),
+    (values) =>
+      createLine(charge, {
+        kind: values.kind,
+        concept: isOther ? values.concept : null,
+        amount: computeLineAmount(values, charge.currency),
+      }),
     { successMessage: t("common.saved"), onSuccess: onClose },
   );
 
@@ -45,14 +61,18 @@ export default function LineSheet({ charge, onClose }) {
           required
         />
       )}
-      <AmountField
-        control={control}
-        name="amount"
-        label={t("rentals.fields.amount")}
-        hint={t("rentals.charge.lineHint")}
-        currency={charge.currency}
-        required
-      />
+      {pesoCurrency ? (
+        <UnitAmountFields form={form} charge={charge} />
+      ) : (
+        <AmountField
+          control={control}
+          name="amount"
+          label={t("rentals.fields.amount")}
+          hint={t("rentals.charge.lineHint")}
+          currency={charge.currency}
+          required
+        />
+      )}
     </FormSheet>
   );
 }

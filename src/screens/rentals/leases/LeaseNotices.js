@@ -1,7 +1,10 @@
+import { useState } from "react";
+
 import { useRefundDeposit } from "../../../api/leases";
 import { useChangePropertyStatus } from "../../../api/properties";
 import Notice from "../../../components/common/Notice";
 import useAction from "../../../components/modals/useAction";
+import RefundSheet from "../payments/RefundSheet";
 import useTextContext from "../useTextContext";
 
 /** What is left to do about a lease: an unsent change, its end, its deposit, its property. */
@@ -9,6 +12,7 @@ export default function LeaseNotices({ lease }) {
   const { t, formatMoney, formatDate, getToday } = useTextContext();
   const refundDeposit = useRefundDeposit();
   const changePropertyStatus = useChangePropertyStatus();
+  const [isRefunding, setIsRefunding] = useState(false);
   const isActive = lease.status === "active";
   const hasDepositToRefund =
     lease.status === "ended" && lease.deposit > 0 && !lease.depositRefundedOn && !lease.isRenewed;
@@ -60,8 +64,11 @@ export default function LeaseNotices({ lease }) {
             lease.unbilledAdjustment > 0 ? "rentals.detail.unbilled" : "rentals.detail.credit",
             { amount: formatMoney(Math.abs(lease.unbilledAdjustment), lease.currency) },
           )}
+          actionLabel={t("rentals.refund.action")}
+          onAction={lease.refundableCredit > 0 ? () => setIsRefunding(true) : undefined}
         />
       )}
+      {isRefunding && <RefundSheet lease={lease} onClose={() => setIsRefunding(false)} />}
     </>
   );
 }

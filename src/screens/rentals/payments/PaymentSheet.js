@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
 
 import { useCreatePayment } from "../../../api/payments";
 import Button from "../../../components/common/Button";
@@ -16,6 +17,14 @@ import ExchangeRateField from "./ExchangeRateField";
 import PaymentFields from "./PaymentFields";
 import QuotePanel from "./QuotePanel";
 import usePaymentForm from "./usePaymentForm";
+
+function PaymentRateField({ control, currency }) {
+  const { t, formatMoney } = useTextContext();
+  const [amount, rate] = useWatch({ control, name: ["amount", "exchangeRate"] });
+  const pesos = amount > 0 && rate > 0 && formatMoney(amount * rate, PESOS_BY_UNIT[currency]);
+  const hint = pesos ? t("rentals.payment.pesos", { amount: pesos }) : undefined;
+  return <ExchangeRateField control={control} currency={currency} hint={hint} />;
+}
 
 export default function PaymentSheet({ charge, hidesChargeLink = false, onClose }) {
   const context = useTextContext();
@@ -81,7 +90,7 @@ export default function PaymentSheet({ charge, hidesChargeLink = false, onClose 
         validate={validateAmount}
       />
       {charge.currency in PESOS_BY_UNIT && (
-        <ExchangeRateField control={control} currency={charge.currency} />
+        <PaymentRateField control={control} currency={charge.currency} />
       )}
       <PaymentFields control={control} />
       {(quote?.interest > 0 || isInterestUnknown || waiveInterest) && (

@@ -16,6 +16,7 @@ import Screen from "../../../components/common/Screen";
 import ScrollContent from "../../../components/common/ScrollContent";
 import SummaryPanel from "../../../components/common/SummaryPanel";
 import {
+  getReceiptFigure,
   getReceiptTitle,
   listReceiptItems,
   listReceiptNotes,
@@ -40,8 +41,7 @@ function ReceiptContent({ receipt }) {
   return (
     <>
       <FigurePanel
-        label={t("rentals.receipt.received")}
-        value={formatMoney(receipt.settledAmount, receipt.settlementCurrency)}
+        {...getReceiptFigure(receipt, context)}
         color={receipt.voidedAt ? "secondaryText" : "primary"}
       >
         {receipt.isPending && <PendingMark />}

@@ -6,7 +6,7 @@ import Notice from "../../../components/common/Notice";
 import FormSheet from "../../../components/forms/FormSheet";
 import TextField from "../../../components/forms/TextField";
 import useSubmit from "../../../components/forms/useSubmit";
-import { getReceiptTitle } from "../../../documents/receipt";
+import { getReceiptTitle, isRefund } from "../../../documents/receipt";
 
 export default function VoidSheet({ receipt, onClose }) {
   const { t } = useTranslation();
@@ -25,7 +25,9 @@ export default function VoidSheet({ receipt, onClose }) {
       onSubmit={submitVoid}
       onClose={onClose}
     >
-      <Notice message={t("rentals.void.message")} />
+      <Notice
+        message={t(isRefund(receipt) ? "rentals.refund.voidMessage" : "rentals.void.message")}
+      />
       <TextField
         control={form.control}
         name="reason"

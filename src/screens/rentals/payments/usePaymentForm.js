@@ -1,18 +1,9 @@
-import { useEffect, useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { useQuote } from "../../../api/charges";
 import useFormatters from "../../../i18n/useFormatters";
 import { useIsOnline } from "../../../offline/DataContext";
-
-/** Fills `name` with `suggestion` whenever it changes, until the user types another value. */
-function useSuggestedValue(form, name, suggestion) {
-  const previousRef = useRef(form.getValues(name));
-  useEffect(() => {
-    if (form.getValues(name) === previousRef.current) form.setValue(name, suggestion);
-    previousRef.current = suggestion;
-  }, [form, name, suggestion]);
-}
+import useSuggestedValue from "../useSuggestedValue";
 
 /** The payment form of `charge`, with the balance that the server quotes for the chosen date. */
 export default function usePaymentForm(charge) {
