@@ -4,6 +4,10 @@ const globals = require("globals");
 
 const DEV_IMPORT = { group: ["**/dev/**"], message: "Release code must not import from dev/." };
 const SCREEN_IMPORT = { group: ["**/screens/**"], message: "Only navigation imports screens." };
+const BARREL_IMPORT = {
+  regex: "^date-fns$",
+  message: "Import date-fns/<function>: Metro would bundle the whole library.",
+};
 
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "android", "ios", "server/.venv", "src/api/schema.d.ts"]),
@@ -20,12 +24,14 @@ module.exports = defineConfig([
   {
     files: ["index.js", "src/**"],
     ignores: ["**/*.test.js"],
-    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORT] }] },
+    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORT, BARREL_IMPORT] }] },
   },
   {
     files: ["src/{api,components,i18n,offline,services,stores,styles,utils}/**"],
     ignores: ["**/*.test.js"],
-    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORT, SCREEN_IMPORT] }] },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [DEV_IMPORT, BARREL_IMPORT, SCREEN_IMPORT] }],
+    },
   },
   {
     files: ["*.config.js", "dev/**", "e2e/**", "tests/**", "**/*.test.js"],

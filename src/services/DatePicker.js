@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { clamp } from "date-fns";
+import { clamp } from "date-fns/clamp";
 import { maxTime, minTime } from "date-fns/constants";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";

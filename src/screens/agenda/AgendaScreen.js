@@ -1,4 +1,5 @@
-import { getISODay, parseISO } from "date-fns";
+import { getISODay } from "date-fns/getISODay";
+import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
