@@ -21,7 +21,9 @@ def add_private_records(api, record, owner):
     money = {"propertyId": record["id"], "currency": "USD"}
     comparable = {"address": MARKER, "m2": 1, "price": MARKER_NUMBER}
     buyer = create_client(api, name=MARKER, interests=[build_interest()])
+    signboard = api.create("/signboards", {"code": MARKER, "size": MARKER})
     bodies = {
+        f"/signboards/{signboard['id']}/moves": {"propertyId": record["id"]},
         "/notes": {"clientId": owner["id"], "text": MARKER},
         "/calls": {**references, "direction": "in", "result": MARKER, "notes": MARKER},
         "/agenda": {**references, "type": "visit", "start": "2027-02-01T12:00Z", "notes": MARKER},
@@ -38,6 +40,7 @@ def outside_responses(server, api):
     """Every response that shows the property to outsiders, and the values that must not appear."""
     partner = server.create_agency(name="Norte")
     create_partnership(api, partner)
+    api.update("/me", {"name": MARKER})
     owner = create_client(
         api,
         name=MARKER,
