@@ -125,6 +125,12 @@ def test_report_applies_its_range_with_all_its_filters(demo, entry):
     assert fetch_report(demo, entry.id, "2001-01-01", "2001-12-31", **filters)["rows"] == []
 
 
+def test_lease_expiries_list_the_nearest_month_first(demo_results):
+    months = [row["month"] for row in demo_results["rentals-expiries-by-month"]["rows"]]
+
+    assert months[0] == min(months) < max(months)
+
+
 def test_reports_are_unchanged_by_a_second_agency(demo_server, demo, demo_results):
     now = demo_server.clock.now
     demo_server.clock.reset()

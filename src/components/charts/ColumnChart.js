@@ -29,7 +29,9 @@ export default function ColumnChart({ points }) {
   const columnWidth = Math.min(slotWidth * 0.78, MAX_COLUMN_WIDTH);
   const valueWidth = measureLongestText(points.map((point) => point.text));
   const labelWidth = measureLongestText(points.map((point) => point.label));
-  const labelStep = Math.ceil((labelWidth + 2) / slotWidth);
+  // A label at either end moves inwards by this much, towards its neighbour.
+  const edgeOffset = Math.max((labelWidth - slotWidth) / 2, 0);
+  const labelStep = Math.ceil((labelWidth + edgeOffset + 2) / slotWidth);
   const clampCenter = (x, textWidth) => Math.min(Math.max(x, textWidth / 2), width - textWidth / 2);
   const magnitudes = points.map((point) => Math.abs(point.value));
   const largestIndex = magnitudes.indexOf(Math.max(...magnitudes));

@@ -7,6 +7,7 @@ import ChipRow from "../../components/common/ChipRow";
 import EmptyState from "../../components/common/EmptyState";
 import FilterChip from "../../components/common/FilterChip";
 import FloatingButton from "../../components/common/FloatingButton";
+import Notice from "../../components/common/Notice";
 import PagedList from "../../components/common/PagedList";
 import PeriodStepper from "../../components/common/PeriodStepper";
 import QueryState from "../../components/common/QueryState";
@@ -80,8 +81,15 @@ function MonthScreen({ navigation, initialExpense }) {
         query={query}
         dividerInset={spacing.lg}
         header={
-          query.totals.length > 0 && (
+          query.totals.length > 0 ? (
             <MonthSummary period={period} category={category} totals={query.totals} />
+          ) : (
+            query.items.length > 0 && (
+              <Notice
+                tone="neutral"
+                message={t(query.firstPage ? "expenses.totalsUnavailable" : "expenses.onlyUnsent")}
+              />
+            )
           )
         }
         title={t("expenses.listTitle")}

@@ -12,7 +12,7 @@ import ScrollContent from "../../components/common/ScrollContent";
 import { joinParts } from "../../utils/text";
 import ExportBar from "./ExportBar";
 import RangeChip from "./RangeChip";
-import { RANGE_PRESETS } from "./rangePresets";
+import { narrowRange, RANGE_PRESETS } from "./rangePresets";
 import ReportTable from "./ReportTable";
 import useFavoriteReports from "./useFavoriteReports";
 import useFilterOptions from "./useFilterOptions";
@@ -36,14 +36,14 @@ function ReportView({ navigation, report, initialFilters }) {
   const hasRows = query.items.length > 0;
   const title = t(`reportCatalog.${report.id}.title`);
   const description = t(`reportCatalog.${report.id}.description`);
-  const scopeText = text.describeScope(filters, filterOptions);
 
   function openGroup(row) {
+    const groupFilters = { ...filters, ...narrowRange(range, report.columns[0], row.group) };
     navigation.push("ReportGroup", {
       groupedReport: report,
-      filters: { ...filters, currency: row.currency, group: row.group },
+      filters: { ...groupFilters, currency: row.currency, group: row.group },
       groupTitle: text.formatTitle(report, row),
-      scopeText,
+      scopeText: text.describeScope(groupFilters, filterOptions),
     });
   }
 
@@ -82,7 +82,7 @@ function ReportView({ navigation, report, initialFilters }) {
             query={query}
             filters={filters}
             title={title}
-            scopeText={scopeText}
+            scopeText={text.describeScope(filters, filterOptions)}
             locale={locale}
           />
         )

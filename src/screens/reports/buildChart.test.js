@@ -1,7 +1,7 @@
 import { createFormatters } from "../../i18n/createFormatters";
 import { createI18n } from "../../i18n/createI18n";
 import { buildChart } from "./buildChart";
-import { RANGE_PRESETS } from "./rangePresets";
+import { narrowRange, RANGE_PRESETS } from "./rangePresets";
 import { createReportText } from "./reportText";
 
 const { t } = createI18n("es", "AR");
@@ -54,6 +54,19 @@ test("a chart of more than twelve months labels their years, and names its curre
     "mar 24",
     "mar 25",
   ]);
+});
+
+test.each([
+  [{ from: null, to: null }, "year", "2024", { from: "2024-01-01", to: "2024-12-31" }],
+  [
+    { from: "2024-02-10", to: "2024-06-30" },
+    "month",
+    "2024-02",
+    { from: "2024-02-10", to: "2024-02-29" },
+  ],
+  [{ from: null, to: null }, "text", "Luz", { from: null, to: null }],
+])("narrowRange(%j) for the %s group %s", (range, type, group, expected) => {
+  expect(narrowRange(range, { type }, group)).toEqual(expected);
 });
 
 test("a range of months covers whole months", () => {

@@ -20,6 +20,17 @@ export const RANGE_PRESETS = {
   all: () => ({ from: null, to: null }),
 };
 
+/** Returns the part of `range` that the month or year of a row covers; other groups keep it. */
+export function narrowRange(range, groupColumn, group) {
+  const getGroupRange = { month: getMonthRange, year: getYearRange }[groupColumn.type];
+  if (!getGroupRange) return range;
+  const { from, to } = getGroupRange(group);
+  return {
+    from: range.from && range.from > from ? range.from : from,
+    to: range.to && range.to < to ? range.to : to,
+  };
+}
+
 /** Returns the name of the preset that `range` equals, or "custom". */
 export function findPreset({ from, to }, today) {
   const isEqual = (range) => range.from === from && range.to === to;
