@@ -1,3 +1,4 @@
+from sqlalchemy import exists
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ochava.clients.models import Client
@@ -15,6 +16,7 @@ class Match(TenantRecord):
         tenant_index("interest_id", "property_id", unique=True),
         tenant_index("property_id", "dismissed"),
         tenant_index("client_id", "dismissed"),
+        tenant_index("property_id", "client_id", "dismissed"),
         tenant_index("seen"),
     )
 
@@ -27,3 +29,15 @@ class Match(TenantRecord):
     interest: Mapped[Interest] = relationship(viewonly=True)
     property: Mapped[Property] = relationship(viewonly=True)
     client: Mapped[Client] = relationship(viewonly=True)
+
+
+earlier_matches = Match.__table__.alias("earlier_matches")
+
+# A client's overlapping interests each match the same property. Lists and counts take the oldest.
+IS_PRIMARY_MATCH = ~exists().where(
+    earlier_matches.c.agency_id == Match.agency_id,
+    earlier_matches.c.property_id == Match.property_id,
+    earlier_matches.c.client_id == Match.client_id,
+    earlier_matches.c.dismissed == Match.dismissed,
+    earlier_matches.c.row_id < Match.row_id,
+)

@@ -7,7 +7,7 @@ from ochava.clients.models import Client
 from ochava.core.context import AgencyContext, apply_changes
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, count_rows, paginate
-from ochava.matching.models import Match
+from ochava.matching.models import IS_PRIMARY_MATCH, Match
 from ochava.matching.schemas import MatchQuery, MatchResponse, MatchSelection, MatchUpdate
 from ochava.matching.service import refresh_matches
 from ochava.properties.models import Property
@@ -24,7 +24,7 @@ def list_matches(context: AgencyContext, query: MatchQuery) -> Page[MatchRespons
     )
     return paginate(
         context.session,
-        context.select(Match).where(*filters),
+        context.select(Match).where(*filters, IS_PRIMARY_MATCH),
         query,
         schema=MatchResponse,
         order_by=[Match.row_id],
@@ -33,13 +33,18 @@ def list_matches(context: AgencyContext, query: MatchQuery) -> Page[MatchRespons
 
 
 def count_new_matches(context: AgencyContext, *, limit: int) -> int:
-    statement = context.select(Match).where(Match.seen == false())
+    statement = context.select(Match).where(Match.seen == false(), IS_PRIMARY_MATCH)
     return count_rows(context.session, statement, limit=limit)
 
 
 def update_match(context: AgencyContext, match: Match, body: MatchUpdate) -> MatchResponse:
-    apply_changes(match, body.model_dump(exclude_unset=True))
-    match.seen = match.seen or match.dismissed
+    """Update `match` and the client's other matches with the same property."""
+    statement = context.select(Match).where(
+        Match.property_id == match.property_id, Match.client_id == match.client_id
+    )
+    for record in context.session.scalars(statement).all():
+        apply_changes(record, body.model_dump(exclude_unset=True))
+        record.seen = record.seen or record.dismissed
     response = MatchResponse.model_validate(match)
     if body.dismissed is False:
         # The pair may have stopped matching while it was dismissed.

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from functools import cache
 
-from sqlalchemy import Delete, Insert, bindparam, delete, select
+from sqlalchemy import Delete, Insert, bindparam, delete, func, select
 from sqlalchemy.dialects.sqlite import insert
 
 from ochava.clients.models import Client
@@ -12,12 +12,17 @@ from ochava.core.context import AgencyContext
 from ochava.core.models import build_id_expression
 from ochava.interests.models import Interest
 from ochava.matching.condition import MATCH_CONDITION
-from ochava.matching.models import Match
+from ochava.matching.models import IS_PRIMARY_MATCH, Match
 from ochava.news.models import NewsKind, NewsRefType
 from ochava.news.service import publish_news
 from ochava.properties.models import Property
 
 MatchSide = type[Property] | type[Interest]
+
+LAST_ROW_ID_QUERY = select(func.coalesce(func.max(Match.row_id), 0))
+NEW_MATCH_COUNT_QUERY = select(func.count()).where(
+    Match.row_id > bindparam("last_row_id"), IS_PRIMARY_MATCH
+)
 
 
 @cache
@@ -61,16 +66,18 @@ def build_match_insertion(side: MatchSide) -> Insert:
 
 
 def refresh_matches(context: AgencyContext, side: MatchSide, record_ids: Sequence[str]) -> int:
-    """Update the matches of the agency's `record_ids`, and return how many are new."""
+    """Update the matches of the agency's `record_ids`, and count the new client-property pairs."""
     context.session.flush()
     connection = context.session.connection()
     connection.execute(
         build_stale_match_deletion(side), {"agency_id": context.agency_id, "record_ids": record_ids}
     )
-    return connection.execute(
+    last_row_id = connection.scalar(LAST_ROW_ID_QUERY)
+    connection.execute(
         build_match_insertion(side),
         {"scope_agency_id": context.agency_id, "record_ids": record_ids, "now": context.now},
-    ).rowcount
+    )
+    return connection.execute(NEW_MATCH_COUNT_QUERY, {"last_row_id": last_row_id}).scalar_one()
 
 
 def match_property(context: AgencyContext, record: Property) -> None:

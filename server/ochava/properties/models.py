@@ -94,7 +94,7 @@ class Property(TenantRecord):
     owner_client_id: Mapped[str | None]
     agent_id: Mapped[str | None]
     cover_photo_id: Mapped[str | None]
-    # Matches that are not dismissed. Maintained by database triggers on matches.
+    # Clients with a match that is not dismissed. Maintained by database triggers on matches.
     match_count: Mapped[int] = mapped_column(default=0)
     # When it last came on the market, unless that was on its creation.
     relisted_at: Mapped[datetime | None]

@@ -1558,6 +1558,12 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_index(
+        op.f("ix_matches_agency_id_property_id_client_id_dismissed"),
+        "matches",
+        ["agency_id", "property_id", "client_id", "dismissed"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_matches_agency_id_property_id_dismissed"),
         "matches",
         ["agency_id", "property_id", "dismissed"],
