@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import Any
 
@@ -46,12 +46,14 @@ def get_news_read_time(context: MemberContext) -> datetime | None:
     return context.session.scalar(select(Member.news_read_at).where(Member.id == context.member_id))
 
 
-def list_news(
-    context: MemberContext, query: NewsQuery, *, includes_leases: bool = True
-) -> Page[NewsResponse]:
+def set_unread_flags(context: MemberContext, entries: Sequence[NewsResponse]) -> None:
+    read_time = get_news_read_time(context)
+    for entry in entries:
+        entry.unread = read_time is None or entry.date > read_time
+
+
+def list_news(context: MemberContext, query: NewsQuery) -> Page[NewsResponse]:
     statement = select_visible_news(context)
-    if not includes_leases:
-        statement = statement.where(NewsEntry.ref_type != NewsRefType.LEASE)
     page = paginate(
         context.session,
         statement.where(*build_equality_filters({NewsEntry.kind: query.kind})),
@@ -59,9 +61,7 @@ def list_news(
         schema=NewsResponse,
         order_by=[NewsEntry.created_at, NewsEntry.row_id],
     )
-    read_time = get_news_read_time(context)
-    for entry in page.items:
-        entry.unread = read_time is None or entry.date > read_time
+    set_unread_flags(context, page.items)
     return page
 
 

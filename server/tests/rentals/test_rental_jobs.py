@@ -4,6 +4,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from ochava import jobs
+from tests.support.records import create_property
 from tests.support.rentals import (
     create_charge,
     create_lease,
@@ -87,14 +88,33 @@ def test_job_announces_an_end_or_an_adjustment_once(api, kind, day):
     assert [entry["details"]["date"] for entry in api.list_items("/news", kind=kind)] == [day]
 
 
-def test_today_lists_a_due_charge_under_rentals_and_not_again_under_news(api):
+def list_today_news_kinds(api):
+    return [entry["kind"] for entry in api.fetch("/today")["news"]]
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_kinds"),
+    [("2025-03-15", ["rentDue", "newProperty"]), ("2025-03-16", ["newProperty"])],
+)
+def test_today_lists_a_charge_under_news_only_on_its_due_day(api, day, expected_kinds):
     create_lease(api, dueDay=15)
 
+    run_jobs_on(api, day)
+
+    due_charges = api.fetch("/today")["rentals"]["dueCharges"]["items"]
+    assert [charge["period"] for charge in due_charges] == ["2025-03"]
+    assert list_today_news_kinds(api) == expected_kinds
+
+
+def test_due_rents_take_two_of_the_five_news_entries(api):
+    for _ in range(3):
+        create_lease(api, dueDay=15)
     run_jobs_on(api, "2025-03-15")
 
-    today = api.fetch("/today")
-    assert [charge["period"] for charge in today["rentals"]["dueCharges"]["items"]] == ["2025-03"]
-    assert [entry["kind"] for entry in today["news"]] == ["newProperty"]
+    for _ in range(5):
+        create_property(api)
+
+    assert list_today_news_kinds(api) == ["newProperty"] * 3 + ["rentDue"] * 2
 
 
 def test_server_answers_while_the_startup_jobs_run(isolated_server, monkeypatch):
