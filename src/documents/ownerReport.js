@@ -5,9 +5,7 @@ import { renderDocument } from "./layout";
 
 function renderRow({ title, detail, value }) {
   return html`<tr>
-    <td>
-      <div>${detail ? html`<strong>${title}</strong> · ${detail}` : title}</div>
-    </td>
+    <td>${detail ? html`<strong>${title}</strong> · ${detail}` : title}</td>
     <td class="number">${value}</td>
   </tr>`;
 }

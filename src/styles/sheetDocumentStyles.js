@@ -37,8 +37,6 @@ export const ownerReportStyles = `
   h2 { margin: 14pt 0 2pt; }
   td { padding: 3pt 0; overflow-wrap: anywhere; }
   td.number { padding-left: 8pt; color: ${colors.secondaryText}; }
-  td div { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
-  section.ads td div { -webkit-line-clamp: 1; }
   section p { margin: 3pt 0 0; }
   footer { margin-top: 12pt; }
 `;
