@@ -20,6 +20,12 @@ LISTINGS = (
     (12, "Av. Cabildo 2210", "11° C", "Belgrano", -34.5610, -58.4570, "apartment", "sale", None, 3, 60, 66),
     (3, "Charcas 3470", "6° D", "Palermo", -34.5908, -58.4145, "apartment", "rent", 680_000, 2, 46, 50),
 )  # fmt: skip
+# Created after the rented and sold properties, so that the list opens on available ones.
+RECENT_LISTINGS = (
+    (6, "Superí 1935", None, "Belgrano", -34.5690, -58.4640, "house", "sale", 455_000, 5, 230, 320),
+    (5, "Salguero 1190", "8° A", "Almagro", -34.5971, -58.4180, "apartment", "rent", 890_000, 3, 64, 70),
+    (4, "Concepción Arenal 3420", "2° B", "Colegiales", -34.5822, -58.4462, "apartment", "sale", 89_000, 1, 34, 37),
+)  # fmt: skip
 NEWEST_LISTING = (
     "Honduras 5540", "4° A", "Palermo", -34.5846, -58.4355, "apartment", "sale", 185_000, 3, 72, 80
 )  # fmt: skip
@@ -96,6 +102,9 @@ def seed_properties(demo: DemoAgency) -> None:
 
 def seed_latest_listings(demo: DemoAgency) -> None:
     """Leave this morning's news unread and its matches unseen."""
+    for age_days, *listing in RECENT_LISTINGS:
+        with demo.backdate(days=age_days):
+            create_property(demo, tuple(listing))
     with demo.backdate(days=2):
         for role in demo.sessions:
             demo.post("/news/read", {}, role=role)
