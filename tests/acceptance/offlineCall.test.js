@@ -24,7 +24,7 @@ test("check 10: a call logged in airplane mode is pending, and syncs after recon
   await waitForNoText("Pendiente");
   await waitForText("11 4000-1234");
   expect((await agency.api.get("/calls")).items).toMatchObject([
-    { direction: "in", result: "Quiere visitar", followUp: getAgencyDate(agency, 3) },
+    { direction: "in", result: "wantsVisit", followUp: getAgencyDate(agency, 3) },
   ]);
   expect((await agency.api.get("/agenda")).items).toMatchObject([{ phone: "11 4000-1234" }]);
 });

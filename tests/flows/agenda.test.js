@@ -71,7 +71,7 @@ test("returning from a call offers the form, which two taps complete", async () 
   await waitForText("Llamada guardada");
   expect(services.calls.openUrl).toEqual(["tel:1155550101"]);
   expect(await listItems(agency, "/calls")).toMatchObject([
-    { direction: "out", result: "No atendió", clientId: references.clientId },
+    { direction: "out", result: "noAnswer", clientId: references.clientId },
   ]);
 });
 

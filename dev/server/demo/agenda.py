@@ -3,7 +3,7 @@ from dev.server.demo.clients import SEEKERS
 
 HISTORY_CALL_COUNT = 60
 # The one-tap results of the app.
-CALL_RESULTS = ("Interesado", "No atendió", "Quiere visitar", "No le interesa", "Pidió información")
+CALL_RESULTS = ("interested", "noAnswer", "wantsVisit", "notInterested", "askedForDetails")
 CALL_RESULT_WEIGHTS = (4, 3, 3, 1, 3)
 
 # days ago, client, address, outcome, feedback
@@ -35,11 +35,11 @@ OPEN_ITEMS = (
 
 # days ago, role, client, address, result, follow-up day offset
 RECENT_CALLS = (
-    (5, "admin", "Martín Sosa", "Gorriti 4820", "Interesado", -2),
-    (4, "agent", "Camila Duarte", "Humahuaca 3920", "No atendió", -1),
-    (2, "admin", "Diego Paz", "Gorriti 4820", "Interesado", None),
+    (5, "admin", "Martín Sosa", "Gorriti 4820", "interested", -2),
+    (4, "agent", "Camila Duarte", "Humahuaca 3920", "noAnswer", -1),
+    (2, "admin", "Diego Paz", "Gorriti 4820", "interested", None),
     (1, "admin", "Ana Núñez", "Mendoza 2615", "Quiere ver el balcón", None),
-    (1, "admin", "Bruno Salvatierra", "Plaza 3715", "Pidió información", 2),
+    (1, "admin", "Bruno Salvatierra", "Plaza 3715", "askedForDetails", 2),
 )
 
 
@@ -64,7 +64,7 @@ def seed_call_history(demo: DemoAgency) -> None:
             if age_days > days_ago and operation == record["operation"]
         ]
         [result] = demo.random.choices(CALL_RESULTS, CALL_RESULT_WEIGHTS)
-        is_incoming = result != "No atendió" and demo.random.random() < 0.6
+        is_incoming = result != "noAnswer" and demo.random.random() < 0.6
         body: Record = {"direction": "in" if is_incoming else "out", "at": at, "result": result}
         if names and demo.random.random() < 0.8:
             body["clientId"] = demo.clients[demo.random.choice(names)]["id"]

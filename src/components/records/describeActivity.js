@@ -1,3 +1,4 @@
+import { formatCallResult } from "../../utils/callResults";
 import { joinParts } from "../../utils/text";
 
 /** The side of an entry that the timeline of `subject` does not already name. */
@@ -10,7 +11,7 @@ export function describeCall(entry, { t, subject }) {
   return {
     icon: "call-outline",
     title: t(`calls.titles.${direction}`),
-    detail: joinParts([getCounterpart(entry, subject), result, notes]),
+    detail: joinParts([getCounterpart(entry, subject), formatCallResult(t, result), notes]),
     recordType: "call",
   };
 }

@@ -5,6 +5,7 @@ import AppText from "../../components/common/AppText";
 import ListRow from "../../components/common/ListRow";
 import useFormatters from "../../i18n/useFormatters";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
+import { formatCallResult } from "../../utils/callResults";
 import { joinParts } from "../../utils/text";
 
 const DIRECTION_ICONS = { in: "arrow-down-outline", out: "arrow-up-outline" };
@@ -15,15 +16,16 @@ function CallRow({ call, scope = {}, showsDate = false }) {
   const openRecord = useOpenRecord();
   const { formatDateTime, formatDay, formatTime } = useFormatters();
   const directionText = t(`calls.titles.${call.direction}`);
+  const resultText = formatCallResult(t, call.result);
   const contact = !scope.clientId && (call.clientName ?? call.phone);
 
   return (
     <ListRow
       icon={DIRECTION_ICONS[call.direction]}
       tone={call.direction === "in" ? "primary" : "neutral"}
-      title={contact || call.result || directionText}
+      title={contact || resultText || directionText}
       subtitle={joinParts([
-        contact && call.result,
+        contact && resultText,
         !scope.propertyId && call.propertyAddress,
         showsDate ? formatDateTime(call.at) : formatTime(call.at),
       ])}

@@ -16,6 +16,7 @@ import ReferenceRows from "../../components/records/ReferenceRows";
 import useFormatters from "../../i18n/useFormatters";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { spacing } from "../../styles/theme";
+import { formatCallResult } from "../../utils/callResults";
 import { joinParts } from "../../utils/text";
 import CallSheet from "./CallSheet";
 import useLoggedCall from "./useLoggedCall";
@@ -28,7 +29,7 @@ function CallDetails({ call }) {
   const { clientId, propertyId } = call;
   const phone = useReferenceNames({ clientId }).phone ?? call.phone;
   const valuesByLabel = {
-    [t("calls.fields.result")]: call.result,
+    [t("calls.fields.result")]: formatCallResult(t, call.result),
     [t("calls.fields.phone")]: call.phone,
     [t("calls.filters.memberId")]: call.memberName,
     [t("agenda.fields.notes")]: call.notes,

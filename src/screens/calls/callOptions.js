@@ -1,11 +1,8 @@
+import { buildOptions } from "../../i18n/buildOptions";
+import { CALL_RESULT_PRESETS } from "../../utils/callResults";
+
 export const CALL_DIRECTIONS = ["in", "out"];
 
-const RESULT_PRESETS = ["interested", "wantsVisit", "askedForDetails", "noAnswer", "notInterested"];
-
-/** A result is free text, so a preset's value is its label. */
 export function buildResultOptions(t) {
-  return RESULT_PRESETS.map((preset) => {
-    const label = t(`calls.results.${preset}`);
-    return { value: label, label };
-  });
+  return buildOptions(t, "calls.results", CALL_RESULT_PRESETS);
 }

@@ -1,14 +1,13 @@
+import { CALL_RESULT_PRESETS, formatCallResult } from "../../utils/callResults";
 import { joinParts } from "../../utils/text";
-import { buildResultOptions } from "../calls/callOptions";
 
 /** A result that was typed may name a client, so only the one-tap results are shown. */
 function listCallRows({ callCount, callResults }, { t, formatNumber }) {
-  const presets = buildResultOptions(t).map(({ value }) => value);
-  const presetResults = callResults.filter(({ result }) => presets.includes(result));
+  const presetResults = callResults.filter(({ result }) => CALL_RESULT_PRESETS.includes(result));
   const otherCount = presetResults.reduce((count, row) => count - row.callCount, callCount);
   return [...presetResults, { result: t("ownerReport.otherCalls"), callCount: otherCount }]
     .filter((row) => row.callCount > 0)
-    .map((row) => ({ title: row.result, value: formatNumber(row.callCount) }));
+    .map((row) => ({ title: formatCallResult(t, row.result), value: formatNumber(row.callCount) }));
 }
 
 function formatPeriod(start, end, { t, formatDate, getDayOffset }) {

@@ -1,3 +1,4 @@
+import { formatCallResult } from "../../utils/callResults";
 import { getCurrencyLabel } from "../../utils/money";
 import { joinParts } from "../../utils/text";
 
@@ -39,6 +40,7 @@ export function createReportText(t, formatters) {
 
   function formatValue(column, value, currency) {
     if (value === null || value === undefined) return "";
+    if (column.key === "callResult") return formatCallResult(t, value);
     switch (column.type) {
       case "choice":
         return t(getChoiceKey(column, value));
