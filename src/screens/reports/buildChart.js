@@ -30,7 +30,7 @@ function buildColumnPoints(report, rows, { text, formatters }) {
     group,
     rows.map((row) => row[group.key]),
   );
-  const monthPattern = keys.length > MONTHS_PER_YEAR ? "MMM yy" : "MMM";
+  const monthPattern = keys.length > MONTHS_PER_YEAR ? "MMM ’yy" : "MMM";
 
   function formatLabel(key) {
     if (group.type === "month") return formatters.formatPattern(`${key}-01`, monthPattern);

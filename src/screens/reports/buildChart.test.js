@@ -51,8 +51,8 @@ test("a chart of more than twelve months labels their years, and names its curre
 
   expect([title, points[0].label, points.at(-1).label]).toEqual([
     "Gráfico en ARS",
-    "mar 24",
-    "mar 25",
+    "mar ’24",
+    "mar ’25",
   ]);
 });
 
