@@ -39,6 +39,7 @@ export function listReceiptItems(receipt, context) {
 
 /** Returns the remaining balance, the waived interest and the exchange rate, as sentences. */
 export function listReceiptNotes(receipt, { t, formatMoney }) {
+  if (isRefund(receipt)) return [t("rentals.refund.note")];
   const { balanceAfter, waivedInterest, exchangeRate, currency } = receipt;
   return [
     exchangeRate &&

@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 from datetime import date
+from decimal import Decimal
 
 from sqlalchemy import func
 
 from ochava.core.context import AgencyContext
 from ochava.core.money import round_amount
-from ochava.rentals.ledger import Ledger, build_ledger
+from ochava.rentals.ledger import Allocation, Ledger, build_ledger
 from ochava.rentals.models import IS_UNPAID, ZERO, Charge, Lease, Payment
 
 
@@ -20,6 +21,13 @@ def list_valid_payments(context: AgencyContext, charge: Charge) -> Sequence[Paym
     return context.session.scalars(statement.order_by(Payment.receipt_number)).all()
 
 
+def compute_commission_base(payment: Payment, allocation: Allocation) -> Decimal:
+    if allocation.lines == payment.amount:
+        return ZERO
+    reimbursed = allocation.lines * (payment.exchange_rate or 1)
+    return payment.settled_amount - round_amount(reimbursed, payment.settlement_currency)
+
+
 def update_charge_totals(charge: Charge, payments: Sequence[Payment]) -> Ledger:
     ledger = build_ledger(charge, payments)
     charge.interest = ledger.charged_interest
@@ -28,11 +36,8 @@ def update_charge_totals(charge: Charge, payments: Sequence[Payment]) -> Ledger:
     charge.balance = ZERO if charge.voided_at else ledger.balance
     charge.collected = charge.commission_base = ZERO
     for payment in payments:
-        reimbursed = ledger.allocations[payment].lines * (payment.exchange_rate or 1)
         charge.collected += payment.settled_amount
-        charge.commission_base += payment.settled_amount - round_amount(
-            reimbursed, payment.settlement_currency
-        )
+        charge.commission_base += compute_commission_base(payment, ledger.allocations[payment])
     return ledger
 
 

@@ -207,6 +207,24 @@ def test_uf_rent_is_paid_and_settled_in_pesos(server):
     assert pick(get_draft(api, charge), "currency", "collected", "net") == ("CLP", 595_651, 536_086)
 
 
+def test_uf_payment_keeps_the_pesos_received(server):
+    api = server.create_agency("CL", "CLP")
+    charge = create_charge(api, monthlyRent=15.5, currency="CLF")
+
+    pay(api, charge, 2.2119, exchangeRate=38_429.08, settledAmount=85_000)
+
+    assert get_draft(api, charge)["collected"] == 85_000
+
+
+def test_uf_payment_refuses_pesos_that_are_not_its_amount(server):
+    api = server.create_agency("CL", "CLP")
+    charge = create_charge(api, monthlyRent=15.5, currency="CLF")
+
+    response = send_payment(api, charge, 2.2119, exchangeRate=38_429.08, settledAmount=85_010)
+
+    assert get_field_errors(response) == {"settledAmount": "invalid"}
+
+
 def test_uf_rate_defaults_to_the_index_value_of_the_payment_date(server):
     api = server.create_agency("CL", "CLP")
     add_index_value(api, "UF", "2025-03-10", 38_429.08)

@@ -29,6 +29,9 @@ class PaymentCreate(RequestSchema):
     exchange_rate: Rate | None = Field(
         default=None, description="Pesos per UF or UI; by default the index value of paidOn."
     )
+    settled_amount: PositiveAmount | None = Field(
+        default=None, description="The pesos received, when amount was derived from them."
+    )
 
 
 class RefundCreate(RequestSchema):

@@ -40,12 +40,25 @@ def resolve_exchange_rate(
     return rate
 
 
+def resolve_settled_amount(charge: Charge, body: PaymentCreate, rate: Decimal) -> Decimal:
+    """UF has four decimals, so `amount` times `rate` can miss the pesos received by a few."""
+    currency = get_settlement_currency(charge.currency)
+    converted_amount = round_amount(body.amount * rate, currency)
+    if body.settled_amount is None or body.settled_amount == converted_amount:
+        return converted_amount
+    validate_precision(body.settled_amount, currency, field="settledAmount")
+    if round_amount(body.settled_amount / rate, charge.currency) != body.amount:
+        raise FieldError(
+            "settledAmount", code="invalid", message=f"settledAmount is not amount at {rate:f}."
+        )
+    return body.settled_amount
+
+
 def build_payment(context: AgencyContext, charge: Charge, body: PaymentCreate) -> Payment:
     validate_precision(body.amount, charge.currency, field="amount")
     paid_on = resolve_past_date(body.paid_on, context.today, field="paidOn")
     rate = resolve_exchange_rate(context, charge, body.exchange_rate, paid_on)
-    settlement_currency = get_settlement_currency(charge.currency)
-    settled_amount = round_amount(body.amount * (rate or 1), settlement_currency)
+    settled_amount = resolve_settled_amount(charge, body, rate or Decimal(1))
     if settled_amount > MAX_AMOUNT:
         raise FieldError(
             "exchangeRate", code="too_large", message=f"The payment would exceed {MAX_AMOUNT}."
@@ -62,7 +75,7 @@ def build_payment(context: AgencyContext, charge: Charge, body: PaymentCreate) -
         currency=charge.currency,
         exchange_rate=rate,
         settled_amount=settled_amount,
-        settlement_currency=settlement_currency,
+        settlement_currency=get_settlement_currency(charge.currency),
         waive_interest=body.waive_interest,
     )
 

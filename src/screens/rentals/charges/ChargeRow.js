@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import AppText from "../../../components/common/AppText";
 import ListRow from "../../../components/common/ListRow";
 import { formatChargeTitle } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
@@ -26,7 +27,11 @@ export default function ChargeRow({ charge }) {
         charge.isAdjustmentPending && t("rentals.charge.adjustmentPending"),
       ])}
       subtitleColor={["overdue", "partial"].includes(charge.status) ? color : "secondaryText"}
-      value={formatMoney(charge.amount, charge.currency)}
+      titleAccessory={
+        <AppText bold tabular>
+          {formatMoney(charge.amount, charge.currency)}
+        </AppText>
+      }
       isPending={charge.isPending}
       onPress={() => navigation.navigate("ChargeDetail", { chargeId: charge.id })}
     />

@@ -1,16 +1,16 @@
 import { useForm, useWatch } from "react-hook-form";
 
 import { useCreateChargeLine } from "../../../api/charges";
-import AmountField from "../../../components/forms/AmountField";
 import ChipsField from "../../../components/forms/ChipsField";
 import FormSheet from "../../../components/forms/FormSheet";
 import TextField from "../../../components/forms/TextField";
 import useSubmit from "../../../components/forms/useSubmit";
 import { buildOptions } from "../../../i18n/buildOptions";
 import { PESOS_BY_UNIT, formatChargeTitle } from "../../../utils/rentals";
+import ChargeAmountField from "../ChargeAmountField";
+import { convertToChargeCurrency } from "../unitAmounts";
 import useTextContext from "../useTextContext";
-import { computeLineAmount } from "./lineAmount";
-import UnitAmountFields from "./UnitAmountFields";
+import LineRateField from "./LineRateField";
 
 export default function LineSheet({ charge, onClose }) {
   const context = useTextContext();
@@ -28,13 +28,14 @@ export default function LineSheet({ charge, onClose }) {
   });
   const { control } = form;
   const isOther = useWatch({ control, name: "kind" }) === "other";
+  const isInPesos = useWatch({ control, name: "currency" }) === pesoCurrency;
   const submitLine = useSubmit(
     form,
     (values) =>
       createLine(charge, {
         kind: values.kind,
         concept: isOther ? values.concept : null,
-        amount: computeLineAmount(values, charge.currency),
+        amount: convertToChargeCurrency(values, charge.currency),
       }),
     { successMessage: t("common.saved"), onSuccess: onClose },
   );
@@ -61,18 +62,12 @@ export default function LineSheet({ charge, onClose }) {
           required
         />
       )}
-      {pesoCurrency ? (
-        <UnitAmountFields form={form} charge={charge} />
-      ) : (
-        <AmountField
-          control={control}
-          name="amount"
-          label={t("rentals.fields.amount")}
-          hint={t("rentals.charge.lineHint")}
-          currency={charge.currency}
-          required
-        />
-      )}
+      <ChargeAmountField
+        form={form}
+        currency={charge.currency}
+        hint={isInPesos ? undefined : t("rentals.charge.lineHint")}
+      />
+      {isInPesos && <LineRateField form={form} charge={charge} />}
     </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useSettlements } from "../../../api/settlements";
+import AppText from "../../../components/common/AppText";
 import ExpandableRows from "../../../components/common/ExpandableRows";
 import ListRow from "../../../components/common/ListRow";
 import Section from "../../../components/common/Section";
@@ -28,7 +29,11 @@ export default function LeaseSettlementsSection({ leaseId }) {
             tone={settlement.status === "paid" ? "primary" : "attention"}
             title={formatPeriod(settlement.period)}
             subtitle={t(`rentals.settlementStatuses.${settlement.status}`)}
-            value={formatMoney(settlement.payout, settlement.currency)}
+            titleAccessory={
+              <AppText bold tabular>
+                {formatMoney(settlement.payout, settlement.currency)}
+              </AppText>
+            }
             onPress={() => openSettlement(settlement)}
           />
         )}

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWatch } from "react-hook-form";
 
 import { useCreatePayment } from "../../../api/payments";
 import Button from "../../../components/common/Button";
 import Notice from "../../../components/common/Notice";
-import AmountField from "../../../components/forms/AmountField";
 import FormSheet from "../../../components/forms/FormSheet";
 import SwitchField from "../../../components/forms/SwitchField";
 import useSubmit from "../../../components/forms/useSubmit";
@@ -12,19 +10,13 @@ import { useIsOnline } from "../../../offline/DataContext";
 import { roundDecimal } from "../../../utils/money";
 import { PESOS_BY_UNIT, formatChargeTitle, formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
+import ChargeAmountField from "../ChargeAmountField";
+import { convertToChargeCurrency } from "../unitAmounts";
 import useTextContext from "../useTextContext";
-import ExchangeRateField from "./ExchangeRateField";
 import PaymentFields from "./PaymentFields";
+import PaymentRateField from "./PaymentRateField";
 import QuotePanel from "./QuotePanel";
 import usePaymentForm from "./usePaymentForm";
-
-function PaymentRateField({ control, currency }) {
-  const { t, formatMoney } = useTextContext();
-  const [amount, rate] = useWatch({ control, name: ["amount", "exchangeRate"] });
-  const pesos = amount > 0 && rate > 0 && formatMoney(amount * rate, PESOS_BY_UNIT[currency]);
-  const hint = pesos ? t("rentals.payment.pesos", { amount: pesos }) : undefined;
-  return <ExchangeRateField control={control} currency={currency} hint={hint} />;
-}
 
 export default function PaymentSheet({ charge, hidesChargeLink = false, onClose }) {
   const context = useTextContext();
@@ -32,30 +24,37 @@ export default function PaymentSheet({ charge, hidesChargeLink = false, onClose 
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const createPayment = useCreatePayment();
-  const { form, quote, balance, waiveInterest, isInterestUnknown, isAwaitingQuote } =
+  const { form, quote, balance, waiveInterest, isInPesos, isInterestUnknown, isAwaitingQuote } =
     usePaymentForm(charge);
   const { control } = form;
+  const getChargeAmount = () => convertToChargeCurrency(form.getValues(), charge.currency, balance);
 
-  const submitPayment = useSubmit(
-    form,
-    (values) =>
-      createPayment(charge, values, Math.max(roundDecimal(balance - values.amount, 4), 0)),
-    {
-      successMessage: t("rentals.payment.saved"),
-      onSuccess({ id, isPending }) {
-        onClose();
-        if (!isPending) navigation.navigate("Receipt", { paymentId: id });
-      },
+  function savePayment({ currency, ...values }) {
+    const amount = getChargeAmount();
+    const settledAmount = currency === charge.currency ? undefined : values.amount;
+    const remainingBalance = Math.max(roundDecimal(balance - amount, 4), 0);
+    return createPayment(charge, { ...values, amount, settledAmount }, remainingBalance);
+  }
+
+  const submitPayment = useSubmit(form, savePayment, {
+    successMessage: t("rentals.payment.saved"),
+    onSuccess({ id, isPending }) {
+      onClose();
+      if (!isPending) navigation.navigate("Receipt", { paymentId: id });
     },
-  );
+  });
 
   function openCharge() {
     onClose();
     navigation.navigate("ChargeDetail", { chargeId: charge.id });
   }
 
-  const validateAmount = (amount) =>
-    amount <= balance || (isInterestUnknown && !waiveInterest) || "amount_above_balance";
+  function validateAmount() {
+    // Without a rate there is nothing to compare; the rate field reports that.
+    if (isInPesos && !(form.getValues("exchangeRate") > 0)) return true;
+    const isAccepted = getChargeAmount() <= balance || (isInterestUnknown && !waiveInterest);
+    return isAccepted || "amount_above_balance";
+  }
 
   return (
     <FormSheet
@@ -81,16 +80,9 @@ export default function PaymentSheet({ charge, hidesChargeLink = false, onClose 
       {isInterestUnknown && !isAwaitingQuote && !waiveInterest && (
         <Notice message={t("rentals.payment.interestUnknown")} />
       )}
-      <AmountField
-        control={control}
-        name="amount"
-        label={t("rentals.fields.amount")}
-        currency={charge.currency}
-        required
-        validate={validateAmount}
-      />
+      <ChargeAmountField form={form} currency={charge.currency} validate={validateAmount} />
       {charge.currency in PESOS_BY_UNIT && (
-        <PaymentRateField control={control} currency={charge.currency} />
+        <PaymentRateField control={control} unit={charge.currency} balance={balance} />
       )}
       <PaymentFields control={control} />
       {(quote?.interest > 0 || isInterestUnknown || waiveInterest) && (

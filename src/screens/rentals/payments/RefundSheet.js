@@ -30,7 +30,12 @@ export default function RefundSheet({ lease, onClose }) {
       onSubmit={submitRefund}
       onClose={onClose}
     >
-      <Notice message={t("rentals.refund.message")} />
+      <Notice tone="primary" message={t("rentals.refund.message")} />
+      {lease.balance > 0 && (
+        <Notice
+          message={t("rentals.refund.debt", { amount: formatMoney(lease.balance, lease.currency) })}
+        />
+      )}
       <PaymentFields control={form.control} />
     </FormSheet>
   );
