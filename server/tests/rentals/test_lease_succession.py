@@ -42,3 +42,9 @@ def test_leased_property_does_not_offer_the_available_status(api):
     record = api.fetch(f"/properties/{create_lease(api)['propertyId']}")
 
     assert pick(record, "hasActiveLease", "allowedStatuses") == (True, ["withdrawn"])
+
+
+def test_final_rent_includes_the_adjustments_to_come(api):
+    lease = create_lease(api, end="2026-02-28", adjustPct=10, adjustEveryMonths=4)
+
+    assert pick(lease, "currentRent", "finalRent") == (1_000, 1_210)

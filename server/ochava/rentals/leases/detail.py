@@ -74,6 +74,7 @@ def get_lease_detail(context: AgencyContext, lease: Lease) -> LeaseDetail:
         ),
         unbilled_adjustment=compute_unbilled_difference(charges),
         refundable_credit=compute_refundable_credit(lease, schedule, charges),
+        final_rent=schedule[-1].rent if schedule else lease.monthly_rent,
         has_payments=has_payments(context, lease),
         advance_period=find_advance_period(context, lease, schedule, charges),
         last_adjustment=past_adjustments[-1] if past_adjustments else None,

@@ -154,6 +154,7 @@ class LeaseDetail(LeaseRecord):
     overdue_balance: Number
     unbilled_adjustment: Number = Field(description="Negative when it is in the tenant's favour.")
     refundable_credit: Number = Field(description="An index credit that no rent is left to take.")
+    final_rent: Number = Field(description="The last period's rent, as far as it is known.")
     has_payments: bool
     advance_period: str | None = Field(description="The period that POST /charges would bill.")
     last_adjustment: AdjustmentResponse | None

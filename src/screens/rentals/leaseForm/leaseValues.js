@@ -60,7 +60,7 @@ export function buildLeaseFormValues(lease, { agency, today }) {
   };
 }
 
-/** A lease that follows `lease` without a gap, for as long, from its current rent. */
+/** A lease that follows `lease` without a gap, for as long, from its last rent. */
 export function buildRenewal(lease) {
   const { start, effectiveEnd: end } = lease;
   const endsOnAnniversary = end.slice(8) === start.slice(8);
@@ -70,7 +70,7 @@ export function buildRenewal(lease) {
     ...lease,
     start: nextStart,
     end: computeEnd(nextStart, Math.max(monthCount, 1)),
-    monthlyRent: lease.currentRent,
+    monthlyRent: lease.finalRent,
     firstBilledPeriod: null,
     openingDebt: null,
   };

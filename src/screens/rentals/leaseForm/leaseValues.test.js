@@ -4,7 +4,7 @@ test.each([
   ["2026-03-14", "2026-03-15"],
   ["2026-03-15", "2026-03-15"],
 ])("the renewal of a lease that ends on %s starts on %s and lasts as long", (end, start) => {
-  const lease = { start: "2025-03-15", end, effectiveEnd: end, currentRent: 1210 };
+  const lease = { start: "2025-03-15", end, effectiveEnd: end, finalRent: 1210 };
 
   expect(buildRenewal(lease)).toMatchObject({ start, end: "2027-03-14", monthlyRent: 1210 });
 });
