@@ -5,6 +5,7 @@ import PendingMark from "../../components/common/PendingMark";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
+import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import AgendaItemDetails from "./AgendaItemDetails";
 import useAgendaActions from "./useAgendaActions";
 import useAgendaText from "./useAgendaText";
@@ -15,7 +16,7 @@ export default function AgendaItemScreen({ navigation, route }) {
   const { formatSchedule, formatTitle } = useAgendaText();
   const query = useAgendaItem(route.params.agendaItemId);
   const [actions, sheets] = useAgendaActions({
-    onDeleted: () => navigation.isFocused() && navigation.goBack(),
+    onDeleted: () => goBackIfFocused(navigation),
   });
 
   return (

@@ -18,6 +18,7 @@ import SummaryPanel from "../../components/common/SummaryPanel";
 import DeleteRecordButton from "../../components/records/DeleteRecordButton";
 import { describeCalculation } from "../../documents/appraisalReport";
 import useFormatters from "../../i18n/useFormatters";
+import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import { spacing } from "../../styles/theme";
 import { formatPricePerM2 } from "../../utils/appraisals";
 import { joinParts } from "../../utils/text";
@@ -104,7 +105,7 @@ export default function AppraisalDetailScreen({ navigation, route }) {
         <DeleteRecordButton
           textPrefix="appraisals.delete"
           onDelete={() => deleteAppraisal(property, appraisal)}
-          onSuccess={() => navigation.isFocused() && navigation.goBack()}
+          onSuccess={() => goBackIfFocused(navigation)}
         />
       </ScrollContent>
     </Screen>

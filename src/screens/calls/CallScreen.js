@@ -14,6 +14,7 @@ import ScrollContent from "../../components/common/ScrollContent";
 import useAction from "../../components/modals/useAction";
 import ReferenceRows from "../../components/records/ReferenceRows";
 import useFormatters from "../../i18n/useFormatters";
+import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { spacing } from "../../styles/theme";
 import { formatCallResult } from "../../utils/callResults";
@@ -80,7 +81,7 @@ export default function CallScreen({ navigation, route }) {
       isDestructive: true,
     },
     successMessage: t("calls.deleted"),
-    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    onSuccess: () => goBackIfFocused(navigation),
   });
   const editAction = {
     icon: "create-outline",

@@ -5,19 +5,18 @@ import { useTranslation } from "react-i18next";
 
 import { useClient } from "../../api/clients";
 import { useCreateInterest, useDeleteInterest, useUpdateInterest } from "../../api/interests";
-import Button from "../../components/common/Button";
 import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import FormScreen from "../../components/forms/FormScreen";
 import SwitchField from "../../components/forms/SwitchField";
 import useSubmit from "../../components/forms/useSubmit";
-import useAction from "../../components/modals/useAction";
+import DeleteRecordButton from "../../components/records/DeleteRecordButton";
+import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import { useAgency } from "../../stores/session";
 import InterestFields from "./form/InterestFields";
 import { buildInterestFormValues, buildNewInterest } from "./form/interestFormValues";
 
 function DeleteInterestButton({ interest, form }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteInterest = useDeleteInterest();
 
@@ -27,23 +26,11 @@ function DeleteInterestButton({ interest, form }) {
     return deleteInterest(interest);
   }
 
-  const [confirmDeletion, isDeleting] = useAction(discardAndDelete, {
-    confirmation: {
-      title: t("clients.interest.deleteTitle"),
-      message: t("clients.interest.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    },
-    successMessage: t("clients.interest.deleted"),
-    onSuccess: () => navigation.isFocused() && navigation.goBack(),
-  });
-
   return (
-    <Button
-      variant="dangerText"
-      title={t("clients.interest.delete")}
-      isLoading={isDeleting}
-      onPress={confirmDeletion}
+    <DeleteRecordButton
+      textPrefix="clients.interest.delete"
+      onDelete={discardAndDelete}
+      onSuccess={() => goBackIfFocused(navigation)}
     />
   );
 }

@@ -13,6 +13,7 @@ import ScrollContent from "../../components/common/ScrollContent";
 import ActionSheet from "../../components/modals/ActionSheet";
 import DeleteRecordButton from "../../components/records/DeleteRecordButton";
 import ReferenceRows from "../../components/records/ReferenceRows";
+import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import { useHasPermission } from "../../stores/session";
 import { acceptsOffers, getLaterStages, isBindingDeal } from "../../utils/deals";
 import ClosingTasks, { useClosingTasks } from "./detail/ClosingTasks";
@@ -115,7 +116,7 @@ function DealDetail({ deal, onRefresh }) {
           <DeleteRecordButton
             textPrefix="deals.delete"
             onDelete={() => deleteDeal(deal)}
-            onSuccess={() => navigation.isFocused() && navigation.goBack()}
+            onSuccess={() => goBackIfFocused(navigation)}
           />
         )}
       </ScrollContent>

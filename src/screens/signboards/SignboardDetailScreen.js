@@ -10,6 +10,7 @@ import Screen from "../../components/common/Screen";
 import ScrollContent from "../../components/common/ScrollContent";
 import DeleteRecordButton from "../../components/records/DeleteRecordButton";
 import useFormatters from "../../i18n/useFormatters";
+import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { spacing } from "../../styles/theme";
 import SignboardActions from "./SignboardActions";
@@ -64,7 +65,7 @@ export default function SignboardDetailScreen({ navigation, route }) {
               <DeleteRecordButton
                 textPrefix="signboards.delete"
                 onDelete={() => deleteSignboard(signboard)}
-                onSuccess={() => navigation.isFocused() && navigation.goBack()}
+                onSuccess={() => goBackIfFocused(navigation)}
               />
               {isEditing && (
                 <SignboardSheet signboard={signboard} onClose={() => setIsEditing(false)} />

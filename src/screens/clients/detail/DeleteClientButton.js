@@ -5,6 +5,7 @@ import { useDeleteClient } from "../../../api/clients";
 import Button from "../../../components/common/Button";
 import { showToast } from "../../../components/modals/toast";
 import useAction from "../../../components/modals/useAction";
+import { goBackIfFocused } from "../../../navigation/goBackIfFocused";
 
 export default function DeleteClientButton({ client }) {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export default function DeleteClientButton({ client }) {
       isDestructive: true,
     },
     successMessage: t("clients.detail.deleted"),
-    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    onSuccess: () => goBackIfFocused(navigation),
   });
 
   // The server enforces this too, but offline its refusal would arrive much later.

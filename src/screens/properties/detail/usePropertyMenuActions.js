@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDeleteProperty } from "../../../api/properties";
 import useAction from "../../../components/modals/useAction";
+import { goBackIfFocused } from "../../../navigation/goBackIfFocused";
 import { useHasPermission } from "../../../stores/session";
 
 export default function usePropertyMenuActions(property) {
@@ -17,7 +18,7 @@ export default function usePropertyMenuActions(property) {
       isDestructive: true,
     },
     successMessage: t("properties.detail.deleted"),
-    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    onSuccess: () => goBackIfFocused(navigation),
   });
 
   return [

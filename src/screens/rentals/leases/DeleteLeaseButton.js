@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDeleteLease } from "../../../api/leases";
 import Button from "../../../components/common/Button";
 import useAction from "../../../components/modals/useAction";
+import { goBackIfFocused } from "../../../navigation/goBackIfFocused";
 
 export default function DeleteLeaseButton({ lease }) {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export default function DeleteLeaseButton({ lease }) {
       isDestructive: true,
     },
     successMessage: t("rentals.detail.deleted"),
-    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    onSuccess: () => goBackIfFocused(navigation),
   });
   return (
     <Button
