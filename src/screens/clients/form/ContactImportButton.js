@@ -2,14 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/common/Button";
-import Notice from "../../../components/common/Notice";
+import PermissionNotice from "../../../components/common/PermissionNotice";
 import useAction from "../../../components/modals/useAction";
 import { useServices } from "../../../services/ServicesContext";
 import { buildPhoneRows } from "./clientFormValues";
 
 export default function ContactImportButton({ form }) {
   const { t } = useTranslation();
-  const { contacts, links } = useServices();
+  const { contacts } = useServices();
   const [isDenied, setIsDenied] = useState(false);
 
   const [importContact] = useAction(async () => {
@@ -32,13 +32,7 @@ export default function ContactImportButton({ form }) {
         title={t("clients.form.fromContacts")}
         onPress={importContact}
       />
-      {isDenied && (
-        <Notice
-          message={t("clients.form.contactsDenied")}
-          actionLabel={t("common.openSettings")}
-          onAction={() => links.openSettings()}
-        />
-      )}
+      {isDenied && <PermissionNotice message={t("clients.form.contactsDenied")} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { v4 as createUuid } from "uuid";
 
 import Button from "../../../components/common/Button";
-import Notice from "../../../components/common/Notice";
+import PermissionNotice from "../../../components/common/PermissionNotice";
 import FieldFrame from "../../../components/forms/FieldFrame";
 import useField from "../../../components/forms/useField";
 import useAction from "../../../components/modals/useAction";
@@ -17,7 +17,7 @@ const MAX_PHOTO_COUNT = 40;
 /** The value is a list of `{id, thumbnailUrl}`. A photo that is not saved yet also has a `uri`. */
 export default function PhotosField({ control, name }) {
   const { t } = useTranslation();
-  const { photos: photoService, links } = useServices();
+  const { photos: photoService } = useServices();
   const {
     value: photos,
     onChange,
@@ -79,11 +79,7 @@ export default function PhotosField({ control, name }) {
           />
         </View>
         {deniedSource && (
-          <Notice
-            message={t(`properties.photos.${deniedSource}Denied`)}
-            actionLabel={t("common.openSettings")}
-            onAction={() => links.openSettings()}
-          />
+          <PermissionNotice message={t(`properties.photos.${deniedSource}Denied`)} />
         )}
         {photos.length > 0 && (
           <PhotoGrid

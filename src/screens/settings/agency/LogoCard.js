@@ -7,7 +7,7 @@ import AppText from "../../../components/common/AppText";
 import Button from "../../../components/common/Button";
 import Card from "../../../components/common/Card";
 import IconButton from "../../../components/common/IconButton";
-import Notice from "../../../components/common/Notice";
+import PermissionNotice from "../../../components/common/PermissionNotice";
 import { showToast } from "../../../components/modals/toast";
 import useAction from "../../../components/modals/useAction";
 import { useServices } from "../../../services/ServicesContext";
@@ -18,7 +18,7 @@ import AgencyLogo from "./AgencyLogo";
 /** Saves each change at once, apart from the form around it. */
 export default function LogoCard() {
   const { t } = useTranslation();
-  const { photos, links } = useServices();
+  const { photos } = useServices();
   const { logoUrl } = useAgency();
   const uploadLogo = useUploadLogo();
   const [isDenied, setIsDenied] = useState(false);
@@ -69,13 +69,7 @@ export default function LogoCard() {
           />
         )}
       </View>
-      {isDenied && (
-        <Notice
-          message={t("properties.photos.libraryDenied")}
-          actionLabel={t("common.openSettings")}
-          onAction={() => links.openSettings()}
-        />
-      )}
+      {isDenied && <PermissionNotice message={t("properties.photos.libraryDenied")} />}
     </Card>
   );
 }
