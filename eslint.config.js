@@ -27,7 +27,7 @@ module.exports = defineConfig([
     rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORT, BARREL_IMPORT] }] },
   },
   {
-    files: ["src/{api,components,i18n,offline,services,stores,styles,utils}/**"],
+    files: ["src/{api,components,documents,i18n,offline,services,stores,styles,utils}/**"],
     ignores: ["**/*.test.js"],
     rules: {
       "no-restricted-imports": ["error", { patterns: [DEV_IMPORT, BARREL_IMPORT, SCREEN_IMPORT] }],

@@ -1,4 +1,4 @@
-import { createSerialExecutor } from "./createSerialExecutor";
+import { createSerialExecutor } from "../utils/createSerialExecutor";
 
 // Android's AsyncStorage allows about 2 MB per key and 6 MB in all, which the queue shares.
 const DEFAULT_LIMITS = { maxKeyBytes: 1_500_000, maxTotalBytes: 4_000_000 };

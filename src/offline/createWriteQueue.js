@@ -1,9 +1,9 @@
 import { createStore } from "zustand";
 
 import { ApiError } from "../api/ApiError";
+import { createSerialExecutor } from "../utils/createSerialExecutor";
 import { classifyFailure } from "./classifyFailure";
 import { createQueueWorker } from "./createQueueWorker";
-import { createSerialExecutor } from "./createSerialExecutor";
 import {
   findBlockedEntries,
   findEntriesAddressing,

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 
-import { createSerialExecutor } from "../offline/createSerialExecutor";
+import { createSerialExecutor } from "../utils/createSerialExecutor";
 
 const CHANNEL_ID = "agenda";
 

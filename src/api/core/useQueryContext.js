@@ -1,7 +1,7 @@
 import { useDataRuntime, useMemberSync, useQueueEntries } from "../../offline/DataContext";
 import { getCreatedIds } from "../../offline/dependencies";
 import { isUnsent } from "../../offline/queueEntry";
-import { useIsOnScreen } from "./useIsOnScreen";
+import { useIsOnScreen } from "../../utils/useIsOnScreen";
 
 /** What the list and record hooks share. */
 export function useQueryContext({ url, filters, enabled = true }) {

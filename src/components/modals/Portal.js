@@ -1,7 +1,7 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { useContext, useId, useLayoutEffect } from "react";
 
-import { useIsOnScreen } from "../../api/core/useIsOnScreen";
+import { useIsOnScreen } from "../../utils/useIsOnScreen";
 import { OverlayContext } from "./OverlayContext";
 import OverlayLayer from "./OverlayLayer";
 

@@ -6,9 +6,9 @@ import ActionBar from "../../components/common/ActionBar";
 import Button from "../../components/common/Button";
 import ActionSheet from "../../components/modals/ActionSheet";
 import useAction from "../../components/modals/useAction";
+import useDocumentActions from "../../components/records/useDocumentActions";
 import usePropertyText from "../../components/records/usePropertyText";
 import { renderAppraisalReport } from "../../documents/appraisalReport";
-import useDocumentActions from "../../documents/useDocumentActions";
 
 /** Makes the value the property's price, and then offers to put an unlisted property on the market. */
 function PriceButton({ appraisal, property }) {

@@ -3,9 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useProperty } from "../../api/properties";
 import { useOwnerReport } from "../../api/sheets";
-import ActionBar from "../../components/common/ActionBar";
 import AppText from "../../components/common/AppText";
-import Button from "../../components/common/Button";
 import Card from "../../components/common/Card";
 import ListRow from "../../components/common/ListRow";
 import QueryState from "../../components/common/QueryState";
@@ -15,9 +13,9 @@ import ScrollContent from "../../components/common/ScrollContent";
 import Section from "../../components/common/Section";
 import SegmentedControl from "../../components/common/SegmentedControl";
 import StatRow from "../../components/common/StatRow";
+import DocumentBar from "../../components/records/DocumentBar";
 import usePropertyText from "../../components/records/usePropertyText";
 import { renderOwnerReport } from "../../documents/ownerReport";
-import useDocumentActions from "../../documents/useDocumentActions";
 import { buildOptions } from "../../i18n/buildOptions";
 import useFormatters from "../../i18n/useFormatters";
 import { useSession } from "../../stores/session";
@@ -51,27 +49,12 @@ function ReportSection({ title, rows, note }) {
 
 function ReportActions({ content }) {
   const { t } = useTranslation();
-  const { printDocument, isPrinting, shareDocument, isSharing } = useDocumentActions(
-    ({ agency, apiUrl }) => renderOwnerReport({ content, agency, apiUrl }),
-    `${content.title} ${content.location}`,
-  );
-
   return (
-    <ActionBar>
-      <Button
-        variant="inverse"
-        icon="print-outline"
-        title={t("sheets.options.print.title")}
-        isLoading={isPrinting}
-        onPress={printDocument}
-      />
-      <Button
-        icon="share-outline"
-        title={t("ownerReport.share")}
-        isLoading={isSharing}
-        onPress={shareDocument}
-      />
-    </ActionBar>
+    <DocumentBar
+      name={`${content.title} ${content.location}`}
+      shareLabel={t("ownerReport.share")}
+      render={({ agency, apiUrl }) => renderOwnerReport({ content, agency, apiUrl })}
+    />
   );
 }
 

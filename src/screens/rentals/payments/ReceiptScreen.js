@@ -15,6 +15,7 @@ import RowGroup from "../../../components/common/RowGroup";
 import Screen from "../../../components/common/Screen";
 import ScrollContent from "../../../components/common/ScrollContent";
 import SummaryPanel from "../../../components/common/SummaryPanel";
+import DocumentBar from "../../../components/records/DocumentBar";
 import {
   getReceiptFigure,
   getReceiptTitle,
@@ -24,7 +25,6 @@ import {
 } from "../../../documents/receipt";
 import { spacing } from "../../../styles/theme";
 import { formatLeaseAddress } from "../../../utils/rentals";
-import DocumentBar from "../DocumentBar";
 import useTextContext from "../useTextContext";
 import VoidSheet from "./VoidSheet";
 

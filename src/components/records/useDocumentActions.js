@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import useAction from "../components/modals/useAction";
-import useFormatters from "../i18n/useFormatters";
-import { useServices } from "../services/ServicesContext";
-import { useAgency } from "../stores/session";
+import useAction from "../modals/useAction";
+import useFormatters from "../../i18n/useFormatters";
+import { useServices } from "../../services/ServicesContext";
+import { useAgency } from "../../stores/session";
 
 /** `render` receives `{t, agency, apiUrl, ...formatters}` and returns the document's HTML. */
 export default function useDocumentActions(render, name) {

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import ActionBar from "../../components/common/ActionBar";
-import Button from "../../components/common/Button";
-import useDocumentActions from "../../documents/useDocumentActions";
+import ActionBar from "../common/ActionBar";
+import Button from "../common/Button";
+import useDocumentActions from "./useDocumentActions";
 
-export default function DocumentBar({ render, name }) {
+/** Prints or shares the document of `render`, which useDocumentActions describes. */
+export default function DocumentBar({ render, name, shareLabel }) {
   const { t } = useTranslation();
   const { printDocument, isPrinting, shareDocument, isSharing } = useDocumentActions(render, name);
   return (
@@ -12,13 +13,13 @@ export default function DocumentBar({ render, name }) {
       <Button
         variant="inverse"
         icon="print-outline"
-        title={t("rentals.print")}
+        title={t("common.print")}
         isLoading={isPrinting}
         onPress={printDocument}
       />
       <Button
         icon="share-outline"
-        title={t("rentals.sharePdf")}
+        title={shareLabel ?? t("common.sharePdf")}
         isLoading={isSharing}
         onPress={shareDocument}
       />
