@@ -1,3 +1,4 @@
+import { compareByDateDescending } from "../utils/dates";
 import { useCurrencyTotals } from "./core/useCurrencyTotals";
 import { useListQuery } from "./core/useListQuery";
 import { useQueuedWrite } from "./core/useWrite";
@@ -5,11 +6,14 @@ import { buildCreate, buildDelete, buildUpdate } from "./core/writes";
 
 const resource = "costs";
 
-const compare = (a, b) => b.date.localeCompare(a.date);
-
 /** @returns {import("./types").ListQuery<"CostResponse"> & { totals: object[] }} */
 export function useCosts(filters) {
-  const query = useListQuery({ resource, url: "/costs", filters, compare });
+  const query = useListQuery({
+    resource,
+    url: "/costs",
+    filters,
+    compare: compareByDateDescending,
+  });
   const totals = useCurrencyTotals(query, { resource, filters, fields: { amount: "amount" } });
   return { ...query, totals };
 }

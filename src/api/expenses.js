@@ -1,5 +1,5 @@
 import { includeRecord } from "../offline/effects";
-import { getMonthRange } from "../utils/dates";
+import { compareByDateDescending, getMonthRange } from "../utils/dates";
 import { foldText } from "../utils/text";
 import { sumByCurrency } from "./core/useCurrencyTotals";
 import { useListQuery } from "./core/useListQuery";
@@ -10,8 +10,6 @@ import { buildCreate, buildDelete, buildUpdate } from "./core/writes";
 const resource = "expenses";
 // Most months fit in one page, and are then summed on the device, queued writes included.
 const PAGE_SIZE = 200;
-
-const compare = (a, b) => b.date.localeCompare(a.date);
 
 function matchesFilters({ date, category }, filters) {
   const hasCategory = !filters.category || foldText(category) === foldText(filters.category);
@@ -38,7 +36,7 @@ export function useExpenses({ period, category }) {
     url: "/expenses",
     filters: { ...filters, limit: PAGE_SIZE },
     matchesFilters,
-    compare,
+    compare: compareByDateDescending,
   });
   const { data } = useRecordQuery({
     resource: "expensesTotals",

@@ -1,4 +1,5 @@
 import { removeRecords } from "../offline/effects";
+import { compareByDateDescending } from "../utils/dates";
 import { useListQuery } from "./core/useListQuery";
 import { useQueuedWrite } from "./core/useWrite";
 import { buildCreate, buildDelete, buildUpdate } from "./core/writes";
@@ -6,11 +7,14 @@ import { buildCreate, buildDelete, buildUpdate } from "./core/writes";
 // The write builders derive each URL from this name.
 const resource = "index-values";
 
-const compare = (a, b) => b.date.localeCompare(a.date);
-
 /** @returns {import("./types").ListQuery<"IndexValueResponse">} */
 export function useIndexValues(filters) {
-  return useListQuery({ resource, url: "/index-values", filters, compare });
+  return useListQuery({
+    resource,
+    url: "/index-values",
+    filters,
+    compare: compareByDateDescending,
+  });
 }
 
 /** @returns {import("./types").ListQuery<"AgencyMissingValue">} */

@@ -70,3 +70,7 @@ export function getMonthRange(period) {
 export function addPeriodMonths(period, monthCount) {
   return addCalendarMonths(`${period}-01`, monthCount).slice(0, 7);
 }
+
+export function compareByDateDescending(a, b) {
+  return b.date.localeCompare(a.date);
+}

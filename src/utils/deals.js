@@ -9,8 +9,6 @@ export const isOpenDeal = ({ stage }) => OPEN_DEAL_STAGES.includes(stage);
 /** Such a deal controls its property's status. */
 export const isBindingDeal = ({ stage }) => stage === "reserved" || stage === "contract";
 
-export const acceptsOffers = ({ status }) => status === "available" || status === "reserved";
-
 /** The stages that an open `deal` can advance to, the nearest first. */
 export function getLaterStages(deal) {
   return isOpenDeal(deal) ? DEAL_PROGRESSION.slice(DEAL_PROGRESSION.indexOf(deal.stage) + 1) : [];

@@ -8,6 +8,10 @@ export function getCurrencyLabel(currency) {
   return CURRENCY_LABELS[currency] ?? currency;
 }
 
+export function buildCurrencyOptions(currencies) {
+  return currencies.map((value) => ({ value, label: getCurrencyLabel(value) }));
+}
+
 export function getDecimalCount(currency) {
   return DECIMAL_COUNTS[currency] ?? 2;
 }

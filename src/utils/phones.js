@@ -25,3 +25,9 @@ function restoreDialPrefix(phone, country) {
 export function buildCallUrl(phone, country) {
   return `tel:${restoreDialPrefix(phone, country).replace(/[^\d+]/g, "")}`;
 }
+
+/** An address may contain "?" or "&", which would otherwise start mailto's header fields. */
+export function buildMailUrl(email, message) {
+  const address = email.split("@").map(encodeURIComponent).join("@");
+  return `mailto:${address}${message ? `?body=${encodeURIComponent(message)}` : ""}`;
+}

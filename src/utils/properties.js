@@ -1,3 +1,5 @@
+import { joinParts } from "./text";
+
 export const OPERATIONS = ["sale", "rent"];
 export const PROPERTY_TYPES = [
   "apartment",
@@ -41,6 +43,15 @@ export function isPartnerProperty(property) {
   return Boolean(property.agency);
 }
 
+/** Such a property takes offers, and can be shared or linked. */
 export function isOnMarket({ status }) {
   return status === "available" || status === "reserved";
 }
+
+/** For the agency's own use: `unitNumber` is private. */
+export function formatUnitAddress({ address, unitNumber }) {
+  return joinParts([address, unitNumber], ", ");
+}
+
+/** The role of a client who looks for a property of each operation. */
+export const CLIENT_ROLES_BY_OPERATION = { sale: "buyer", rent: "tenant" };

@@ -12,6 +12,10 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export function getFirstName(name) {
+  return name.split(" ")[0];
+}
+
 export function getInitials(name) {
   const words = name.trim().split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;

@@ -7,6 +7,7 @@ import { useLocale } from "../../i18n/LocaleContext";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { useServices } from "../../services/ServicesContext";
 import { buildWhatsAppUrl } from "../../utils/phones";
+import { getFirstName } from "../../utils/text";
 import IconButton from "../common/IconButton";
 import ActionSheet from "../modals/ActionSheet";
 import useAction from "../modals/useAction";
@@ -22,7 +23,7 @@ export default function MatchMenu({ match }) {
   const { client, property } = match;
 
   const message = t("properties.matches.offerMessage", {
-    name: client.name.split(" ")[0],
+    name: getFirstName(client.name),
     listing: formatListing(property),
   });
   const whatsAppUrl =

@@ -6,15 +6,12 @@ import {
   useCompactProperty,
   useProperties,
 } from "../../api/properties";
+import { formatUnitAddress } from "../../utils/properties";
 import { joinParts } from "../../utils/text";
 import useField from "../forms/useField";
 import RecordOptions from "./RecordOptions";
 import RecordPickerField from "./RecordPickerField";
 import { combineResults, useSearchText } from "./recordSearch";
-
-function formatAddress({ address, unitNumber }) {
-  return joinParts([address, unitNumber], ", ");
-}
 
 function PropertyOptions({ isSelectable = () => true, selectedId, onSelect }) {
   const { t } = useTranslation();
@@ -32,7 +29,7 @@ function PropertyOptions({ isSelectable = () => true, selectedId, onSelect }) {
       property.zone,
       property.status !== "available" && t(`common.propertyStatuses.${property.status}`),
     ]);
-    return { title: formatAddress(property), subtitle, icon: "home-outline" };
+    return { title: formatUnitAddress(property), subtitle, icon: "home-outline" };
   }
 
   return (
@@ -57,7 +54,7 @@ export default function PropertyPickerField({ isSelectable, ...fieldProps }) {
     <RecordPickerField
       {...fieldProps}
       field={field}
-      text={property && formatAddress(property)}
+      text={property && formatUnitAddress(property)}
       renderOptions={(props) => <PropertyOptions {...props} isSelectable={isSelectable} />}
     />
   );

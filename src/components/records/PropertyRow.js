@@ -15,9 +15,8 @@ const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * A property with its thumbnail, for a RowGroup or a PagedList. It opens the property unless
- * `onPress` is given. `right` replaces the status badge, `detail` follows the size, `note` adds a line,
- * and `action` is a
- * control beside the row.
+ * `onPress` is given. `right` replaces the status badge, `detail` follows the size, `note` adds a
+ * line, and `action` is a control beside the row.
  */
 export default function PropertyRow({ property, right, detail, note, action, onPress }) {
   const openRecord = useOpenRecord();

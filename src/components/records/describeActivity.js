@@ -2,7 +2,7 @@ import { formatCallResult } from "../../utils/callResults";
 import { joinParts } from "../../utils/text";
 
 /** The side of an entry that the timeline of `subject` does not already name. */
-function getCounterpart({ clientName, propertyAddress }, subject) {
+export function getCounterpart({ clientName, propertyAddress }, subject) {
   return subject === "client" ? propertyAddress : clientName;
 }
 

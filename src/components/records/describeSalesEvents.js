@@ -1,3 +1,5 @@
+import { getCounterpart } from "./describeActivity";
+
 export function describeAppraisal({ details }, { t, formatMoney }) {
   const value = formatMoney(details.suggestedValue, details.currency);
   return {
@@ -12,7 +14,7 @@ export function describeDealStage(entry, { t, subject, formatMoney }) {
   return {
     icon: "pricetag-outline",
     title: t(`deals.events.${stage}`, { price: formatMoney(price, currency) }),
-    detail: subject === "client" ? entry.propertyAddress : entry.clientName,
+    detail: getCounterpart(entry, subject),
     recordType: "deal",
   };
 }

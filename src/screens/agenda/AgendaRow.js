@@ -8,7 +8,7 @@ import PendingMark from "../../components/common/PendingMark";
 import useFormatters from "../../i18n/useFormatters";
 import { useSession } from "../../stores/session";
 import { sizes, spacing } from "../../styles/theme";
-import { capitalizeText, joinParts } from "../../utils/text";
+import { capitalizeText, getFirstName, joinParts } from "../../utils/text";
 import DoneButton from "./DoneButton";
 import useAgendaText from "./useAgendaText";
 
@@ -36,7 +36,7 @@ function AgendaRow({ item, actions, showsDate = false }) {
         showsDate && capitalizeText(formatDay(item.start)),
         item.done && item.outcome && t(`agenda.outcomes.${item.outcome}`),
         formatLocation(item),
-        item.memberId !== member?.id && item.memberName?.split(" ")[0],
+        item.memberId !== member?.id && getFirstName(item.memberName ?? ""),
       ])}
       onPress={() => actions.openItem(item)}
       action={

@@ -20,7 +20,7 @@ import useFormatters from "../../i18n/useFormatters";
 import { useAgency } from "../../stores/session";
 import { spacing } from "../../styles/theme";
 import { computeSuggestedValue, getAreaField } from "../../utils/appraisals";
-import { getCurrencyLabel } from "../../utils/money";
+import { buildCurrencyOptions } from "../../utils/money";
 import { buildAppraisalBody, buildAppraisalFormValues } from "./form/appraisalValues";
 import { validateArea } from "./form/ComparableCard";
 import ComparableFields from "./form/ComparableFields";
@@ -56,7 +56,7 @@ function CurrencyField({ control }) {
       label={t("common.form.currency")}
       hint={isLocked ? t("appraisals.fields.currencyHint") : undefined}
       disabled={isLocked}
-      options={currencies.map((value) => ({ value, label: getCurrencyLabel(value) }))}
+      options={buildCurrencyOptions(currencies)}
     />
   );
 }

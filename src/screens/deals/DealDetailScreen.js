@@ -15,7 +15,8 @@ import DeleteRecordButton from "../../components/records/DeleteRecordButton";
 import ReferenceRows from "../../components/records/ReferenceRows";
 import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import { useHasPermission } from "../../stores/session";
-import { acceptsOffers, getLaterStages, isBindingDeal } from "../../utils/deals";
+import { getLaterStages, isBindingDeal } from "../../utils/deals";
+import { isOnMarket } from "../../utils/properties";
 import ClosingTasks, { useClosingTasks } from "./detail/ClosingTasks";
 import DealHistorySection from "./detail/DealHistorySection";
 import DealSummary from "./detail/DealSummary";
@@ -68,7 +69,7 @@ function DealDetail({ deal, onRefresh }) {
   const [targetStage, setTargetStage] = useState(null);
   const [isClosingOpen, setIsClosingOpen] = useState(false);
   const isClosed = deal.stage === "closed";
-  const isRelisted = Boolean(property) && acceptsOffers(property);
+  const isRelisted = Boolean(property) && isOnMarket(property);
   const editAction = {
     icon: "create-outline",
     label: t("common.edit"),

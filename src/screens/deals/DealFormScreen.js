@@ -16,7 +16,7 @@ import MemberPickerField from "../../components/records/MemberPickerField";
 import PropertyPickerField from "../../components/records/PropertyPickerField";
 import usePropertyText from "../../components/records/usePropertyText";
 import { useSession } from "../../stores/session";
-import { acceptsOffers } from "../../utils/deals";
+import { CLIENT_ROLES_BY_OPERATION, isOnMarket } from "../../utils/properties";
 import { buildFormValues } from "../../utils/records";
 import { joinParts } from "../../utils/text";
 import {
@@ -86,7 +86,7 @@ function NewDealForm({ initialProperty, initialClientId }) {
         name="propertyId"
         label={t("writeFields.propertyId")}
         hint={property && t("deals.listedPrice", { price: formatPrice(property) })}
-        isSelectable={acceptsOffers}
+        isSelectable={isOnMarket}
         onSelect={adoptCurrency}
       />
       <ClientPickerField
@@ -94,7 +94,7 @@ function NewDealForm({ initialProperty, initialClientId }) {
         control={control}
         name="clientId"
         label={t("writeFields.clientId")}
-        newClientRole={operation === "rent" ? "tenant" : "buyer"}
+        newClientRole={CLIENT_ROLES_BY_OPERATION[operation]}
         validate={(id) => id !== property?.ownerClientId || "client_is_owner"}
       />
       <PriceField control={control} label={t("deals.prices.offer")} />

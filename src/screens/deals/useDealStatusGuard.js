@@ -4,7 +4,8 @@ import { useDeals } from "../../api/deals";
 import useConfirm from "../../components/modals/useConfirm";
 import { useOpenRecord } from "../../navigation/useOpenRecord";
 import { useHasPermission } from "../../stores/session";
-import { acceptsOffers, isBindingDeal } from "../../utils/deals";
+import { isBindingDeal } from "../../utils/deals";
+import { isOnMarket } from "../../utils/properties";
 
 /** Explains, before a status change or a reservation is queued, what the property's deals make of it. */
 export default function useDealStatusGuard(propertyId) {
@@ -26,7 +27,7 @@ export default function useDealStatusGuard(propertyId) {
 
   /** Resolves false if `status` would cancel open offers and the member declines. */
   async function confirmOfferCancellation(status) {
-    if (offerCount === 0 || acceptsOffers({ status })) return true;
+    if (offerCount === 0 || isOnMarket({ status })) return true;
     return confirm({
       title: t("deals.guard.offersTitle", { count: offerCount }),
       message: t("deals.guard.offersMessage"),

@@ -10,13 +10,13 @@ function listCallRows({ callCount, callResults }, { t, formatNumber }) {
     .map((row) => ({ title: formatCallResult(t, row.result), value: formatNumber(row.callCount) }));
 }
 
-function formatPeriod(start, end, { t, formatDate, getDayOffset }) {
+function formatDateRange(start, end, { t, formatDate, getDayOffset }) {
   const from = formatDate(start);
   if (!end || getDayOffset(end) > 0) return t("ownerReport.since", { from });
   return t("ownerReport.between", { from, to: formatDate(end) });
 }
 
-function describePriceChange(change, { t, formatDate, formatPrice }) {
+function buildPriceRow(change, { t, formatDate, formatPrice }) {
   const previous = { price: change.previousPrice, currency: change.previousCurrency };
   return {
     title: formatPrice(change),
@@ -43,13 +43,13 @@ function listSections(report, text) {
   }));
   const adRows = report.ads.map(({ medium, start, end }) => ({
     title: medium,
-    value: formatPeriod(start, end, text),
+    value: formatDateRange(start, end, text),
   }));
   const signboardRows = report.signboards.map(({ placedAt, removedAt }) => ({
     title: t(removedAt ? "ownerReport.signboardRemoved" : "ownerReport.signboardPlaced"),
-    value: formatPeriod(placedAt, removedAt, text),
+    value: formatDateRange(placedAt, removedAt, text),
   }));
-  const priceRows = report.priceChanges.map((change) => describePriceChange(change, text));
+  const priceRows = report.priceChanges.map((change) => buildPriceRow(change, text));
 
   return [
     buildSection("visits", visitRows, report.visitCount),

@@ -5,8 +5,9 @@ import { useZones } from "../../api/interests";
 import { useMembers } from "../../api/members";
 import { buildOptions } from "../../i18n/buildOptions";
 import { useAgency } from "../../stores/session";
-import { getCurrencyLabel } from "../../utils/money";
+import { buildCurrencyOptions } from "../../utils/money";
 import { OPERATIONS, PROPERTY_TYPES } from "../../utils/properties";
+import { CALL_DIRECTIONS } from "../calls/callOptions";
 
 const buildTextOptions = (texts) => texts.map((text) => ({ value: text, label: text }));
 
@@ -20,9 +21,9 @@ export default function useFilterOptions(report, usedCurrencies) {
     type: buildOptions(t, "common.propertyTypes", PROPERTY_TYPES),
     zone: buildTextOptions(useZones().items),
     agentId: useMembers().items.map(({ id, name }) => ({ value: id, label: name })),
-    direction: buildOptions(t, "calls.directions", ["in", "out"]),
+    direction: buildOptions(t, "calls.directions", CALL_DIRECTIONS),
     category: buildTextOptions(categories),
-    currency: [...currencies].map((code) => ({ value: code, label: getCurrencyLabel(code) })),
+    currency: buildCurrencyOptions([...currencies]),
   };
   return report.filters
     .map((name) => ({ name, label: t(`reports.filters.${name}`), options: optionsByFilter[name] }))

@@ -12,7 +12,7 @@ import useInterestText from "../../components/records/useInterestText";
 import { buildOptions } from "../../i18n/buildOptions";
 import useFormatters from "../../i18n/useFormatters";
 import { useAgency } from "../../stores/session";
-import { getDefaultCurrency, OPERATIONS } from "../../utils/properties";
+import { CLIENT_ROLES_BY_OPERATION, OPERATIONS, getDefaultCurrency } from "../../utils/properties";
 import { joinParts } from "../../utils/text";
 import InterestZoneFields from "../clients/form/InterestZoneFields";
 import { convertSearchToInterest } from "./searchInterest";
@@ -74,7 +74,7 @@ export default function SaveInterestSheet({ search: { filters, area, query }, on
         control={form.control}
         name="clientId"
         label={t("search.save.client")}
-        newClientRole={operation === "rent" ? "tenant" : "buyer"}
+        newClientRole={CLIENT_ROLES_BY_OPERATION[operation]}
         required
       />
       {!filters.operation && (

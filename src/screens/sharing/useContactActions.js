@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import usePhoneLinks from "../../components/records/usePhoneLinks";
-import { buildWhatsAppUrl } from "../../utils/phones";
+import { buildMailUrl, buildWhatsAppUrl } from "../../utils/phones";
 
 /** The ways to reach a partner `agency`, as `{icon, label, onPress}`, each falsy if unavailable. */
 export default function useContactActions(agency, message) {
@@ -10,7 +10,6 @@ export default function useContactActions(agency, message) {
   const { phone, email, country } = agency;
   // The partner may be in another country than the member.
   const whatsAppUrl = phone && buildWhatsAppUrl(phone, country, message);
-  const body = message ? `?body=${encodeURIComponent(message)}` : "";
 
   return {
     call: phone && {
@@ -26,7 +25,7 @@ export default function useContactActions(agency, message) {
     email: email && {
       icon: "mail-outline",
       label: t("sharing.contact.email"),
-      onPress: () => openUrl(`mailto:${encodeURIComponent(email).replace("%40", "@")}${body}`),
+      onPress: () => openUrl(buildMailUrl(email, message)),
     },
   };
 }

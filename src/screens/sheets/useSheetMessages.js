@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import usePropertyText from "../../components/records/usePropertyText";
 import { useSession } from "../../stores/session";
-import { joinParts } from "../../utils/text";
+import { getFirstName, joinParts } from "../../utils/text";
 
 /** The prefilled mail and chat message that present `property` to `client`, who is optional. */
 export default function useSheetMessages({ property, client }) {
@@ -10,7 +10,7 @@ export default function useSheetMessages({ property, client }) {
   const { member, agency } = useSession();
   const { formatAddress, formatListing, formatTypeAndOperation } = usePropertyText();
   const greeting = client
-    ? t("sheets.message.namedGreeting", { name: client.name.split(" ")[0] })
+    ? t("sheets.message.namedGreeting", { name: getFirstName(client.name) })
     : t("sheets.message.greeting");
   const signature = joinParts([member?.name, agency?.name]);
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Avatar from "../../components/common/Avatar";
 import useFormatters from "../../i18n/useFormatters";
 import { useSession } from "../../stores/session";
-import { joinParts } from "../../utils/text";
+import { getFirstName, joinParts } from "../../utils/text";
 
 /** Returns the header props of Screen. `today` is undefined while it loads. */
 export function useTodayHeader(today) {
@@ -14,7 +14,7 @@ export function useTodayHeader(today) {
   const { formatPattern, getToday } = useFormatters();
 
   return {
-    title: t("today.greeting", { name: member.name.split(" ")[0] }),
+    title: t("today.greeting", { name: getFirstName(member.name) }),
     subtitle: joinParts([agency.name, formatPattern(getToday(), "EEEE d")]),
     headerLeft: <Avatar isOwn name={member.name} size={44} />,
     headerActions: [

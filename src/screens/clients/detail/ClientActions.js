@@ -8,6 +8,7 @@ import ActionSheet from "../../../components/modals/ActionSheet";
 import usePhoneLinks from "../../../components/records/usePhoneLinks";
 import { useHasPermission } from "../../../stores/session";
 import { spacing } from "../../../styles/theme";
+import { buildMailUrl } from "../../../utils/phones";
 import useLoggedCall from "../../calls/useLoggedCall";
 
 export default function ClientActions({ client: { id: clientId, phones, email } }) {
@@ -38,8 +39,7 @@ export default function ClientActions({ client: { id: clientId, phones, email } 
       icon: "mail-outline",
       label: t("clients.detail.email"),
       disabled: !email,
-      // An address may contain "?" or "&", which would otherwise start mailto's header fields.
-      onPress: () => openUrl(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`),
+      onPress: () => openUrl(buildMailUrl(email)),
     },
     {
       icon: "calendar-outline",

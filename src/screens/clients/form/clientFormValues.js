@@ -1,3 +1,4 @@
+import { CLIENT_ROLES_BY_OPERATION } from "../../../utils/properties";
 import { buildFormValues } from "../../../utils/records";
 
 const EMPTY_CLIENT = {
@@ -9,8 +10,6 @@ const EMPTY_CLIENT = {
   notes: "",
   agentId: null,
 };
-
-const ROLES_BY_OPERATION = { sale: "buyer", rent: "tenant" };
 
 /** A field array holds objects, and the form always shows at least one phone. */
 export function buildPhoneRows(phones) {
@@ -33,7 +32,7 @@ export function buildClientFormValues(client, memberId) {
 /** Converts the form's values to the API's. Each interest adds the role that it implies. */
 export function buildClientBody(values) {
   const impliedRoles = (values.interests ?? []).map(
-    ({ operation }) => ROLES_BY_OPERATION[operation],
+    ({ operation }) => CLIENT_ROLES_BY_OPERATION[operation],
   );
   return {
     ...values,

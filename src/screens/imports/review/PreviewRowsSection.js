@@ -6,17 +6,18 @@ import ListRow from "../../../components/common/ListRow";
 import Section from "../../../components/common/Section";
 import useInterestText from "../../../components/records/useInterestText";
 import usePropertyText from "../../../components/records/usePropertyText";
+import { formatUnitAddress } from "../../../utils/properties";
 import { joinParts } from "../../../utils/text";
 import StaticRows from "../report/StaticRows";
 
 function PropertyPreview({ record }) {
   const { t } = useTranslation();
   const { formatPrice, formatSize, formatTypeAndOperation } = usePropertyText();
-  const { address, unitNumber, zone, status, ownerName } = record;
+  const { address, zone, status, ownerName } = record;
   return (
     <ListRow
       icon="home-outline"
-      title={joinParts([address, unitNumber], ", ")}
+      title={formatUnitAddress(record)}
       subtitle={joinParts([
         formatTypeAndOperation(record),
         zone !== address && zone,

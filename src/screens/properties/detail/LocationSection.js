@@ -12,8 +12,7 @@ import useAction from "../../../components/modals/useAction";
 import usePropertyText from "../../../components/records/usePropertyText";
 import { useServices } from "../../../services/ServicesContext";
 import { buildPinViewport, isPreciselyLocated } from "../../../utils/geo";
-import { isPartnerProperty } from "../../../utils/properties";
-import { joinParts } from "../../../utils/text";
+import { formatUnitAddress, isPartnerProperty } from "../../../utils/properties";
 
 const APPROXIMATE_RADIUS_KM = 1;
 
@@ -48,7 +47,7 @@ export default function LocationSection({ property }) {
           />
         )}
         <ListRow
-          title={joinParts([property.address, property.unitNumber], ", ")}
+          title={formatUnitAddress(property)}
           titleAccessory={!isPrecise && <Badge tone="attention" label={warning} />}
           subtitle={property.zone}
           action={

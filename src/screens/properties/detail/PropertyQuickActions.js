@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import QuickActions from "../../../components/common/QuickActions";
 import { useHasPermission } from "../../../stores/session";
-import { acceptsOffers } from "../../../utils/deals";
+import { isOnMarket } from "../../../utils/properties";
 import CallSheet from "../../calls/CallSheet";
 import CostSheet from "../../costs/CostSheet";
 import PlaceSignboardSheet from "../../signboards/PlaceSignboardSheet";
@@ -45,7 +45,7 @@ export default function PropertyQuickActions({ property, onSelectTab }) {
         onPress: () => navigation.push("AppraisalForm", { propertyId }),
       },
     canSell &&
-      acceptsOffers(property) && {
+      isOnMarket(property) && {
         icon: "pricetag-outline",
         label: t("deals.stages.offer"),
         onPress: () => navigation.push("DealForm", { propertyId }),

@@ -1,5 +1,5 @@
 import { useHasPermission } from "../../../stores/session";
-import { acceptsOffers } from "../../../utils/deals";
+import { isOnMarket } from "../../../utils/properties";
 import AdsSection from "../../advertising/AdsSection";
 import AppraisalsSection from "../../appraisals/AppraisalsSection";
 import DealsSection from "../../deals/DealsSection";
@@ -10,7 +10,7 @@ export function NegotiationSections({ property }) {
   if (!useHasPermission("sales")) return null;
   return (
     <>
-      <DealsSection scope={{ propertyId: property.id }} canAdd={acceptsOffers(property)} />
+      <DealsSection scope={{ propertyId: property.id }} canAdd={isOnMarket(property)} />
       {property.status === "appraisal" && <AppraisalsSection property={property} />}
     </>
   );

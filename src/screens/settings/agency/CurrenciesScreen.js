@@ -9,7 +9,7 @@ import FieldFrame from "../../../components/forms/FieldFrame";
 import FormScreen from "../../../components/forms/FormScreen";
 import SwitchRow from "../../../components/forms/SwitchRow";
 import { useLocale } from "../../../i18n/LocaleContext";
-import { getCurrencyLabel } from "../../../utils/money";
+import { buildCurrencyOptions, getCurrencyLabel } from "../../../utils/money";
 import { joinParts } from "../../../utils/text";
 import { toggleItem } from "../../../utils/records";
 import useAgencyForm from "./useAgencyForm";
@@ -30,7 +30,7 @@ export default function CurrenciesScreen() {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: "enabledCurrencies" });
   const defaultCurrencies = useWatch({ control, name: DEFAULT_FIELDS });
-  const options = field.value.map((value) => ({ value, label: getCurrencyLabel(value) }));
+  const options = buildCurrencyOptions(field.value);
 
   function renderSwitch(currency) {
     const isDefault = defaultCurrencies.includes(currency);
