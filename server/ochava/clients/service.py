@@ -8,8 +8,11 @@ from ochava.core.context import AgencyContext, apply_changes
 from ochava.core.errors import FieldError
 from ochava.interests.service import insert_interest
 from ochava.matching.service import match_interests
+from ochava.properties.enums import Operation
 from ochava.timeline.models import TimelineKind
 from ochava.timeline.service import record_event
+
+CLIENT_ROLES_BY_OPERATION = {Operation.SALE: ClientRole.BUYER, Operation.RENT: ClientRole.TENANT}
 
 
 def prepare_client(context: AgencyContext, client: Client) -> None:

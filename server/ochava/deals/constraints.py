@@ -9,10 +9,8 @@ from ochava.core.context import AgencyContext
 from ochava.core.errors import ConflictError
 from ochava.deals.history import enter_stage
 from ochava.deals.models import BINDING_STAGES, OPEN_STAGES, Deal, DealStage
-from ochava.properties.enums import PropertyStatus
+from ochava.properties.enums import ON_MARKET_STATUSES
 from ochava.properties.models import Property
-
-ON_MARKET_STATUSES = (PropertyStatus.AVAILABLE, PropertyStatus.RESERVED)
 
 
 def select_property_deals(

@@ -1,19 +1,17 @@
 from ochava.accounts.models import Member
-from ochava.clients.models import Client, ClientRole
-from ochava.clients.service import add_role
+from ochava.clients.models import Client
+from ochava.clients.service import CLIENT_ROLES_BY_OPERATION, add_role
 from ochava.core.context import AgencyContext, MemberContext, apply_changes
 from ochava.core.errors import ConflictError, FieldError
 from ochava.core.money import MAX_AMOUNT, round_amount, validate_precision
 from ochava.core.permissions import Permission
-from ochava.deals.constraints import ON_MARKET_STATUSES
 from ochava.deals.history import record_stage, release_client
 from ochava.deals.models import BINDING_STAGES, Deal, DealStage
 from ochava.deals.schemas import DealCreate, DealUpdate
-from ochava.properties.enums import Operation
+from ochava.properties.enums import ON_MARKET_STATUSES, Operation
 from ochava.properties.models import Property
 from ochava.timeline.service import delete_events
 
-CLIENT_ROLES_BY_OPERATION = {Operation.SALE: ClientRole.BUYER, Operation.RENT: ClientRole.TENANT}
 MAX_SALE_COMMISSION_PCT = 100
 
 

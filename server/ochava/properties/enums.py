@@ -25,6 +25,10 @@ class PropertyStatus(StrEnum):
     WITHDRAWN = "withdrawn"
 
 
+ON_MARKET_STATUSES = (PropertyStatus.AVAILABLE, PropertyStatus.RESERVED)
+OFF_MARKET_STATUSES = (PropertyStatus.SOLD, PropertyStatus.RENTED, PropertyStatus.WITHDRAWN)
+
+
 class LocationPrecision(StrEnum):
     EXACT = "exact"
     STREET = "street"

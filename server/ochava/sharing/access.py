@@ -3,7 +3,8 @@
 from sqlalchemy import ColumnElement, Select, and_, case, or_, select
 
 from ochava.core.context import AgencyContext
-from ochava.listings.statuses import IS_ON_MARKET, ON_MARKET_STATUSES
+from ochava.listings.statuses import IS_ON_MARKET
+from ochava.properties.enums import ON_MARKET_STATUSES
 from ochava.properties.models import Property
 from ochava.sharing.models import Partnership, PartnershipStatus
 

@@ -5,24 +5,22 @@ from typing import Any
 
 from ochava.accounts.models import Member
 from ochava.agenda.service import create_follow_up
-from ochava.clients.models import Client, ClientRole, LeadSource
+from ochava.clients.models import Client, LeadSource
 from ochava.clients.schemas import ClientCreate
 from ochava.clients.search import find_clients_by_contact
-from ochava.clients.service import create_client
+from ochava.clients.service import CLIENT_ROLES_BY_OPERATION, create_client
 from ochava.core.context import AgencyContext
 from ochava.core.database import mark_changed
 from ochava.core.errors import FieldError
 from ochava.core.permissions import Role
 from ochava.news.models import NewsKind, NewsRefType
 from ochava.news.service import publish_news
-from ochava.properties.enums import Operation
 from ochava.properties.models import Property
 from ochava.timeline.models import TimelineEvent, TimelineKind
 from ochava.timeline.service import record_event
 from ochava.website.schemas import InquiryCreate
 
 REPEAT_WINDOW = timedelta(hours=1)
-ROLES_BY_OPERATION = {Operation.SALE: ClientRole.BUYER, Operation.RENT: ClientRole.TENANT}
 
 
 def validate_contact(inquiry: InquiryCreate) -> None:
@@ -52,7 +50,7 @@ def find_or_create_client(
         "name": inquiry.name,
         "phones": phones,
         "email": inquiry.email,
-        "roles": [ROLES_BY_OPERATION[record.operation]] if record else [],
+        "roles": [CLIENT_ROLES_BY_OPERATION[record.operation]] if record else [],
         "leadSource": LeadSource.WEBSITE,
         "agentId": choose_assignee_id(context, None, record),
     }

@@ -6,7 +6,8 @@ from sqlalchemy import Select, select
 
 from ochava.core.context import AgencyContext
 from ochava.core.errors import ConflictError
-from ochava.listings.statuses import IS_ON_MARKET, ON_MARKET_STATUSES
+from ochava.listings.statuses import IS_ON_MARKET
+from ochava.properties.enums import ON_MARKET_STATUSES
 from ochava.properties.models import Property
 from ochava.website.models import PropertyLink
 from ochava.website.schemas import PropertyLinkResponse

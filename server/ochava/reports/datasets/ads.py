@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from ochava.advertising.models import Ad
 from ochava.calls.models import Call, CallDirection
 from ochava.core.permissions import Permission
-from ochava.properties.enums import PropertyStatus
+from ochava.properties.enums import OFF_MARKET_STATUSES, PropertyStatus
 from ochava.properties.models import Property
 from ochava.reports.datasets.lookups import (
     build_property_filters,
@@ -56,9 +56,7 @@ call_count = (
 )
 
 IS_RUNNING = Ad.last_active_on >= TODAY
-IS_OFF_MARKET = property_status.in_(
-    [PropertyStatus.SOLD, PropertyStatus.RENTED, PropertyStatus.WITHDRAWN]
-)
+IS_OFF_MARKET = property_status.in_(OFF_MARKET_STATUSES)
 
 PROPERTY = define_property(Ad.property_id)
 PROPERTY_STATUS = define_choice("propertyStatus", property_status, PropertyStatus)

@@ -1,7 +1,7 @@
 """One row each time that a property is sold, rented or withdrawn."""
 
 from ochava.core.permissions import Permission
-from ochava.properties.enums import PropertyStatus
+from ochava.properties.enums import OFF_MARKET_STATUSES, PropertyStatus
 from ochava.properties.models import PropertyStatusChange
 from ochava.reports.datasets.lookups import build_property_filters, define_member, define_property
 from ochava.reports.dates import TimestampBasis
@@ -21,9 +21,7 @@ DATASET = Dataset(
     Permission.RECORDS,
     DATE,
     COUNT,
-    where=[
-        Change.status.in_([PropertyStatus.SOLD, PropertyStatus.RENTED, PropertyStatus.WITHDRAWN])
-    ],
+    where=[Change.status.in_(OFF_MARKET_STATUSES)],
     filters=build_property_filters(Change.property_id),
     record=("property", Change.property_id),
 )

@@ -5,7 +5,7 @@ from dataclasses import replace
 from sqlalchemy import func, select
 
 from ochava.core.permissions import Permission
-from ochava.properties.enums import PropertyStatus
+from ochava.properties.enums import OFF_MARKET_STATUSES, PropertyStatus
 from ochava.properties.models import Property
 from ochava.reports.datasets.lookups import (
     build_property_filters,
@@ -54,9 +54,7 @@ last_move_at = (
     .scalar_subquery()
 )
 
-IS_OFF_MARKET = property_status.in_(
-    [PropertyStatus.SOLD, PropertyStatus.RENTED, PropertyStatus.WITHDRAWN]
-)
+IS_OFF_MARKET = property_status.in_(OFF_MARKET_STATUSES)
 
 CODE = define_text("signboard", Signboard.code)
 SIZE = define_free_text("size", Signboard.size)
