@@ -7,10 +7,9 @@ import anyio
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
-from ochava.core.context import MemberContext
 from ochava.core.dependencies import RuntimeDependency
 from ochava.core.errors import UnauthenticatedError
-from ochava.core.routing import create_router
+from ochava.core.routing import authenticate_token, create_router
 from ochava.core.runtime import Runtime
 from ochava.core.schemas import RequestSchema
 
@@ -25,10 +24,6 @@ class Handshake(RequestSchema):
     """The first message. A token in the URL would end up in access logs."""
 
     token: str
-
-
-async def authenticate_token(runtime: Runtime, token: str) -> MemberContext:
-    return await runtime.database.run_read(lambda session: runtime.authenticate(session, token))
 
 
 async def send_changes(websocket: WebSocket, runtime: Runtime, token: str) -> None:

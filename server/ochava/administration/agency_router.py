@@ -8,7 +8,7 @@ from ochava.administration import agency_settings
 from ochava.administration.schemas import AgencyUpdate
 from ochava.core.context import MemberContext
 from ochava.core.dependencies import Context, RuntimeDependency
-from ochava.core.errors import NotFoundError
+from ochava.core.errors import build_not_found_error
 from ochava.core.permissions import Permission
 from ochava.core.routing import create_router, create_tenant_router
 from ochava.properties.photo_files import PhotoFiles
@@ -43,6 +43,6 @@ async def get_logo(runtime: RuntimeDependency, file_key: str) -> FileResponse:
     statement = select(Agency.id).where(Agency.logo_file_key == file_key)
     agency_id = await runtime.database.run_read(lambda session: session.scalar(statement))
     if agency_id is None:
-        raise NotFoundError(code="not_found", message="Logo does not exist.")
+        raise build_not_found_error("Logo")
     files = PhotoFiles(runtime.settings.photo_directory, agency_id, file_key)
     return FileResponse(files.thumbnail_path, headers={"Cache-Control": "public, max-age=86400"})

@@ -8,7 +8,7 @@ from ochava.administration.schemas import MemberUpdate
 from ochava.agenda.models import AgendaItem
 from ochava.clients.models import Client
 from ochava.core.context import AgencyContext, apply_changes
-from ochava.core.errors import ConflictError, FieldError, NotFoundError
+from ochava.core.errors import ConflictError, FieldError, build_not_found_error
 from ochava.core.permissions import Role
 from ochava.deals.models import OPEN_STAGES, Deal
 from ochava.properties.models import Property
@@ -17,7 +17,7 @@ from ochava.properties.models import Property
 def get_member(context: AgencyContext, member_id: str) -> Member:
     member = context.get(Member, member_id)
     if member.deleted:
-        raise NotFoundError(code="not_found", message="Member does not exist.")
+        raise build_not_found_error("Member")
     return member
 
 

@@ -78,7 +78,7 @@ def apply_item_changes(
 ) -> None:
     apply_changes(item, changes)
     if "start" in changes:
-        set_call_follow_up(context, item, item.start.astimezone(context.time_zone).date())
+        set_call_follow_up(context, item, context.get_local_date(item.start))
     delete_events(context, item.id)
     record_visit(context, item)
 

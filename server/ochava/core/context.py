@@ -12,7 +12,12 @@ from sqlalchemy.orm import Session
 from sqlalchemy.orm.interfaces import ORMOption
 
 from ochava.core.countries import COUNTRY_PROFILES, Country
-from ochava.core.errors import ConflictError, FieldError, ForbiddenError, NotFoundError
+from ochava.core.errors import (
+    FieldError,
+    ForbiddenError,
+    build_duplicate_id_error,
+    build_not_found_error,
+)
 from ochava.core.models import TenantRecord
 from ochava.core.money import Currency
 from ochava.core.permissions import PERMISSIONS_BY_ROLE, Permission, Role
@@ -33,11 +38,14 @@ class AgencyContext:
 
     @property
     def today(self) -> date:
-        return self.now.astimezone(self.time_zone).date()
+        return self.get_local_date(self.now)
 
     @property
     def local_currency(self) -> Currency:
         return COUNTRY_PROFILES[self.country].local_currency
+
+    def get_local_date(self, timestamp: datetime) -> date:
+        return timestamp.astimezone(self.time_zone).date()
 
     def resolve_event_time(self, reported_time: datetime | None) -> datetime:
         """Return when a queued write happened. A phone's clock may be ahead of the server's."""
@@ -57,7 +65,7 @@ class AgencyContext:
         """Look up an id from a path. A foreign id gets the same 404 as a missing one."""
         record = self.find(model, record_id, *options)
         if record is None:
-            raise NotFoundError(code="not_found", message=f"{model.__name__} does not exist.")
+            raise build_not_found_error(model.__name__)
         return record
 
     def get_reference(self, model: type[RecordT], record_id: str, *, field: str) -> RecordT:
@@ -85,7 +93,7 @@ class AgencyContext:
         except IntegrityError as error:
             if f"UNIQUE constraint failed: {record.__tablename__}.id" not in str(error.orig):
                 raise
-            raise ConflictError(code="duplicate_id", message="The id is already in use.") from error
+            raise build_duplicate_id_error() from error
         return record
 
     def delete(self, record: TenantRecord) -> None:

@@ -48,6 +48,15 @@ class RateLimitError(ApiError):
     status_code = 429
 
 
+def build_not_found_error(resource_name: str) -> NotFoundError:
+    return NotFoundError(code="not_found", message=f"{resource_name} does not exist.")
+
+
+def build_duplicate_id_error() -> ConflictError:
+    """The app's write queue counts this error as an applied write."""
+    return ConflictError(code="duplicate_id", message="The id is already in use.")
+
+
 def build_validator_error(*, code: str, message: str) -> PydanticCustomError:
     """Return the error that a Pydantic validator raises to report its own field code."""
     return PydanticCustomError("domain_rule", message, {"code": code})

@@ -16,6 +16,7 @@ from ochava.core.error_handlers import ErrorResponse
 from ochava.core.errors import FieldError
 from ochava.core.idempotency import IdempotentRequest, find_stored_response, store_response
 from ochava.core.permissions import Permission
+from ochava.core.runtime import Runtime
 
 MAX_IDEMPOTENCY_KEY_LENGTH = 128
 
@@ -65,14 +66,17 @@ async def execute_write(request: Request, handle: ContextHandler, *, content: by
     return response
 
 
+async def authenticate_token(runtime: Runtime, token: str) -> MemberContext:
+    return await runtime.database.run_read(lambda session: runtime.authenticate(session, token))
+
+
 async def authorize_request(request: Request, permission: Permission) -> MemberContext:
     """Check the caller before slow work that must stay outside a transaction.
 
     The returned context identifies the caller; its session is closed.
     """
     runtime = await get_runtime(request)
-    token = get_access_token(request)
-    context = await runtime.database.run_read(lambda session: runtime.authenticate(session, token))
+    context = await authenticate_token(runtime, get_access_token(request))
     context.require_permission(permission)
     return context
 

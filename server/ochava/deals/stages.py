@@ -58,7 +58,7 @@ def change_deal_stage(context: AgencyContext, deal: Deal, body: DealStageUpdate)
     if body.stage == DealStage.CANCELLED:
         deal.cancellation_reason = body.reason
     if body.stage == DealStage.CLOSED:
-        deal.closed_on = body.closed_on or at.astimezone(context.time_zone).date()
+        deal.closed_on = body.closed_on or context.get_local_date(at)
     enter_stage(context, deal, body.stage, at)
     prepare_deal(context, deal)
     update_property_status(context, record, deal, previous_stage, at)

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
 from sqlalchemy.orm import Session, selectinload
 
 from ochava.core.context import AgencyContext
-from ochava.core.errors import NotFoundError
+from ochava.core.errors import build_not_found_error
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, paginate
 from ochava.core.text import fold_text
@@ -68,7 +68,7 @@ def load_listings(session: Session, statement: Select[Property], url_prefix: str
 def get_listing(session: Session, statement: Select[Property], url_prefix: str) -> Listing:
     listings = load_listings(session, statement, url_prefix)
     if not listings:
-        raise NotFoundError(code="not_found", message="Property does not exist.")
+        raise build_not_found_error("Property")
     return listings[0]
 
 
@@ -76,5 +76,5 @@ def get_listing_photo(session: Session, visible: Select[Property], photo_id: str
     is_visible = visible.where(Property.id == Photo.property_id).exists()
     photo = session.scalar(select(Photo).where(Photo.id == photo_id, is_visible))
     if photo is None:
-        raise NotFoundError(code="not_found", message="Photo does not exist.")
+        raise build_not_found_error("Photo")
     return photo

@@ -10,7 +10,7 @@ from sqlalchemy import Select
 
 from ochava.accounts.agencies import get_agency
 from ochava.core.context import AgencyContext, MemberContext
-from ochava.core.errors import ConflictError, NotFoundError, RateLimitError
+from ochava.core.errors import ConflictError, RateLimitError, build_not_found_error
 from ochava.core.pagination import count_rows
 from ochava.core.runtime import Runtime
 from ochava.mail.models import MailMessage, MailStatus
@@ -87,7 +87,7 @@ def get_failed_message(context: MemberContext, message_id: str) -> MailMessage:
         select_own_messages(context).where(MailMessage.id == message_id)
     )
     if message is None:
-        raise NotFoundError(code="not_found", message="MailMessage does not exist.")
+        raise build_not_found_error("MailMessage")
     if message.status != MailStatus.FAILED:
         raise ConflictError(code="mail_not_failed", message=f"The message is {message.status}.")
     return message

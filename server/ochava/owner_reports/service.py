@@ -31,7 +31,7 @@ RowSelect = Select[*tuple[Any, ...]]
 RowT = TypeVar("RowT", bound=ResponseSchema)
 
 
-def count_all(context: AgencyContext, statement: RowSelect) -> int:
+def count_all_rows(context: AgencyContext, statement: RowSelect) -> int:
     return context.session.scalars(select(func.count()).select_from(statement.subquery())).one()
 
 
@@ -125,20 +125,20 @@ def build_owner_report(
     signboards = select_signboards(context, record, since)
     price_changes = select_price_changes(context, record)
     return OwnerReport(
-        from_date=from_date or record.created_at.astimezone(context.time_zone).date(),
+        from_date=from_date or context.get_local_date(record.created_at),
         to_date=context.today,
-        call_count=count_all(context, calls),
+        call_count=count_all_rows(context, calls),
         call_results=fetch_rows(
             context, select_call_results(calls), CallResultCount, MAX_CALL_RESULT_COUNT
         ),
-        visit_count=count_all(context, visits),
+        visit_count=count_all_rows(context, visits),
         visits=fetch_rows(context, visits, ReportedVisit, MAX_VISIT_COUNT),
-        sheet_count=count_all(context, sheets),
-        ad_count=count_all(context, ads),
+        sheet_count=count_all_rows(context, sheets),
+        ad_count=count_all_rows(context, ads),
         ads=fetch_rows(context, ads, ReportedAd, MAX_AD_COUNT),
-        signboard_count=count_all(context, signboards),
+        signboard_count=count_all_rows(context, signboards),
         signboards=fetch_rows(context, signboards, ReportedSignboard, MAX_SIGNBOARD_COUNT),
-        price_change_count=count_all(context, price_changes),
+        price_change_count=count_all_rows(context, price_changes),
         price_changes=fetch_rows(
             context, price_changes, ReportedPriceChange, MAX_PRICE_CHANGE_COUNT
         ),

@@ -6,7 +6,7 @@ from fastapi.responses import FileResponse, JSONResponse
 
 from ochava.core.context import MemberContext
 from ochava.core.dependencies import Context, RuntimeDependency
-from ochava.core.errors import NotFoundError
+from ochava.core.errors import build_not_found_error
 from ochava.core.permissions import Permission
 from ochava.core.routing import create_router, create_tenant_router
 from ochava.core.schemas import Id
@@ -57,7 +57,7 @@ def delete_photo(
     record = context.get(Property, property_id)
     photo = context.get(Photo, photo_id)
     if photo.property_id != record.id:
-        raise NotFoundError(code="not_found", message="Photo does not exist.")
+        raise build_not_found_error("Photo")
     photos.delete_photo(context, record, photo, runtime.settings.photo_directory)
 
 

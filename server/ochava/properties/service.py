@@ -58,7 +58,7 @@ def prepare_property(context: AgencyContext, record: Property) -> None:
     record.updated_at = context.now
 
 
-def link_people(context: AgencyContext, body: PropertyFields) -> None:
+def link_agent_and_owner(context: AgencyContext, body: PropertyFields) -> None:
     context.validate_reference(Member, body.agent_id, field="agentId")
     if body.owner_client_id:
         owner = context.get_reference(Client, body.owner_client_id, field="ownerClientId")
@@ -66,7 +66,7 @@ def link_people(context: AgencyContext, body: PropertyFields) -> None:
 
 
 def create_property(context: AgencyContext, body: PropertyCreate) -> Property:
-    link_people(context, body)
+    link_agent_and_owner(context, body)
     record = Property(
         **body.model_dump(exclude={"at"}),
         reference_number=increment_counter(context, Agency.last_reference_number),
@@ -100,7 +100,7 @@ def update_property(context: AgencyContext, record: Property, body: PropertyUpda
     validate_price_is_current(record, body)
     if body.operation not in (None, record.operation):
         validate_no_open_deal(context, record.id)
-    link_people(context, body)
+    link_agent_and_owner(context, body)
     was_visible = is_visible_to_partners(record)
     previous_price, previous_currency = record.price, record.currency
     excluded_fields = {"at", "previous_price", "previous_currency"}

@@ -2,7 +2,6 @@
 
 from typing import Any
 
-from pydantic import ConfigDict
 from sqlalchemy import (
     ColumnElement,
     Label,
@@ -44,13 +43,7 @@ LEASE_SUBJECT_COLUMNS: tuple[Label[Any], ...] = (
 )
 
 
-class RowSchema(ResponseSchema):
-    """Read from a row by field name. Trying each alias first would double the cost of a page."""
-
-    model_config = ConfigDict(validate_by_alias=False)
-
-
-class LeaseSubject(RowSchema):
+class LeaseSubject(ResponseSchema):
     property_address: str
     unit_number: str | None
     tenant_name: str

@@ -6,7 +6,13 @@ from ochava.accounts.codes import normalize_code
 from ochava.accounts.models import Agency
 from ochava.core.context import AgencyContext
 from ochava.core.database import mark_changed
-from ochava.core.errors import ConflictError, FieldError, ForbiddenError, NotFoundError
+from ochava.core.errors import (
+    ConflictError,
+    FieldError,
+    ForbiddenError,
+    build_duplicate_id_error,
+    build_not_found_error,
+)
 from ochava.core.pagination import MAX_TOTAL_COUNT, Page, count_rows, paginate
 from ochava.core.permissions import Permission
 from ochava.news.models import NewsEntry, NewsKind, NewsRefType
@@ -55,7 +61,7 @@ def get_partnership(context: AgencyContext, partnership_id: str) -> Partnership:
     statement = select_partnerships(context).where(Partnership.id == partnership_id)
     partnership = context.session.scalar(statement)
     if partnership is None:
-        raise NotFoundError(code="not_found", message="Partnership does not exist.")
+        raise build_not_found_error("Partnership")
     return partnership
 
 
@@ -77,7 +83,7 @@ def get_invitee(context: AgencyContext, agency_code: str) -> Agency:
 
 def invite_partner(context: AgencyContext, body: PartnershipCreate) -> Partnership:
     if body.id and context.exists(select(Partnership).where(Partnership.id == body.id)):
-        raise ConflictError(code="duplicate_id", message="The id is already in use.")
+        raise build_duplicate_id_error()
     invitee = get_invitee(context, body.agency_code)
     partnership = Partnership(
         id=body.id,

@@ -1,7 +1,7 @@
 from sqlalchemy import func
 
 from ochava.core.context import AgencyContext, apply_changes
-from ochava.core.errors import ConflictError, FieldError
+from ochava.core.errors import FieldError, build_duplicate_id_error
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, paginate
 from ochava.core.text import fold_text
@@ -53,7 +53,7 @@ def create_signboard(context: AgencyContext, body: SignboardCreate) -> Signboard
     signboard = Signboard(id=body.id, size=body.size, status=SignboardStatus.WAREHOUSE)
     # A repeated id must get duplicate_id, which the app's queue counts as applied.
     if body.id and context.find(Signboard, body.id):
-        raise ConflictError(code="duplicate_id", message="The id is already in use.")
+        raise build_duplicate_id_error()
     set_code(context, signboard, body.code)
     return context.add(signboard)
 

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import delete, update
 
 from ochava.core.context import AgencyContext, MemberContext
-from ochava.core.errors import FieldError, NotFoundError
+from ochava.core.errors import FieldError, build_not_found_error
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, paginate
 from ochava.core.permissions import PERMISSIONS_BY_ROLE, Permission
@@ -93,5 +93,5 @@ def list_events(context: MemberContext, query: TimelineQuery) -> Page[TimelineEv
 def get_note(context: AgencyContext, note_id: str) -> TimelineEvent:
     event = context.find(TimelineEvent, note_id)
     if event is None or event.kind != TimelineKind.NOTE:
-        raise NotFoundError(code="not_found", message="Note does not exist.")
+        raise build_not_found_error("Note")
     return event

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Bundle
 
 from ochava.clients.models import Client
 from ochava.core.context import AgencyContext
-from ochava.core.errors import NotFoundError
+from ochava.core.errors import build_not_found_error
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, paginate
 from ochava.rentals.balances import list_valid_payments
@@ -83,7 +83,7 @@ def get_charge_detail(context: AgencyContext, charge_id: str) -> ChargeDetail:
         select_charge_summaries(context.agency_id, context.today).where(Charge.id == charge_id)
     )
     if row is None:
-        raise NotFoundError(code="not_found", message="Charge does not exist.")
+        raise build_not_found_error("Charge")
     detail = ChargeDetail.model_validate(row)
     if detail.line_total:
         detail.lines = list_charge_lines(context, charge_id)

@@ -15,7 +15,7 @@ from ochava.core.schemas import (
     ResponseSchema,
     ShortText,
 )
-from ochava.rentals.columns import LeaseSubject, RowSchema
+from ochava.rentals.columns import LeaseSubject
 from ochava.rentals.enums import ChargeKind, ChargeLineKind, ChargeStatus, LeaseStatus
 from ochava.rentals.models import ZERO
 from ochava.rentals.periods import Period
@@ -48,7 +48,7 @@ class ChargeLineResponse(ResponseSchema):
     amount: Number
 
 
-class ChargeCompact(RowSchema):
+class ChargeCompact(ResponseSchema):
     id: str
     lease_id: str
     kind: ChargeKind

@@ -3,7 +3,7 @@ from sqlalchemy import select
 from ochava.accounts.models import Member
 from ochava.clients.models import Client
 from ochava.core.context import AgencyContext
-from ochava.core.errors import NotFoundError
+from ochava.core.errors import build_not_found_error
 from ochava.core.filters import build_equality_filters
 from ochava.core.pagination import Page, paginate
 from ochava.rentals.charges.queries import list_charge_lines
@@ -43,7 +43,7 @@ def get_receipt(context: AgencyContext, payment_id: str) -> ReceiptResponse:
         .where(Payment.agency_id == context.agency_id, Payment.id == payment_id)
     )
     if row is None:
-        raise NotFoundError(code="not_found", message="Payment does not exist.")
+        raise build_not_found_error("Payment")
     receipt = ReceiptResponse.model_validate(row)
     if receipt.line_amount:
         receipt.lines = list_charge_lines(context, receipt.charge_id, before=receipt.created_at)

@@ -5,7 +5,7 @@ from decimal import Decimal
 from ochava.accounts.agencies import increment_counter
 from ochava.accounts.models import Agency
 from ochava.core.context import AgencyContext
-from ochava.core.errors import ConflictError, FieldError
+from ochava.core.errors import ConflictError, FieldError, build_duplicate_id_error
 from ochava.core.money import MAX_AMOUNT, round_amount, validate_precision
 from ochava.rentals.balances import list_valid_payments, update_charge_totals, update_lease_balance
 from ochava.rentals.charges.billing import void_charge
@@ -84,7 +84,7 @@ def create_payment(context: AgencyContext, body: PaymentCreate) -> Payment:
     charge = context.get_reference(Charge, body.charge_id, field="chargeId")
     if body.id and context.find(Payment, body.id):
         # Checked first, or a repeated full payment would be reported as an overpayment.
-        raise ConflictError(code="duplicate_id", message="The id is already in use.")
+        raise build_duplicate_id_error()
     validate_is_not_void(charge)
     payment = build_payment(context, charge, body)
     payments = list_valid_payments(context, charge)
