@@ -13,11 +13,13 @@ from fastapi.testclient import TestClient
 Record = dict[str, Any]
 
 TIME_ZONE = ZoneInfo("America/Argentina/Buenos_Aires")
+OFFICE_HOUR = 11
 
 
 class DemoClock:
     def __init__(self) -> None:
         self.offset = timedelta()
+        self.hours_after_office_hour = datetime.now(TIME_ZONE).hour - OFFICE_HOUR
 
     def __call__(self) -> datetime:
         return datetime.now(UTC) - self.offset
@@ -36,9 +38,10 @@ class DemoAgency:
 
     @contextmanager
     def backdate(self, *, days: float = 0, minutes: float = 0) -> Iterator[None]:
-        """Set the server's clock back while the block runs."""
+        """Set the server's clock back while the block runs. A past day starts at OFFICE_HOUR."""
+        hours = self.clock.hours_after_office_hour if days >= 1 else 0
         previous_offset = self.clock.offset
-        self.clock.offset = timedelta(days=days, minutes=minutes)
+        self.clock.offset = timedelta(days=days, hours=hours, minutes=minutes)
         yield
         self.clock.offset = previous_offset
 
