@@ -9,13 +9,14 @@ import Touchable from "./Touchable";
 
 /**
  * `right` is part of the row's touch target. `action` is a control beside it, which screen
- * readers reach separately. `titleAccessory` (a badge) shares the title's line, and `children` go
- * below the subtitle.
+ * readers reach separately; `titleAction` is one that narrows only the title's line.
+ * `titleAccessory` (a badge) shares the title's line, and `children` go below the subtitle.
  */
 export default function ListRow({
   title,
   titleColor,
   titleAccessory,
+  titleAction,
   subtitle,
   subtitleColor = "secondaryText",
   icon,
@@ -37,7 +38,7 @@ export default function ListRow({
       <Container onPress={onPress} style={[styles.content, style]} {...touchableProps}>
         {icon ? <TintedIcon name={icon} tone={tone} /> : left}
         <View style={styles.texts}>
-          <View style={styles.titleRow}>
+          <View style={[styles.titleRow, titleAction && styles.titleRowBeforeAction]}>
             <AppText variant="row" color={titleColor} numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
@@ -59,6 +60,7 @@ export default function ListRow({
         {hasChevron && <Icon name="chevron-forward" size={20} color="secondaryText" />}
       </Container>
       {action && <View style={styles.action}>{action}</View>}
+      {titleAction && <View style={styles.titleAction}>{titleAction}</View>}
     </View>
   );
 }
@@ -83,7 +85,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
+  titleRowBeforeAction: { paddingRight: spacing.xl },
   title: { flexShrink: 1 },
+  titleAction: { position: "absolute", top: 2, right: 0 },
   value: { maxWidth: "55%", textAlign: "right" },
   action: { flexDirection: "row", marginLeft: -spacing.sm, paddingRight: spacing.md },
 });

@@ -13,7 +13,7 @@ import useInterestText from "./useInterestText";
 function MatchRow({ match, subject }) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const { formatCriteria } = useInterestText();
+  const { formatMainCriteria } = useInterestText();
   const { client, interest, property, seen } = match;
   const menu = <MatchMenu key={match.id} match={match} />;
 
@@ -33,8 +33,8 @@ function MatchRow({ match, subject }) {
       left={<Avatar name={client.name} />}
       title={client.name}
       titleAccessory={!seen && <Badge tone="attention" label={t("properties.matches.newClient")} />}
-      subtitle={formatCriteria(interest)}
-      action={menu}
+      titleAction={menu}
+      subtitle={formatMainCriteria(interest)}
       onPress={() => openRecord("client", client.id)}
     />
   );

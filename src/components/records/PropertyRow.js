@@ -15,8 +15,8 @@ const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * A property with its thumbnail, for a RowGroup or a PagedList. It opens the property unless
- * `onPress` is given. `right` replaces the status badge, `detail` follows the size, `note` adds a
- * line, and `action` is a control beside the row.
+ * `onPress` is given. `right` replaces the status badge, `detail` follows the size, `note`
+ * adds a line, and `action` is a control at the end of the price's line.
  */
 export default function PropertyRow({ property, right, detail, note, action, onPress }) {
   const openRecord = useOpenRecord();
@@ -26,28 +26,34 @@ export default function PropertyRow({ property, right, detail, note, action, onP
   const statusBadge = property.status !== "available" && (
     <PropertyStatusBadge status={property.status} />
   );
+  const badge = property.isPending ? <PendingMark /> : right || statusBadge;
+  // A narrow line cannot hold the price, the badge and the action.
+  const isBadgeBelow = isNarrow && Boolean(action);
 
   return (
-    <View style={styles.row}>
+    <View>
       <Touchable
         onPress={onPress ?? (() => openRecord(recordType, property.id))}
-        style={[styles.content, action && styles.contentBeforeAction]}
+        style={styles.content}
       >
         <RecordPhoto
           url={property.coverThumbnailUrl}
           style={[styles.photo, isNarrow && styles.narrowPhoto]}
         />
         <View style={styles.texts}>
-          <View style={styles.priceRow}>
+          <View style={[styles.line, action && styles.lineBeforeAction]}>
             <AppText variant="row" bold>
               {formatPrice(property)}
             </AppText>
-            {property.isPending ? <PendingMark /> : right || statusBadge}
+            {!isBadgeBelow && badge}
           </View>
           <AppText numberOfLines={2}>{formatAddress(property)}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {joinParts([formatSize(property) || formatTypeAndOperation(property), detail])}
-          </AppText>
+          <View style={styles.line}>
+            <AppText variant="caption" color="secondaryText" style={styles.size}>
+              {joinParts([formatSize(property) || formatTypeAndOperation(property), detail])}
+            </AppText>
+            {isBadgeBelow && badge}
+          </View>
           {Boolean(note) && (
             <AppText variant="caption" color="primary" bold numberOfLines={2}>
               {note}
@@ -55,25 +61,25 @@ export default function PropertyRow({ property, right, detail, note, action, onP
           )}
         </View>
       </Touchable>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
   content: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
     padding: spacing.md,
   },
-  contentBeforeAction: { paddingRight: 0 },
+  action: { position: "absolute", top: spacing.xs, right: 0 },
+  lineBeforeAction: { paddingRight: spacing.xl },
   photo: { width: 92, height: 80, overflow: "hidden", borderRadius: radii.thumbnail },
   narrowPhoto: { width: 64, height: 64 },
   texts: { flex: 1 },
-  priceRow: {
+  size: { flexShrink: 1 },
+  line: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

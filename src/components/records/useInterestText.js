@@ -5,6 +5,11 @@ import { getCurrencyLabel } from "../../utils/money";
 import { capitalizeText, joinParts } from "../../utils/text";
 import usePropertyText from "./usePropertyText";
 
+/** The upper limit says more about a client than the lower one, and both do not fit in a row. */
+function omitMinPrice(interest) {
+  return interest.maxPrice ? { ...interest, minPrice: null } : interest;
+}
+
 /** The phrases that describe an interest, the same on every screen. */
 export default function useInterestText() {
   const { t } = useTranslation();
@@ -20,9 +25,8 @@ export default function useInterestText() {
     });
   }
 
-  /** "USD 150.000 a 200.000 · 3+ amb. · Palermo" */
-  function formatCriteria(interest) {
-    return joinParts([
+  function listCriteria(interest) {
+    return [
       // The currency constrains matches even without a price limit.
       formatPriceRange(interest) ??
         t("clients.interest.anyPrice", { currency: getCurrencyLabel(interest.currency) }),
@@ -31,15 +35,19 @@ export default function useInterestText() {
       formatLimit("clients.interest.areaFrom", interest.minCoveredM2),
       interest.zones.join(", "),
       formatLimit("clients.interest.radius", interest.radiusKm),
-    ]);
+    ].filter(Boolean);
   }
+
+  /** "USD 150.000 a 200.000 · 3+ amb. · Palermo" */
+  const formatCriteria = (interest) => joinParts(listCriteria(interest));
+
+  /** "Hasta USD 200.000 · 3+ amb." */
+  const formatMainCriteria = (interest) =>
+    joinParts(listCriteria(omitMinPrice(interest)).slice(0, 2));
 
   /** "Compra · Hasta USD 200.000" */
   function formatSummary(interest) {
-    // The upper limit says more about a client than the lower one, and both do not fit.
-    const priceLimit = formatPriceRange(
-      interest.maxPrice ? { ...interest, minPrice: null } : interest,
-    );
+    const priceLimit = formatPriceRange(omitMinPrice(interest));
     return joinParts([
       t(`clients.operations.${interest.operation}`),
       // An interest of the compact list has no prices and no zones.
@@ -47,5 +55,5 @@ export default function useInterestText() {
     ]);
   }
 
-  return { formatCriteria, formatSummary, formatTitle };
+  return { formatCriteria, formatMainCriteria, formatSummary, formatTitle };
 }
