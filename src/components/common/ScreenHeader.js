@@ -67,7 +67,11 @@ export default function ScreenHeader({
           </View>
         )}
       </View>
-      {headerContent && <View style={styles.content}>{headerContent}</View>}
+      {headerContent && (
+        <View style={[styles.content, Boolean(subtitle) && styles.contentAfterSubtitle]}>
+          {headerContent}
+        </View>
+      )}
     </View>
   );
 }
@@ -84,4 +88,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   actions: { flexDirection: "row", marginRight: -10 },
   content: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  contentAfterSubtitle: { paddingTop: spacing.md },
 });

@@ -8,7 +8,8 @@ export default function usePropertyText() {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
 
-  const formatAddress = ({ address, zone }) => joinParts([address, zone], ", ");
+  // An imported property without a street has its zone as its address.
+  const formatAddress = ({ address, zone }) => joinParts([address, zone !== address && zone], ", ");
 
   function formatPrice({ price, currency }) {
     return price == null ? t("properties.noPrice") : formatMoney(price, currency);

@@ -10,7 +10,7 @@ import PropertyStatusBadge from "../../../components/records/PropertyStatusBadge
 import RecordPhoto from "../../../components/records/RecordPhoto";
 import usePropertyText from "../../../components/records/usePropertyText";
 import { useOpenRecord } from "../../../navigation/useOpenRecord";
-import { radii, spacing } from "../../../styles/theme";
+import { colors, radii, spacing } from "../../../styles/theme";
 import { joinParts } from "../../../utils/text";
 
 function PropertyCard({ property }) {
@@ -23,7 +23,7 @@ function PropertyCard({ property }) {
     <Card padded={false} onPress={() => openRecord("property", property.id)}>
       <RecordPhoto url={property.coverThumbnailUrl} style={styles.photo} />
       <View style={styles.badges}>
-        <PropertyStatusBadge status={property.status} />
+        <PropertyStatusBadge status={property.status} style={styles.status} />
         <Badge tone="overlay" label={t(`common.operations.${property.operation}`)} />
         {property.isPending && <PendingMark />}
       </View>
@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
+  // The outline separates a tinted badge from the placeholder of a missing photo.
+  status: { margin: -1, borderWidth: 1, borderColor: colors.card },
   badges: {
     position: "absolute",
     top: spacing.md,
