@@ -7,7 +7,12 @@ from ochava.core.text import fold_text
 from ochava.geocoding import vocabulary
 
 TOKEN_PATTERN = re.compile(r"[0-9]{1,2}\.[0-9]{3}(?![0-9])|[^\W_]+(?:['`’][^\W_]+)?|,")
-NOISE_PATTERN = re.compile(r"\(.*?\)|\bs/n\b|\bkm\.? ?[0-9][0-9.,]*|\b[a-z][0-9]{4}[a-z]{3}\b")
+NOISE_PATTERN = re.compile(
+    r"\(.*?\)|\bs/n\b|\bkm\.? ?[0-9][0-9.,]*|\b[a-z][0-9]{4}[a-z]{3}\b"
+    r"|\b[0-9]{1,2}(?:°|er|[rdt]?o) piso\b(?= *(?:,|$|[0-9]{3}))"
+)
+# The end of a range: "oficinas 202-203".
+RANGE_END_PATTERN = re.compile(r"(?<=[0-9]{3})-[0-9]{3}\b")
 # "Honduras5540" and "Nº5540"
 JOINED_NUMBER_PATTERN = re.compile(r"(?<=[a-z]{2})(?=[0-9]{2})")
 CORNER_SIGN_PATTERN = re.compile(r" c/ ?| / ")
@@ -27,6 +32,7 @@ class Address:
 
 def split_tokens(text: str) -> list[str]:
     text = NOISE_PATTERN.sub(" ", fold_text(text.replace("´", "'")))
+    text = RANGE_END_PATTERN.sub("", text)
     text = CORNER_SIGN_PATTERN.sub(" esquina ", JOINED_NUMBER_PATTERN.sub(" ", text))
     return [token.replace(".", "") for token in TOKEN_PATTERN.findall(text)][:MAX_TOKEN_COUNT]
 
@@ -36,6 +42,20 @@ def starts_unit(tokens: list[str], index: int) -> bool:
     previous_token = tokens[index - 1] if index else "calle"
     is_in_name = previous_token in vocabulary.PARTICLES or previous_token in vocabulary.STREET_TYPES
     return tokens[index] in vocabulary.UNIT_WORDS and not is_in_name
+
+
+def remove_leading_unit(tokens: list[str]) -> list[str]:
+    """Drop a unit that precedes the house number: "Merced, piso 3 472" becomes "Merced 472"."""
+    start = next((index for index in range(len(tokens)) if starts_unit(tokens, index)), None)
+    if start is None or find_number_index(tokens) is not None:
+        return tokens
+    for index in range(len(tokens) - 1, start + 1, -1):
+        # After a word, the number belongs to the unit: "lote 5 manzana 12".
+        follows_unit_number = any(map(str.isdecimal, tokens[index - 1]))
+        is_last = tokens[index + 1 : index + 2] in ([], [","])
+        if tokens[index].isdecimal() and follows_unit_number and is_last:
+            return tokens[:start] + tokens[index:]
+    return tokens
 
 
 def find_number_index(tokens: list[str]) -> int | None:
@@ -78,7 +98,7 @@ def clean_place_name(words: list[str]) -> str:
 
 
 def parse_address(text: str) -> Address:
-    tokens = split_tokens(text)
+    tokens = remove_leading_unit(split_tokens(text))
     number_index = find_number_index(tokens)
     number = None
     if number_index is None:

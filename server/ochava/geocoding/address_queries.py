@@ -26,9 +26,11 @@ STREETS_SQL = text("""
         abs(lat - :lat) + abs(lng - :lng), id
     LIMIT 120
 """)
+# A typo is sought after the second letter, or in that letter alone.
 SIMILAR_KEYS_SQL = text("""
     SELECT DISTINCT key FROM street_keys
     WHERE country = :country AND key >= :prefix AND key < :prefix || '~'
+        AND (substr(key, 2, 1) = substr(:key, 2, 1) OR substr(key, 3) = substr(:key, 3))
 """)
 NEIGHBOURS_SQL = text("""
     SELECT * FROM (
@@ -82,7 +84,7 @@ class AddressIndex:
     def list_similar_keys(self, key: str) -> list[str]:
         if len(key) < MIN_TYPO_LENGTH:
             return []
-        parameters = {"country": self.country, "prefix": key[:2]}
+        parameters = {"country": self.country, "prefix": key[0], "key": key}
         known_keys = self.connection.scalars(SIMILAR_KEYS_SQL, parameters).all()
         return [known_key for known_key in known_keys if is_typo(key, known_key)]
 

@@ -1,13 +1,20 @@
 """Finds the positions that an address may have, each with a score of at most 1."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 
 from ochava.core.context import AgencyContext
 from ochava.geocoding import pins
 from ochava.geocoding.address import Address, parse_address
 from ochava.geocoding.address_queries import AddressIndex, Street
-from ochava.geocoding.interpolation import BLOCK_KM, AddressPoint, Estimate, estimate_positions
+from ochava.geocoding.interpolation import (
+    BLOCK_KM,
+    AddressPoint,
+    Estimate,
+    estimate_positions,
+    find_nearest_number,
+    is_continuous,
+)
 from ochava.geocoding.position import Position
 from ochava.geocoding.street_names import (
     OFFICIAL_NAMES_BY_KEYS,
@@ -108,6 +115,24 @@ def find_corner(
     return corner
 
 
+def join_avenue_points(
+    street: Street, points_by_street: Mapping[Street, list[AddressPoint]], number: int
+) -> list[AddressPoint]:
+    """Add the stretches of an avenue that are listed under another city or street type."""
+    name = parse_street_name(street.name)
+    points = points_by_street[street]
+    if name.street_type != "avenida" or not points:
+        return points
+    nearest = find_nearest_number(points, number)
+    return points + [
+        point
+        for other, other_points in points_by_street.items()
+        if other != street and parse_street_name(other.name).keys == name.keys
+        for point in other_points
+        if is_continuous(nearest, point)
+    ]
+
+
 @dataclass(frozen=True)
 class StreetFinder:
     """Looks addresses up in the loaded points, around `center` first."""
@@ -129,8 +154,12 @@ class StreetFinder:
         return [match for match in matches if match[0] >= MIN_NAME_SCORE][:MAX_STREET_COUNT]
 
     def iterate_numbers(self, name: str, number: int) -> Iterator[Candidate]:
-        for score, street in self.list_streets(name):
-            points = self.index.list_points(street, number=number)
+        matches = self.list_streets(name)
+        points_by_street = {
+            street: self.index.list_points(street, number=number) for _, street in matches
+        }
+        for score, street in matches:
+            points = join_avenue_points(street, points_by_street, number)
             for estimate in estimate_positions(points, number):
                 yield build_candidate(estimate, f"{street.name} {number}", score, street.city)
 
@@ -158,7 +187,7 @@ class StreetFinder:
             points = self.index.list_points(street, number=number)
             point = points[len(points) // 2]
             if number is not None:
-                point = min(points, key=lambda item: abs(item.number - number))
+                point = find_nearest_number(points, number)
             yield Candidate(
                 point.position, LocationPrecision.LOCALITY, street.name, score, street.city
             )

@@ -14,6 +14,10 @@ MAX_INTERPOLATION_GAP = 1_000
 MAX_NEIGHBOUR_GAP = 120
 # Odd and even numbers can run out of step, so the same side of the street is preferred.
 OTHER_SIDE_GAP = 15
+MAX_EXTRAPOLATION_GAP = 250
+EXTRAPOLATION_KM_PER_NUMBER = 0.001
+# Nearer points may face each other across the street, and so give no direction.
+MIN_DIRECTION_KM = 0.06
 
 
 @dataclass(frozen=True)
@@ -36,13 +40,36 @@ def measure_gap(point: AddressPoint, number: int) -> int:
     return gap + OTHER_SIDE_GAP * (gap % 2)
 
 
-def is_continuous(lower: AddressPoint, upper: AddressPoint) -> bool:
-    gap = upper.number - lower.number
+def is_continuous(first: AddressPoint, second: AddressPoint) -> bool:
+    gap = abs(second.number - first.number)
     max_km = BLOCK_KM + gap * MAX_KM_PER_NUMBER
-    return gap <= MAX_INTERPOLATION_GAP and lower.position.measure_km(upper.position) <= max_km
+    return gap <= MAX_INTERPOLATION_GAP and first.position.measure_km(second.position) <= max_km
+
+
+def find_nearest_number(points: Sequence[AddressPoint], number: int) -> AddressPoint:
+    return min(points, key=lambda point: abs(point.number - number))
+
+
+def extrapolate_position(points: Sequence[AddressPoint], number: int) -> Estimate | None:
+    """Continue the street past its nearest known number, in the direction that it has there."""
+    end = find_nearest_number(points, number)
+    gap = abs(number - end.number)
+    if not 0 < gap <= MAX_EXTRAPOLATION_GAP:
+        return None
+    for point in sorted(points, key=lambda item: abs(item.number - end.number)):
+        is_behind = (end.number - point.number) * (number - end.number) > 0
+        span_km = point.position.measure_km(end.position)
+        if is_behind and span_km >= MIN_DIRECTION_KM and is_continuous(point, end):
+            span = abs(end.number - point.number)
+            fraction = 1 + gap * min(1 / span, EXTRAPOLATION_KM_PER_NUMBER / span_km)
+            position = point.position.interpolate(end.position, fraction)
+            return Estimate(position, end.zone, OTHER_SIDE_GAP + gap / 2)
+    return None
 
 
 def iterate_estimates(points: Sequence[AddressPoint], number: int) -> Iterator[Estimate]:
+    if points and (extrapolation := extrapolate_position(points, number)):
+        yield extrapolation
     for point in points:
         if abs(point.number - number) <= MAX_NEIGHBOUR_GAP:
             yield Estimate(point.position, point.zone, measure_gap(point, number))

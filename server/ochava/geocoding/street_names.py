@@ -34,8 +34,10 @@ DISTINGUISHING_WORD_PENALTY = 0.3
 # "Vespucio 1200" is how people write "Vespucio Sur 1200": the number tells the stretch.
 OMITTED_DIRECTION_PENALTY = 0.1
 TYPE_OR_TITLE_PENALTY = 0.03
-# Pasajes are so numerous that one often resembles the typed name by chance.
-PASSAGE_PENALTY = 0.07
+# Minor streets are so numerous that one often resembles the typed name by chance.
+MISMATCH_PENALTY = 0.07
+# Avenues and titled streets are few, so this fraction of a partial name's penalty is returned.
+CONFIRMED_PENALTY_FRACTION = 0.3
 
 
 def build_sound_key(word: str) -> str:
@@ -54,6 +56,8 @@ class StreetName:
     # The sound keys of the words that identify the street, with any initials.
     keys: tuple[str, ...]
     street_type: str
+    # False when `street_type` is the default.
+    has_type: bool
     titles: frozenset[str]
 
     @property
@@ -73,14 +77,14 @@ def normalize_word(word: str) -> str:
 @lru_cache(maxsize=20_000)
 def parse_street_name(text: str) -> StreetName:
     words = [normalize_word(word) for word in split_words(APOSTROPHE_PATTERN.sub("", text))]
-    street_type = "calle"
-    if len(words) > 1 and words[0] in vocabulary.STREET_TYPES:
-        street_type = vocabulary.STREET_TYPES[words.pop(0)]
+    has_type = len(words) > 1 and words[0] in vocabulary.STREET_TYPES
+    street_type = vocabulary.STREET_TYPES[words.pop(0)] if has_type else "calle"
     skipped_words = (vocabulary.STREET_TYPES, vocabulary.TITLES, vocabulary.PARTICLES)
     name_words = [word for word in words if not any(word in group for group in skipped_words)]
     return StreetName(
         keys=tuple(build_sound_key(word) for word in name_words or words),
         street_type=street_type,
+        has_type=has_type,
         titles=frozenset(vocabulary.TITLES[word] for word in words if word in vocabulary.TITLES),
     )
 
@@ -119,6 +123,18 @@ def omits_direction(typed: StreetName, known: StreetName) -> bool:
     return has_name and known.keys[-1] in DIRECTION_KEYS and DIRECTION_KEYS.isdisjoint(typed.keys)
 
 
+def weigh_partial_name(score: float, typed: StreetName, known: StreetName) -> float:
+    """Let the street's type and titles confirm or contradict a name that fits only in part."""
+    is_typed_avenue, is_known_avenue = (name.street_type == "avenida" for name in (typed, known))
+    if (typed.street_type == "pasaje") != (known.street_type == "pasaje"):
+        return score - MISMATCH_PENALTY
+    if (is_typed_avenue and is_known_avenue) or typed.titles & known.titles:
+        return score + (1 - score) * CONFIRMED_PENALTY_FRACTION
+    # Files that leave out "Calle" also leave out "Avenida" and titles at will.
+    is_contradicted = known.has_type and (is_typed_avenue or typed.titles)
+    return score - MISMATCH_PENALTY if is_contradicted else score
+
+
 def compare_street_names(typed: StreetName, known: StreetName) -> float:
     """Return 1 for the same name, less for a variant of it and 0 for another name."""
     if not typed.keys:
@@ -146,6 +162,6 @@ def compare_street_names(typed: StreetName, known: StreetName) -> float:
     score -= penalize_unmatched(added, typed, ADDED_WORD_PENALTY)
     score -= penalize_unmatched(omitted, known, OMITTED_WORD_PENALTY)
     difference_count = (typed.street_type != known.street_type) + (typed.titles != known.titles)
-    if score < 1 and (typed.street_type == "pasaje") != (known.street_type == "pasaje"):
-        score -= PASSAGE_PENALTY
+    if score < 1:
+        score = weigh_partial_name(score, typed, known)
     return score - difference_count * TYPE_OR_TITLE_PENALTY

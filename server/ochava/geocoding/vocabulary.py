@@ -10,6 +10,9 @@ STREET_TYPES = index_words(
         "camino": "camino cno cam",
         "bulevar": "bulevar boulevard bv bvar blvd bvard br",
         "rambla": "rambla rbla",
+        "peatonal": "peatonal",
+        # The service lane, underpass or overpass of an avenue.
+        "ramal": "caletera bajonivel sobrenivel",
     }
 )
 # Ranks and professions, which people and address files add or omit freely.
@@ -69,7 +72,7 @@ STREET_ALIASES = {
 
 UNIT_WORDS = split_words(
     "piso depto dpto dto dep departamento apto ap apartamento of oficina unidad uf torre block "
-    "local casa lote pb bis timbre"
+    "local casa lote pb bis timbre pisos oficinas locales"
 )
 CORNER_WORDS = split_words("esq esquina casi con")
 BETWEEN_WORDS = split_words("entre")
