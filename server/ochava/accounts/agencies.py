@@ -11,6 +11,7 @@ from ochava.accounts.models import Agency
 from ochava.accounts.schemas import AgencyCreate
 from ochava.core.context import AgencyContext
 from ochava.core.countries import COUNTRY_PROFILES
+from ochava.core.money import Currency
 
 
 def create_agency(session: Session, body: AgencyCreate, now: datetime) -> Agency:
@@ -46,6 +47,10 @@ def build_agency_context(
 
 def get_agency(context: AgencyContext) -> Agency:
     return context.session.get_one(Agency, context.agency_id)
+
+
+def get_default_currency(agency: Agency, *, is_rent: bool) -> Currency:
+    return agency.default_rent_currency if is_rent else agency.default_sale_currency
 
 
 def increment_counter(

@@ -10,7 +10,8 @@ from ochava.appraisals.service import get_area, get_area_column
 from ochava.core.context import AgencyContext
 from ochava.core.geo import KM_PER_LATITUDE_DEGREE
 from ochava.deals.models import Deal, DealStage
-from ochava.properties.enums import PropertyStatus, PropertyType
+from ochava.properties.area import AREA_M2
+from ochava.properties.enums import PropertyStatus
 from ochava.properties.models import Property
 from ochava.search.conditions import build_bounding_box, build_distance_key
 from ochava.search.text_index import filter_by_text
@@ -77,7 +78,6 @@ def select_priced_stock(
         .scalar_subquery()
     )
     is_closed = Property.status.in_((PropertyStatus.SOLD, PropertyStatus.RENTED))
-    area = case((Property.type == PropertyType.LAND, Property.total_m2), else_=Property.covered_m2)
     price = func.coalesce(Deal.price, Property.price)
     return (
         context.select(Property)
@@ -87,7 +87,7 @@ def select_priced_stock(
             Property.zone,
             Property.type,
             Property.status,
-            area.label("m2"),
+            AREA_M2.label("m2"),
             price.label("price"),
             Deal.id.is_not(None).label("is_closing_price"),
             build_distance(subject).label("distance_km"),
@@ -98,7 +98,7 @@ def select_priced_stock(
             Property.operation == subject.operation,
             func.coalesce(Deal.currency, Property.currency) == query.currency,
             price.is_not(None),
-            area > 0,
+            AREA_M2 > 0,
         )
     )
 

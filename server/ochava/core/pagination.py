@@ -44,6 +44,10 @@ def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, 
     return TypeAdapter(tuple.__class_getitem__(item_types))
 
 
+def encode_cursor(position: Sequence[Any]) -> str:
+    return urlsafe_b64encode(to_json(position)).decode()
+
+
 def decode_cursor(cursor: str, value_types: tuple[type, ...]) -> tuple[Any, ...]:
     try:
         return get_cursor_adapter(value_types).validate_json(urlsafe_b64decode(cursor))
@@ -84,7 +88,7 @@ def paginate(
     next_cursor = None
     total_count = len(rows)
     if len(rows) > query.limit:
-        next_cursor = urlsafe_b64encode(to_json(page_rows[-1][1:])).decode()
+        next_cursor = encode_cursor(page_rows[-1][1:])
         if not query.cursor:
             total_count = count_rows(session, statement, limit=MAX_TOTAL_COUNT)
     return Page(

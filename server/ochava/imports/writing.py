@@ -40,10 +40,10 @@ def mark_imported(
 
 
 def load_known_clients(
-    context: BatchContext, directory: ClientDirectory, people: Iterable[ClientCreate]
+    context: BatchContext, directory: ClientDirectory, bodies: Iterable[ClientCreate]
 ) -> dict[str, Client]:
-    """Load the clients that `people` name. One that was deleted during the import is missing."""
-    client_ids = {directory.find_client_id(person) for person in people} - {None}
+    """Load the clients that `bodies` name. One that was deleted during the import is missing."""
+    client_ids = {directory.find_client_id(body) for body in bodies} - {None}
     clients = context.session.scalars(context.select(Client).where(Client.id.in_(client_ids)))
     return {client.id: client for client in clients}
 

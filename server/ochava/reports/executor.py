@@ -1,16 +1,13 @@
 """Runs any report, with one query for its page and at most one more for its totals."""
 
-from base64 import urlsafe_b64encode
 from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any, cast
 
-from pydantic_core import to_json
-
 from ochava.core.context import AgencyContext
 from ochava.core.errors import FieldError
 from ochava.core.money import Currency
-from ochava.core.pagination import SqliteInteger, decode_cursor
+from ochava.core.pagination import SqliteInteger, decode_cursor, encode_cursor
 from ochava.core.text import fold_text
 from ochava.reports.definitions import Filter, Report
 from ochava.reports.fields import ONE, ColumnType, Condition, Field, Measure
@@ -122,7 +119,7 @@ def run_report(context: AgencyContext, report: Report, query: ReportQuery) -> Re
     next_cursor = None
     if has_next_page:
         last_position = [page_rows[-1][f"sort_{index}"] for index in range(key_count)]
-        next_cursor = urlsafe_b64encode(to_json(last_position)).decode()
+        next_cursor = encode_cursor(last_position)
     total_rows: Sequence[StoredRow] = []
     if position is None:
         total_rows = fetch_rows(context, select_totals(report, filters)) if has_next_page else rows

@@ -2,12 +2,12 @@
 
 from math import cos, radians
 
-from sqlalchemy import ColumnElement, Float, case, or_, type_coerce
+from sqlalchemy import ColumnElement, Float, or_, type_coerce
 
 from ochava.core.context import MemberContext
 from ochava.core.geo import KM_PER_LATITUDE_DEGREE
 from ochava.core.permissions import Permission
-from ochava.properties.enums import PropertyType
+from ochava.properties.area import AREA_M2
 from ochava.properties.models import Property
 from ochava.properties.queries import build_property_filters
 from ochava.search.schemas import AppliedFilters, SearchQuery
@@ -51,9 +51,7 @@ def build_filter_conditions(
         bathroom_count = Property.bathroom_count
         conditions.append(or_(bathroom_count.is_(None), bathroom_count >= filters.min_bathrooms))
     if filters.min_covered_m2:
-        is_land = Property.type == PropertyType.LAND
-        area = case((is_land, Property.total_m2), else_=Property.covered_m2)
-        conditions.append(area >= filters.min_covered_m2)
+        conditions.append(filters.min_covered_m2 <= AREA_M2)
     return conditions
 
 

@@ -3,7 +3,7 @@
 from decimal import Decimal
 from statistics import median, mode
 
-from ochava.accounts.agencies import get_agency
+from ochava.accounts.agencies import get_agency, get_default_currency
 from ochava.core.context import AgencyContext
 from ochava.core.money import Currency
 from ochava.properties.enums import Operation
@@ -12,12 +12,6 @@ from ochava.properties.models import Property
 SAMPLE_SIZE = 40
 # "Hasta 60 millones" is never UF or dollars, whatever the agency usually lists in.
 MAX_PLAUSIBLE_PRICES = {Currency.CLF: 100_000, Currency.USD: 10_000_000}
-
-
-def get_default_currency(context: AgencyContext, operation: Operation | None) -> Currency:
-    agency = get_agency(context)
-    is_rent = operation is Operation.RENT
-    return agency.default_rent_currency if is_rent else agency.default_sale_currency
 
 
 def find_usual_currency(
@@ -51,7 +45,7 @@ def infer_currency(
     context: AgencyContext, operation: Operation | None, amount: Decimal
 ) -> Currency:
     currency = find_usual_currency(context, operation, amount) or get_default_currency(
-        context, operation
+        get_agency(context), is_rent=operation is Operation.RENT
     )
     is_plausible = amount <= MAX_PLAUSIBLE_PRICES.get(currency, amount)
     return currency if is_plausible else context.local_currency

@@ -4,16 +4,14 @@ A search can read many index entries per result. `paginate` would read them twic
 for the count, and would carry whole rows through any sort.
 """
 
-from base64 import urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any, TypeVar
 
-from pydantic_core import to_json
 from sqlalchemy import Select, SQLColumnExpression, select, tuple_
 from sqlalchemy.orm import Session
 
-from ochava.core.pagination import Page, PageQuery, decode_cursor
+from ochava.core.pagination import Page, PageQuery, decode_cursor, encode_cursor
 from ochava.core.schemas import ResponseSchema
 from ochava.properties.models import Property
 
@@ -70,7 +68,7 @@ def paginate_ranking(
     records_by_row_id = {record.row_id: record for record in records}
     next_cursor = None
     if len(keys) > query.limit:
-        next_cursor = urlsafe_b64encode(to_json(keys[query.limit - 1][1:])).decode()
+        next_cursor = encode_cursor(keys[query.limit - 1][1:])
     return Page(
         items=[schema.model_validate(records_by_row_id[row_id]) for row_id in row_ids],
         next_cursor=next_cursor,

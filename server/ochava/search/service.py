@@ -60,7 +60,7 @@ def combine_filters(
     return filters
 
 
-def get_area(query: SearchQuery) -> tuple[float, float, float] | None:
+def get_search_circle(query: SearchQuery) -> tuple[float, float, float] | None:
     if query.lat is not None and query.lng is not None and query.radius_km is not None:
         return query.lat, query.lng, query.radius_km
     values = {"lat": query.lat, "lng": query.lng, "radiusKm": query.radius_km}
@@ -75,8 +75,8 @@ def get_area(query: SearchQuery) -> tuple[float, float, float] | None:
 
 
 def build_sort_key(query: SearchQuery) -> list[SQLColumnExpression[Any]]:
-    if query.order is SearchOrder.DISTANCE and (area := get_area(query)):
-        return [conditions.build_distance_key(*area[:2]), Property.row_id]
+    if query.order is SearchOrder.DISTANCE and (circle := get_search_circle(query)):
+        return [conditions.build_distance_key(*circle[:2]), Property.row_id]
     # Prices in different currencies are not comparable, so each currency is its own run.
     return [
         func.coalesce(type_coerce(Property.currency, String), ""),
@@ -115,10 +115,10 @@ def search_properties(context: MemberContext, query: SearchQuery) -> SearchPage:
     filters = combine_filters(context, query, parsed)
     statement = select(Property).where(conditions.build_search_scope(context, query))
     filter_conditions = conditions.build_filter_conditions(query, filters)
-    if area := get_area(query):
+    if circle := get_search_circle(query):
         # The cheapest test goes first, and the exact distance last.
-        bounding_box = conditions.build_bounding_box(*area)
-        filter_conditions = [*bounding_box, *filter_conditions, build_radius_condition(*area)]
+        bounding_box = conditions.build_bounding_box(*circle)
+        filter_conditions = [*bounding_box, *filter_conditions, build_radius_condition(*circle)]
     statement = statement.where(*filter_conditions)
     text_query = interpret_text(context, statement, parsed.residual_query or "", is_relaxed=True)
     if text_query:

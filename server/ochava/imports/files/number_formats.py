@@ -35,7 +35,7 @@ def parse_number_format(code: str) -> NumberFormat:
     return NumberFormat(is_date=not unit and is_date_format(code), unit=unit)
 
 
-def format_number(text: str, number_format: NumberFormat, epoch: datetime) -> str:
+def format_numeric_cell(text: str, number_format: NumberFormat, epoch: datetime) -> str:
     if number_format.is_date and 0 <= float(text) <= MAX_DATE_SERIAL:
         return str(from_excel(float(text), epoch))
     if not text.isdecimal():

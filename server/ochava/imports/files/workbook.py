@@ -20,7 +20,11 @@ from ochava.imports.files.limits import (
     MAX_UNPACKED_BYTES,
     build_unreadable_file_error,
 )
-from ochava.imports.files.number_formats import NumberFormat, format_number, parse_number_format
+from ochava.imports.files.number_formats import (
+    NumberFormat,
+    format_numeric_cell,
+    parse_number_format,
+)
 from ochava.imports.files.rows import SourceRow, clean_cell
 from ochava.imports.files.workbook_xml import iterate_xml_records
 
@@ -97,7 +101,7 @@ class WorkbookReader:
                 return self._shared_strings[int(text)]
             case "n":
                 number_format = self._formats_by_style.get(attributes.get("s", "0"), GENERAL_FORMAT)
-                return format_number(text, number_format, self._epoch)
+                return format_numeric_cell(text, number_format, self._epoch)
             case "b":
                 return str(text in ("1", "true"))
             case _:

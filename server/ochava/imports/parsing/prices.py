@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from decimal import Decimal
 from functools import lru_cache
 
+from ochava.accounts.agencies import get_default_currency
 from ochava.core.amounts import MULTIPLIERS, ParsedAmount, parse_amount, parse_currency
 from ochava.core.money import Currency, round_amount
 from ochava.core.text import fold_text
@@ -106,9 +107,7 @@ def choose_default_currency(
             message="The row has an amount without a currency, and defaults.currency is not set.",
         )
     row.warn(field, code="import_currency_assumed")
-    agency = context.agency
-    is_sale = operation is Operation.SALE
-    return agency.default_sale_currency if is_sale else agency.default_rent_currency
+    return get_default_currency(context.agency, is_rent=operation is Operation.RENT)
 
 
 def round_computed_amount(amount: Decimal, currency: Currency) -> Decimal:

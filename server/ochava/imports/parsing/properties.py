@@ -25,12 +25,10 @@ from ochava.imports.parsing.row import (
     read_agent_id,
     validate_values,
 )
-from ochava.properties.enums import PropertyStatus
+from ochava.properties.enums import OFF_MARKET_STATUSES, PropertyStatus
 from ochava.properties.models import Property
 from ochava.properties.schemas import PropertyFields
 from ochava.properties.service import validate_property
-
-OFF_MARKET_STATUSES = (PropertyStatus.SOLD, PropertyStatus.RENTED, PropertyStatus.WITHDRAWN)
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,12 +1,13 @@
 """One row per property."""
 
-from sqlalchemy import and_, case, func, select
+from sqlalchemy import and_, func, select
 
 from ochava.advertising.models import Ad
 from ochava.agenda.models import AgendaItem
 from ochava.calls.models import Call
 from ochava.core.permissions import Permission
-from ochava.properties.enums import Operation, PropertyStatus, PropertyType
+from ochava.properties.area import AREA_M2
+from ochava.properties.enums import Operation, PropertyStatus
 from ochava.properties.models import Property
 from ochava.reports.datasets.activity import RECENT_START, build_inactivity_filter
 from ochava.reports.datasets.lookups import (
@@ -52,9 +53,8 @@ DATASET = Dataset(
 IS_AVAILABLE = Property.status == PropertyStatus.AVAILABLE
 IS_FOR_SALE = Property.operation == Operation.SALE
 IS_FOR_RENT = Property.operation == Operation.RENT
-AREA = case((Property.type == PropertyType.LAND, Property.total_m2), else_=Property.covered_m2)
 # A fraction of a square metre is a typing error, and would dwarf every average.
-HAS_AREA = AREA >= 1
+HAS_AREA = AREA_M2 >= 1
 HAS_NO_SIGNBOARD = Property.id.not_in(
     select(Signboard.property_id).where(
         Signboard.agency_id == AGENCY_ID, Signboard.property_id.is_not(None)
@@ -88,6 +88,6 @@ RENT_COUNT = define_count("forRent", IS_FOR_RENT)
 TOTAL_PRICE = define_sum("listedValue", Property.price)
 AVERAGE_PRICE = define_average("averagePrice", ColumnType.MONEY, Property.price)
 PRICE_PER_M2 = define_average(
-    "pricePerM2", ColumnType.MONEY, get_stored_value(Property.price) / AREA
+    "pricePerM2", ColumnType.MONEY, get_stored_value(Property.price) / AREA_M2
 )
 AVERAGE_DAYS = define_average("averageDaysOnMarket", ColumnType.DAYS, DAYS)

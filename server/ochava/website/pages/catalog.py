@@ -7,7 +7,7 @@ from urllib.parse import urlencode
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
 
-from ochava.accounts.agencies import get_agency
+from ochava.accounts.agencies import get_agency, get_default_currency
 from ochava.accounts.models import Agency
 from ochava.core.amounts import parse_amount
 from ochava.core.context import AgencyContext
@@ -41,8 +41,7 @@ class CatalogFilters:
 
 def get_filter_currency(agency: Agency, filters: CatalogFilters) -> str:
     is_rent = filters.values.get("operation") == Operation.RENT
-    default_currency = agency.default_rent_currency if is_rent else agency.default_sale_currency
-    return filters.values.get("currency", default_currency)
+    return filters.values.get("currency", get_default_currency(agency, is_rent=is_rent))
 
 
 def parse_price_filter(agency: Agency, filters: CatalogFilters) -> dict[str, Any] | None:
