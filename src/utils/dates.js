@@ -53,6 +53,10 @@ export function toCalendarDate(value, timeZone) {
   return /^\d{4}-\d{2}-\d{2}$/.test(value) ? value : splitTimestamp(value, timeZone).date;
 }
 
+export function toPeriod(date) {
+  return date.slice(0, 7);
+}
+
 export function addCalendarDays(date, dayCount) {
   return format(addDays(parseISO(date), dayCount), "yyyy-MM-dd");
 }
@@ -68,7 +72,7 @@ export function getMonthRange(period) {
 }
 
 export function addPeriodMonths(period, monthCount) {
-  return addCalendarMonths(`${period}-01`, monthCount).slice(0, 7);
+  return toPeriod(addCalendarMonths(`${period}-01`, monthCount));
 }
 
 export function compareByDateDescending(a, b) {

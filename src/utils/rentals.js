@@ -6,10 +6,6 @@ export const PAYMENT_METHODS = ["transfer", "cash", "other"];
 /** UF and UI are units of account: their rent is paid and settled in pesos. */
 export const PESOS_BY_UNIT = { CLF: "CLP", UYI: "UYU" };
 
-export function toPeriod(date) {
-  return date.slice(0, 7);
-}
-
 export function formatLeaseAddress({ propertyAddress, unitNumber }) {
   // Non-breaking spaces keep a unit such as "3° B" on one line.
   return joinParts([propertyAddress, unitNumber?.replaceAll(" ", "\u00a0")], ", ");

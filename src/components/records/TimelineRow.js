@@ -1,6 +1,4 @@
-import { useTranslation } from "react-i18next";
-
-import useFormatters from "../../i18n/useFormatters";
+import useTextContext from "../../i18n/useTextContext";
 import { canOpenRecord, useOpenRecord } from "../../navigation/useOpenRecord";
 import { joinParts } from "../../utils/text";
 import ListRow from "../common/ListRow";
@@ -8,14 +6,9 @@ import { describeTimelineEntry } from "./timelineKinds";
 
 /** `onPress` replaces the default action, which opens the entry's record if it has one. */
 export default function TimelineRow({ entry, subject, onPress }) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const context = useTextContext();
   const openRecord = useOpenRecord();
-  const { icon, title, detail, recordType } = describeTimelineEntry(entry, {
-    t,
-    subject,
-    ...formatters,
-  });
+  const { icon, title, detail, recordType } = describeTimelineEntry(entry, { ...context, subject });
   const openEntryRecord = canOpenRecord(recordType)
     ? () => openRecord(recordType, entry.refId)
     : undefined;
@@ -25,7 +18,7 @@ export default function TimelineRow({ entry, subject, onPress }) {
       icon={icon}
       tone="neutral"
       title={title}
-      subtitle={joinParts([detail, formatters.formatDateTime(entry.at), entry.memberName])}
+      subtitle={joinParts([detail, context.formatDateTime(entry.at), entry.memberName])}
       isPending={entry.isPending}
       onPress={onPress ?? openEntryRecord}
     />

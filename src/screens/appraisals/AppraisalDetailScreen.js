@@ -18,6 +18,7 @@ import SummaryPanel from "../../components/common/SummaryPanel";
 import DeleteRecordButton from "../../components/records/DeleteRecordButton";
 import { describeCalculation } from "../../documents/appraisalReport";
 import useFormatters from "../../i18n/useFormatters";
+import useTextContext from "../../i18n/useTextContext";
 import { goBackIfFocused } from "../../navigation/goBackIfFocused";
 import { spacing } from "../../styles/theme";
 import { formatPricePerM2 } from "../../utils/appraisals";
@@ -56,8 +57,8 @@ function ComparablesSection({ appraisal: { comparables, currency } }) {
 }
 
 export default function AppraisalDetailScreen({ navigation, route }) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const context = useTextContext();
+  const { t } = context;
   const { appraisalId } = route.params;
   const appraisalQuery = useAppraisal(appraisalId);
   const appraisal = appraisalQuery.data;
@@ -88,10 +89,10 @@ export default function AppraisalDetailScreen({ navigation, route }) {
       <ScrollContent overlap onRefresh={appraisalQuery.refresh}>
         <FigurePanel
           label={t("appraisals.suggestedValue")}
-          value={formatters.formatMoney(appraisal.suggestedValue, appraisal.currency)}
-          note={joinParts([formatters.formatDate(appraisal.date), appraisal.memberName])}
+          value={context.formatMoney(appraisal.suggestedValue, appraisal.currency)}
+          note={joinParts([context.formatDate(appraisal.date), appraisal.memberName])}
         >
-          <SummaryPanel lines={describeCalculation(appraisal, property, { t, ...formatters })} />
+          <SummaryPanel lines={describeCalculation(appraisal, property, context)} />
           {appraisal.isPending && <PendingMark style={styles.pendingMark} />}
         </FigurePanel>
         <ComparablesSection appraisal={appraisal} />

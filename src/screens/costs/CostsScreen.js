@@ -8,6 +8,7 @@ import PagedList from "../../components/common/PagedList";
 import Screen from "../../components/common/Screen";
 import CurrencyTotals from "../../components/records/CurrencyTotals";
 import useFormatters from "../../i18n/useFormatters";
+import { toPeriod } from "../../utils/dates";
 import CostRow from "./CostRow";
 import CostSheet from "./CostSheet";
 
@@ -27,7 +28,7 @@ export default function CostsScreen() {
       <PagedList
         query={query}
         header={<CurrencyTotals isListHeader label={t("costs.total")} totals={query.totals} />}
-        getGroupTitle={(cost) => formatPeriod(cost.date.slice(0, 7))}
+        getGroupTitle={(cost) => formatPeriod(toPeriod(cost.date))}
         renderItem={({ item: cost }) => <CostRow showsProperty cost={cost} onPress={editCost} />}
         emptyState={
           <EmptyState

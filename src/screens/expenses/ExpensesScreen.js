@@ -14,7 +14,7 @@ import QueryState from "../../components/common/QueryState";
 import Screen from "../../components/common/Screen";
 import useFormatters from "../../i18n/useFormatters";
 import { spacing } from "../../styles/theme";
-import { addPeriodMonths, getMonthRange } from "../../utils/dates";
+import { addPeriodMonths, getMonthRange, toPeriod } from "../../utils/dates";
 import { foldText } from "../../utils/text";
 import ExpenseRow from "./ExpenseRow";
 import ExpenseSheet from "./ExpenseSheet";
@@ -24,7 +24,7 @@ function MonthScreen({ navigation, initialExpense }) {
   const { t } = useTranslation();
   const { formatPeriod, getToday } = useFormatters();
   const today = getToday();
-  const [period, setPeriod] = useState((initialExpense?.date ?? today).slice(0, 7));
+  const [period, setPeriod] = useState(toPeriod(initialExpense?.date ?? today));
   const [category, setCategory] = useState(null);
   const [sheet, setSheet] = useState(initialExpense && { expense: initialExpense });
   const query = useExpenses({ period, category });
@@ -36,7 +36,7 @@ function MonthScreen({ navigation, initialExpense }) {
   const editExpense = useCallback((expense) => setSheet({ expense }), []);
 
   function showSavedExpense(expense) {
-    setPeriod(expense.date.slice(0, 7));
+    setPeriod(toPeriod(expense.date));
     if (category && foldText(category) !== foldText(expense.category)) setCategory(null);
   }
 

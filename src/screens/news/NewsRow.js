@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import ListRow from "../../components/common/ListRow";
-import useFormatters from "../../i18n/useFormatters";
+import useTextContext from "../../i18n/useTextContext";
 import { canOpenRecord, useOpenRecord } from "../../navigation/useOpenRecord";
 import { colors, radii } from "../../styles/theme";
 import { joinParts } from "../../utils/text";
@@ -12,13 +11,13 @@ import { describeNewsEntry } from "./newsKinds";
 
 /** Under a heading that names the day, `showsClockTime` replaces the relative time. */
 function NewsRow({ entry, showsClockTime = false }) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const context = useTextContext();
+  const { t } = context;
   const openRecord = useOpenRecord();
   const navigation = useNavigation();
-  const description = describeNewsEntry(entry, { t, ...formatters });
+  const description = describeNewsEntry(entry, context);
   const { icon, tone, title, detail, hidesTime, destination } = description;
-  const formatTime = showsClockTime ? formatters.formatTime : formatters.formatRelativeTime;
+  const formatTime = showsClockTime ? context.formatTime : context.formatRelativeTime;
   // Non-breaking spaces keep "hace 20 min" on one line.
   const time = formatTime(entry.date).replaceAll(" ", "\u00a0");
   const subtitle = joinParts([detail, !hidesTime && time]);

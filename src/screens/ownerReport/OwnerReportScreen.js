@@ -17,7 +17,7 @@ import DocumentBar from "../../components/records/DocumentBar";
 import usePropertyText from "../../components/records/usePropertyText";
 import { renderOwnerReport } from "../../documents/ownerReport";
 import { buildOptions } from "../../i18n/buildOptions";
-import useFormatters from "../../i18n/useFormatters";
+import useTextContext from "../../i18n/useTextContext";
 import { useSession } from "../../stores/session";
 import { spacing } from "../../styles/theme";
 import { addCalendarDays } from "../../utils/dates";
@@ -62,7 +62,7 @@ export default function OwnerReportScreen({ route }) {
   const { t } = useTranslation();
   const { propertyId } = route.params;
   const { member } = useSession();
-  const text = { t, ...useFormatters(), ...usePropertyText() };
+  const text = { ...useTextContext(), ...usePropertyText() };
   const [period, setPeriod] = useState("all");
   const dayCount = PERIOD_DAY_COUNTS[period];
   const query = useOwnerReport(propertyId, {

@@ -6,13 +6,12 @@ import PeriodStepper from "../../components/common/PeriodStepper";
 import Screen from "../../components/common/Screen";
 import SegmentedControl from "../../components/common/SegmentedControl";
 import { buildOptions } from "../../i18n/buildOptions";
-import { addPeriodMonths } from "../../utils/dates";
-import { toPeriod } from "../../utils/rentals";
+import useTextContext from "../../i18n/useTextContext";
+import { addPeriodMonths, toPeriod } from "../../utils/dates";
 import { capitalizeText } from "../../utils/text";
 import ChargeGrid from "./grid/ChargeGrid";
 import LeaseList from "./leases/LeaseList";
 import StatementList from "./settlements/StatementList";
-import useTextContext from "./useTextContext";
 
 const SECTIONS = ["charges", "leases", "settlements"];
 // Below this width the title leaves no room for the month's full name.

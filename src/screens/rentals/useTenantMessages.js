@@ -1,9 +1,9 @@
 import usePhoneLinks from "../../components/records/usePhoneLinks";
+import useTextContext from "../../i18n/useTextContext";
 import { useServices } from "../../services/ServicesContext";
 import { useAgency } from "../../stores/session";
 import { formatNumber } from "../../utils/money";
 import { formatLeaseAddress } from "../../utils/rentals";
-import useTextContext from "./useTextContext";
 
 /** Prepared messages. They open in WhatsApp, or in the share sheet for a tenant without a phone. */
 export default function useTenantMessages() {

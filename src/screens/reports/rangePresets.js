@@ -1,7 +1,7 @@
-import { addCalendarDays, addPeriodMonths, getMonthRange } from "../../utils/dates";
+import { addCalendarDays, addPeriodMonths, getMonthRange, toPeriod } from "../../utils/dates";
 
 function getMonthsRange(today, firstOffset, lastOffset) {
-  const getRange = (offset) => getMonthRange(addPeriodMonths(today.slice(0, 7), offset));
+  const getRange = (offset) => getMonthRange(addPeriodMonths(toPeriod(today), offset));
   return { from: getRange(firstOffset).from, to: getRange(lastOffset).to };
 }
 

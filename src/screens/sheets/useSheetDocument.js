@@ -4,7 +4,7 @@ import { useEmbedPhoto } from "../../api/embeddedPhotos";
 import { showToast } from "../../components/modals/toast";
 import usePropertyText from "../../components/records/usePropertyText";
 import { MAX_SHEET_PHOTO_COUNT, renderPropertySheet } from "../../documents/propertySheet";
-import useFormatters from "../../i18n/useFormatters";
+import useTextContext from "../../i18n/useTextContext";
 import { useServices } from "../../services/ServicesContext";
 import { useSession } from "../../stores/session";
 
@@ -25,7 +25,7 @@ export default function useSheetDocument(property) {
   const { apiUrl, mail, printing } = useServices();
   const { member, agency } = useSession();
   const embedPhoto = useEmbedPhoto();
-  const text = { t, ...useFormatters(), ...usePropertyText() };
+  const text = { ...useTextContext(), ...usePropertyText() };
 
   async function renderFile() {
     const results = await Promise.all(listPhotoUrls(property).map(embedPhoto));

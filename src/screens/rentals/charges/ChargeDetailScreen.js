@@ -8,11 +8,11 @@ import QueryState from "../../../components/common/QueryState";
 import RowGroup from "../../../components/common/RowGroup";
 import Screen from "../../../components/common/Screen";
 import ScrollContent from "../../../components/common/ScrollContent";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatChargeTitle, formatLeaseAddress } from "../../../utils/rentals";
 import PaymentSheet from "../payments/PaymentSheet";
 import PaymentsSection from "../payments/PaymentsSection";
 import useTenantMessages from "../useTenantMessages";
-import useTextContext from "../useTextContext";
 import ChargePanel from "./ChargePanel";
 import LinesSection from "./LinesSection";
 

@@ -4,8 +4,8 @@ import AppText from "../../../components/common/AppText";
 import FigurePanel from "../../../components/common/FigurePanel";
 import Notice from "../../../components/common/Notice";
 import SummaryPanel from "../../../components/common/SummaryPanel";
+import useTextContext from "../../../i18n/useTextContext";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 import { CHARGE_STATUS_STYLES } from "./chargeStatuses";
 
 export default function ChargePanel({ charge }) {

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 
 import AppText from "../../../components/common/AppText";
 import ListRow from "../../../components/common/ListRow";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatChargeTitle } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 import { CHARGE_STATUS_STYLES } from "./chargeStatuses";
 
 export default function ChargeRow({ charge }) {

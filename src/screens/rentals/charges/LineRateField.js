@@ -1,10 +1,10 @@
 import { useWatch } from "react-hook-form";
 
 import { useQuote } from "../../../api/charges";
+import useTextContext from "../../../i18n/useTextContext";
 import ExchangeRateField from "../payments/ExchangeRateField";
 import { convertToChargeCurrency } from "../unitAmounts";
 import useSuggestedValue from "../useSuggestedValue";
-import useTextContext from "../useTextContext";
 
 /** The rate that converts a line typed in pesos to the charge's UF or UI. */
 export default function LineRateField({ form, charge }) {

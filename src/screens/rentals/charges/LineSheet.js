@@ -6,10 +6,10 @@ import FormSheet from "../../../components/forms/FormSheet";
 import TextField from "../../../components/forms/TextField";
 import useSubmit from "../../../components/forms/useSubmit";
 import { buildOptions } from "../../../i18n/buildOptions";
+import useTextContext from "../../../i18n/useTextContext";
 import { PESOS_BY_UNIT, formatChargeTitle } from "../../../utils/rentals";
 import ChargeAmountField from "../ChargeAmountField";
 import { convertToChargeCurrency } from "../unitAmounts";
-import useTextContext from "../useTextContext";
 import LineRateField from "./LineRateField";
 
 export default function LineSheet({ charge, onClose }) {

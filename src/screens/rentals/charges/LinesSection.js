@@ -4,10 +4,10 @@ import { useDeleteChargeLine } from "../../../api/charges";
 import ListRow from "../../../components/common/ListRow";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { formatLineTitle } from "../../../utils/rentals";
 import RemovableAmountRow from "../RemovableAmountRow";
-import useTextContext from "../useTextContext";
 import LineSheet from "./LineSheet";
 
 export default function LinesSection({ charge }) {

@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import Icon from "../../../components/common/Icon";
 import Touchable from "../../../components/common/Touchable";
+import useTextContext from "../../../i18n/useTextContext";
 import { colors, radii, sizes, tones } from "../../../styles/theme";
 import { formatChargeTitle } from "../../../utils/rentals";
 import { CHARGE_STATUS_STYLES } from "../charges/chargeStatuses";
-import useTextContext from "../useTextContext";
 
 const QUEUED_STYLE = { icon: "cloud-upload-outline", tone: "neutral" };
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "../../../components/common/AppText";
 import SectionLabel from "../../../components/common/SectionLabel";
+import useTextContext from "../../../i18n/useTextContext";
 import { sizes, spacing } from "../../../styles/theme";
-import useTextContext from "../useTextContext";
 
 export default function GridHeading({ periods }) {
   const { t, formatPattern } = useTextContext();

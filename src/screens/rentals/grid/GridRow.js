@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/common/AppText";
 import PendingMark from "../../../components/common/PendingMark";
 import Touchable from "../../../components/common/Touchable";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { formatLeaseAddress } from "../../../utils/rentals";
-import useTextContext from "../useTextContext";
 import { describeGridRow, findCellCharge } from "./describeGridRow";
 import GridCell from "./GridCell";
 

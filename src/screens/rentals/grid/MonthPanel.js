@@ -4,11 +4,11 @@ import AppText from "../../../components/common/AppText";
 import FigurePanel from "../../../components/common/FigurePanel";
 import ProgressBar from "../../../components/common/ProgressBar";
 import StatRow from "../../../components/common/StatRow";
+import useTextContext from "../../../i18n/useTextContext";
 import { useAgency } from "../../../stores/session";
-import { toPeriod } from "../../../utils/rentals";
+import { toPeriod } from "../../../utils/dates";
 import { joinParts } from "../../../utils/text";
 import { CHARGE_STATUS_STYLES } from "../charges/chargeStatuses";
-import useTextContext from "../useTextContext";
 
 const STATUSES = ["paid", "partial", "overdue", "pending"];
 

@@ -4,9 +4,9 @@ import Badge from "../../../components/common/Badge";
 import ListRow from "../../../components/common/ListRow";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 import formatIndexDate from "./formatIndexDate";
 import IndexValueSheet from "./IndexValueSheet";
 

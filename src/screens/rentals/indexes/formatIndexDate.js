@@ -1,4 +1,4 @@
-import { toPeriod } from "../../../utils/rentals";
+import { toPeriod } from "../../../utils/dates";
 
 /** A monthly index is dated on the first of its month, and named by the month. */
 export default function formatIndexDate({ indexName, frequency, date }, formatters) {

@@ -4,8 +4,8 @@ import { useWatch } from "react-hook-form";
 import Notice from "../../../components/common/Notice";
 import AmountField from "../../../components/forms/AmountField";
 import SelectField from "../../../components/forms/SelectField";
-import { toPeriod } from "../../../utils/rentals";
-import useTextContext from "../useTextContext";
+import useTextContext from "../../../i18n/useTextContext";
+import { toPeriod } from "../../../utils/dates";
 import { listBillablePeriods } from "./leaseValues";
 
 /** Shown for a start before this month. Billing defaults to this month, so no past debt appears. */

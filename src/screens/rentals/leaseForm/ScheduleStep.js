@@ -12,10 +12,10 @@ import Skeleton from "../../../components/common/Skeleton";
 import SummaryPanel from "../../../components/common/SummaryPanel";
 import SwitchField from "../../../components/forms/SwitchField";
 import { translateError } from "../../../i18n/translateError";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { joinParts } from "../../../utils/text";
 import MissingValuesSection from "../indexes/MissingValuesSection";
-import useTextContext from "../useTextContext";
 import { toLeaseBody, toLeaseTerms } from "./leaseValues";
 
 const INITIAL_ROW_COUNT = 13;

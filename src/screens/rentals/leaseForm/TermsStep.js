@@ -4,7 +4,7 @@ import AmountField from "../../../components/forms/AmountField";
 import FieldRow from "../../../components/forms/FieldRow";
 import NumberField from "../../../components/forms/NumberField";
 import PercentageField from "../../../components/forms/PercentageField";
-import useTextContext from "../useTextContext";
+import useTextContext from "../../../i18n/useTextContext";
 import AdjustmentFields from "./AdjustmentFields";
 import DurationFields from "./DurationFields";
 import { isAlreadyRunning } from "./leaseValues";

@@ -1,9 +1,13 @@
 import { differenceInMonths } from "date-fns/differenceInMonths";
 import { parseISO } from "date-fns/parseISO";
 
-import { addCalendarDays, addCalendarMonths, addPeriodMonths } from "../../../utils/dates";
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  addPeriodMonths,
+  toPeriod,
+} from "../../../utils/dates";
 import { buildFormValues } from "../../../utils/records";
-import { toPeriod } from "../../../utils/rentals";
 import { DEFAULT_INDEX_NAMES, toIndexChoice, toIndexName } from "../indexes/indexChoice";
 
 const DEFAULT_MONTH_COUNT = 24;

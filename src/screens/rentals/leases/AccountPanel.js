@@ -3,9 +3,9 @@ import { useState } from "react";
 
 import FigurePanel from "../../../components/common/FigurePanel";
 import QuickActions from "../../../components/common/QuickActions";
+import useTextContext from "../../../i18n/useTextContext";
 import PaymentSheet from "../payments/PaymentSheet";
 import useTenantMessages from "../useTenantMessages";
-import useTextContext from "../useTextContext";
 
 export default function AccountPanel({ lease, charges, onEnd }) {
   const { t, formatMoney } = useTextContext();

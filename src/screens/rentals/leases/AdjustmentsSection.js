@@ -4,9 +4,9 @@ import IconButton from "../../../components/common/IconButton";
 import ListRow from "../../../components/common/ListRow";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
+import useTextContext from "../../../i18n/useTextContext";
 import MissingValuesSection from "../indexes/MissingValuesSection";
 import useTenantMessages from "../useTenantMessages";
-import useTextContext from "../useTextContext";
 
 function AdjustmentRow({ lease, adjustment, titleKey }) {
   const { t, formatMoney, formatDate } = useTextContext();

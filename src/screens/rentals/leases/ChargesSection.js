@@ -5,8 +5,8 @@ import ExpandableRows from "../../../components/common/ExpandableRows";
 import ListRow from "../../../components/common/ListRow";
 import Section from "../../../components/common/Section";
 import useAction from "../../../components/modals/useAction";
+import useTextContext from "../../../i18n/useTextContext";
 import ChargeRow from "../charges/ChargeRow";
-import useTextContext from "../useTextContext";
 
 export default function ChargesSection({ lease, query }) {
   const { t, formatPeriod } = useTextContext();

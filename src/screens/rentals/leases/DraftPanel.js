@@ -3,7 +3,7 @@ import AppText from "../../../components/common/AppText";
 import Button from "../../../components/common/Button";
 import FigurePanel from "../../../components/common/FigurePanel";
 import useAction from "../../../components/modals/useAction";
-import useTextContext from "../useTextContext";
+import useTextContext from "../../../i18n/useTextContext";
 
 export default function DraftPanel({ lease }) {
   const { t, formatMoney } = useTextContext();

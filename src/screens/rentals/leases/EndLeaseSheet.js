@@ -6,9 +6,9 @@ import AmountField from "../../../components/forms/AmountField";
 import DateField from "../../../components/forms/DateField";
 import FormSheet from "../../../components/forms/FormSheet";
 import useSubmit from "../../../components/forms/useSubmit";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 
 export default function EndLeaseSheet({ lease, charges, onClose }) {
   const { t, formatMoney, getToday } = useTextContext();

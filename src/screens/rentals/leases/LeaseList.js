@@ -11,11 +11,11 @@ import ListRow from "../../../components/common/ListRow";
 import PagedList from "../../../components/common/PagedList";
 import RowGroup from "../../../components/common/RowGroup";
 import SearchField from "../../../components/common/SearchField";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { INDEX_NAMES } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
 import useDebouncedValue from "../../../utils/useDebouncedValue";
-import useTextContext from "../useTextContext";
 import LeaseRow from "./LeaseRow";
 
 const STATUSES = ["active", "draft", "ended"];

@@ -4,8 +4,8 @@ import { useRefundDeposit } from "../../../api/leases";
 import { useChangePropertyStatus } from "../../../api/properties";
 import Notice from "../../../components/common/Notice";
 import useAction from "../../../components/modals/useAction";
+import useTextContext from "../../../i18n/useTextContext";
 import RefundSheet from "../payments/RefundSheet";
-import useTextContext from "../useTextContext";
 
 /** What is left to do about a lease: an unsent change, its end, its deposit, its property. */
 export default function LeaseNotices({ lease }) {

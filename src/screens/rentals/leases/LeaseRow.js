@@ -4,9 +4,9 @@ import { memo } from "react";
 import AppText from "../../../components/common/AppText";
 import Badge from "../../../components/common/Badge";
 import ListRow from "../../../components/common/ListRow";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 
 function LeaseRow({ lease }) {
   const { t, formatMoney, formatDate } = useTextContext();

@@ -5,7 +5,7 @@ import AppText from "../../../components/common/AppText";
 import ExpandableRows from "../../../components/common/ExpandableRows";
 import ListRow from "../../../components/common/ListRow";
 import Section from "../../../components/common/Section";
-import useTextContext from "../useTextContext";
+import useTextContext from "../../../i18n/useTextContext";
 
 export default function LeaseSettlementsSection({ leaseId }) {
   const { t, formatMoney, formatPeriod } = useTextContext();

@@ -1,10 +1,10 @@
 import DetailRow from "../../../components/common/DetailRow";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { formatNumber } from "../../../utils/money";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 
 const formatRate = (value) => `${formatNumber(value, 6)} %`;
 

@@ -1,6 +1,6 @@
 import NumberField from "../../../components/forms/NumberField";
+import useTextContext from "../../../i18n/useTextContext";
 import { getCurrencyLabel } from "../../../utils/money";
-import useTextContext from "../useTextContext";
 
 /** The pesos per UF or UI. */
 export default function ExchangeRateField({ control, currency, hint }) {

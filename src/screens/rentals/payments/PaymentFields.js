@@ -1,8 +1,8 @@
 import ChipsField from "../../../components/forms/ChipsField";
 import DateField from "../../../components/forms/DateField";
 import { buildOptions } from "../../../i18n/buildOptions";
+import useTextContext from "../../../i18n/useTextContext";
 import { PAYMENT_METHODS } from "../../../utils/rentals";
-import useTextContext from "../useTextContext";
 
 /** The date and the method of a tenant's payment or an owner's payout. */
 export default function PaymentFields({ control }) {

@@ -1,8 +1,8 @@
 import { useWatch } from "react-hook-form";
 
+import useTextContext from "../../../i18n/useTextContext";
 import { PESOS_BY_UNIT } from "../../../utils/rentals";
 import { convertToChargeCurrency, convertToPesos } from "../unitAmounts";
-import useTextContext from "../useTextContext";
 import ExchangeRateField from "./ExchangeRateField";
 
 /** The payment's rate, with its amount in the other currency below it. */

@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import Badge from "../../../components/common/Badge";
 import ListRow from "../../../components/common/ListRow";
 import { getReceiptTitle } from "../../../documents/receipt";
+import useTextContext from "../../../i18n/useTextContext";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 
 export default function PaymentRow({ payment }) {
   const { t, formatMoney, formatDay } = useTextContext();

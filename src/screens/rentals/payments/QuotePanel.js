@@ -1,6 +1,6 @@
 import SummaryPanel from "../../../components/common/SummaryPanel";
+import useTextContext from "../../../i18n/useTextContext";
 import { roundDecimal } from "../../../utils/money";
-import useTextContext from "../useTextContext";
 
 function listQuoteItems(quote, { balance, waiveInterest, principalKey }, t) {
   const interest = waiveInterest ? 0 : quote.interest;

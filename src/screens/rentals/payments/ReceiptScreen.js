@@ -23,9 +23,9 @@ import {
   listReceiptNotes,
   renderReceipt,
 } from "../../../documents/receipt";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { formatLeaseAddress } from "../../../utils/rentals";
-import useTextContext from "../useTextContext";
 import VoidSheet from "./VoidSheet";
 
 function ReceiptContent({ receipt }) {

@@ -5,8 +5,8 @@ import { useCreateRefund } from "../../../api/payments";
 import Notice from "../../../components/common/Notice";
 import FormSheet from "../../../components/forms/FormSheet";
 import useSubmit from "../../../components/forms/useSubmit";
+import useTextContext from "../../../i18n/useTextContext";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 import PaymentFields from "./PaymentFields";
 
 export default function RefundSheet({ lease, onClose }) {

@@ -9,8 +9,8 @@ import FormSheet from "../../../components/forms/FormSheet";
 import TextField from "../../../components/forms/TextField";
 import useSubmit from "../../../components/forms/useSubmit";
 import useAction from "../../../components/modals/useAction";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatLeaseAddress } from "../../../utils/rentals";
-import useTextContext from "../useTextContext";
 
 export default function DeductionSheet({ settlement, onClose }) {
   const { t, formatMoney, formatDate } = useTextContext();

@@ -10,7 +10,7 @@ import QueryState from "../../../components/common/QueryState";
 import Screen from "../../../components/common/Screen";
 import ScrollContent from "../../../components/common/ScrollContent";
 import useAction from "../../../components/modals/useAction";
-import useTextContext from "../useTextContext";
+import useTextContext from "../../../i18n/useTextContext";
 import SettlementsSection from "./SettlementsSection";
 import TotalsPanel from "./TotalsPanel";
 

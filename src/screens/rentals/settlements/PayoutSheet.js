@@ -3,9 +3,9 @@ import { useForm } from "react-hook-form";
 import { useRecordPayout } from "../../../api/settlements";
 import FormSheet from "../../../components/forms/FormSheet";
 import useSubmit from "../../../components/forms/useSubmit";
+import useTextContext from "../../../i18n/useTextContext";
 import { joinParts } from "../../../utils/text";
 import PaymentFields from "../payments/PaymentFields";
-import useTextContext from "../useTextContext";
 
 export default function PayoutSheet({ statement, onClose }) {
   const { t, formatMoney, getToday } = useTextContext();

@@ -7,10 +7,10 @@ import DetailRow from "../../../components/common/DetailRow";
 import ListRow from "../../../components/common/ListRow";
 import RowGroup from "../../../components/common/RowGroup";
 import { formatSettlementCaption } from "../../../documents/ownerStatement";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { formatLeaseAddress } from "../../../utils/rentals";
 import RemovableAmountRow from "../RemovableAmountRow";
-import useTextContext from "../useTextContext";
 import DeductionSheet from "./DeductionSheet";
 
 export default function SettlementCard({ settlement }) {

@@ -10,11 +10,11 @@ import EmptyState from "../../../components/common/EmptyState";
 import ListRow from "../../../components/common/ListRow";
 import PagedList from "../../../components/common/PagedList";
 import SearchField from "../../../components/common/SearchField";
+import useTextContext from "../../../i18n/useTextContext";
 import { spacing } from "../../../styles/theme";
 import { formatDocumentNumber } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
 import useDebouncedValue from "../../../utils/useDebouncedValue";
-import useTextContext from "../useTextContext";
 
 const STATUSES = ["draft", "issued", "paid"];
 

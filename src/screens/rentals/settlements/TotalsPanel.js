@@ -1,7 +1,7 @@
 import FigurePanel from "../../../components/common/FigurePanel";
 import Notice from "../../../components/common/Notice";
 import SummaryPanel from "../../../components/common/SummaryPanel";
-import useTextContext from "../useTextContext";
+import useTextContext from "../../../i18n/useTextContext";
 
 export default function TotalsPanel({ statement, children }) {
   const { t, formatMoney } = useTextContext();

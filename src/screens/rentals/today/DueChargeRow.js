@@ -3,10 +3,10 @@ import { memo } from "react";
 
 import IconButton from "../../../components/common/IconButton";
 import ListRow from "../../../components/common/ListRow";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
 import useTenantMessages from "../useTenantMessages";
-import useTextContext from "../useTextContext";
 
 function DueChargeRow({ charge }) {
   const { t, formatMoney, formatDate } = useTextContext();

@@ -4,8 +4,8 @@ import { useOverlaidCharges } from "../../../api/charges";
 import DetailRow from "../../../components/common/DetailRow";
 import RowGroup from "../../../components/common/RowGroup";
 import Section from "../../../components/common/Section";
+import useTextContext from "../../../i18n/useTextContext";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 import DueChargeRow from "./DueChargeRow";
 import UpcomingLeaseRow from "./UpcomingLeaseRow";
 

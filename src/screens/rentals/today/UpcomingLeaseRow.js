@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 
 import ListRow from "../../../components/common/ListRow";
+import useTextContext from "../../../i18n/useTextContext";
 import { formatLeaseAddress } from "../../../utils/rentals";
 import { joinParts } from "../../../utils/text";
-import useTextContext from "../useTextContext";
 
 /** `event` is "end" or "adjustment". */
 function UpcomingLeaseRow({ lease, event }) {

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import useFormatters from "../../i18n/useFormatters";
+import useFormatters from "./useFormatters";
 
-/** The `{t, ...formatters}` argument of the functions that describe rental records. */
+/** The `{t, ...formatters}` argument of the functions that describe records. */
 export default function useTextContext() {
   const { t } = useTranslation();
   const formatters = useFormatters();
