@@ -3,22 +3,21 @@ import { useState } from "react";
 import OptionSheet from "../modals/OptionSheet";
 import Chip from "./Chip";
 
-/** A chip that opens a sheet of `options`. With `required`, the value cannot be cleared to null. */
-export default function FilterChip({ label, icon, options, value, onChange, required = false }) {
+/** A chip that opens a sheet of `options`. Removing it sets the value to null. */
+export default function FilterChip({ label, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
-  const isClearable = Boolean(selectedOption) && !required;
+  const isSelected = Boolean(selectedOption);
 
   return (
     <>
       <Chip
         label={selectedOption?.label ?? label}
         accessibilityLabel={selectedOption ? `${label}: ${selectedOption.label}` : label}
-        icon={icon}
-        isSelected={isClearable}
-        hasChevron={!isClearable}
+        isSelected={isSelected}
+        hasChevron={!isSelected}
         onPress={() => setIsOpen(true)}
-        onRemove={isClearable ? () => onChange(null) : undefined}
+        onRemove={isSelected ? () => onChange(null) : undefined}
       />
       <OptionSheet
         visible={isOpen}

@@ -15,7 +15,6 @@ import useIsTabScreen from "./useIsTabScreen";
 export default function ScreenHeader({
   title,
   subtitle,
-  onBack,
   headerLeft,
   headerRight,
   headerActions = [],
@@ -25,7 +24,7 @@ export default function ScreenHeader({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
-  const hasBackButton = Boolean(onBack) || (!isTabScreen && navigation.canGoBack());
+  const hasBackButton = !isTabScreen && navigation.canGoBack();
   const titleVariant = headerLeft ? "row" : hasBackButton ? "heading" : "title";
 
   return (
@@ -36,7 +35,7 @@ export default function ScreenHeader({
             icon="arrow-back"
             color="inverseText"
             label={t("common.back")}
-            onPress={onBack ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
             style={styles.backButton}
           />
         )}

@@ -6,14 +6,13 @@ const INPUT_PROPS_BY_TYPE = {
   phone: { keyboardType: "phone-pad" },
   name: { autoCapitalize: "words", autoCorrect: false },
   code: { autoCapitalize: "characters", autoCorrect: false },
-  url: { keyboardType: "url", autoCapitalize: "none", autoCorrect: false },
 };
 
 function validateEmail(text) {
   return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text.trim()) || "invalid_email";
 }
 
-/** `type` selects the keyboard: "email", "phone", "name", "code" or "url". */
+/** `type` selects the keyboard: "email", "phone", "name" or "code". */
 export default function TextField({
   control,
   name,
