@@ -17,7 +17,8 @@ class Match(TenantRecord):
         tenant_index("property_id", "dismissed"),
         tenant_index("client_id", "dismissed"),
         tenant_index("property_id", "client_id", "dismissed"),
-        tenant_index("seen"),
+        tenant_index("seen", "dismissed"),
+        tenant_index("dismissed"),
     )
 
     interest_id: Mapped[str]

@@ -1552,6 +1552,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_matches_agency_id_dismissed"), "matches", ["agency_id", "dismissed"], unique=False
+    )
+    op.create_index(
         op.f("ix_matches_agency_id_interest_id_property_id"),
         "matches",
         ["agency_id", "interest_id", "property_id"],
@@ -1570,7 +1573,10 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_matches_agency_id_seen"), "matches", ["agency_id", "seen"], unique=False
+        op.f("ix_matches_agency_id_seen_dismissed"),
+        "matches",
+        ["agency_id", "seen", "dismissed"],
+        unique=False,
     )
     op.create_table(
         "photos",
