@@ -82,8 +82,8 @@ test("offline, a draft gets the PDF and the sending is queued for the timeline",
     { recipient: "ana@example.com", attachmentUri: "file:///cache/document.pdf" },
   ]);
   await app.goOnline();
+  await waitFor(async () => expect(await listSheetChannels(agency, client)).toEqual(["mail"]));
   await waitForNoText("Pendiente");
-  expect(await listSheetChannels(agency, client)).toEqual(["mail"]);
 });
 
 test("the owner's report has the feedback, and no client's name or typed result", async () => {
