@@ -2,6 +2,9 @@ import { readFileSync } from "node:fs";
 
 const logins = JSON.parse(readFileSync(new URL("../../dev/logins.json", import.meta.url), "utf8"));
 
+// A run of every scene outlasts an access token.
+const MAX_SESSION_AGE_MS = 5 * 60_000;
+
 /** Direct HTTP access to the fake API at `apiUrl`, for arranging and looking up records. */
 export function createAccounts(apiUrl) {
   const emails = { ...logins };
@@ -39,7 +42,10 @@ export function createAccounts(apiUrl) {
   const sessions = {};
 
   async function callApi(role, method, path, body) {
-    sessions[role] ??= await sendRequest("POST", "/auth/login", await getCredentials(role));
+    if (!sessions[role] || Date.now() - sessions[role].createdAt > MAX_SESSION_AGE_MS) {
+      const { accessToken } = await sendRequest("POST", "/auth/login", await getCredentials(role));
+      sessions[role] = { accessToken, createdAt: Date.now() };
+    }
     return sendRequest(method, path, body, sessions[role].accessToken);
   }
 
