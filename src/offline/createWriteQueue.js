@@ -18,8 +18,8 @@ import {
   rejectEntry,
   resetEntry,
 } from "./queueEntry";
+import { RESPONSE_TIMEOUT_MS } from "./responseTimeout";
 
-const RESPONSE_TIMEOUT_MS = 3_000;
 // Acknowledged entries cover cached data that was fetched before them and not refetched since.
 const MAX_ACKNOWLEDGED_COUNT = 100;
 

@@ -5,6 +5,10 @@ import { allowUpdatesOutsideAct } from "./allowUpdatesOutsideAct";
 import { registerCleanup } from "./cleanup";
 import { createDevice } from "./createDevice";
 
+// Jest compiles modules in the middle of a flow, which can outlast the real 3 seconds and turn an
+// answered write into a pending one. The queue's own tests cover that timeout.
+jest.mock("../../src/offline/responseTimeout", () => ({ RESPONSE_TIMEOUT_MS: 60_000 }));
+
 /**
  * Renders the whole app. With `agency` it starts signed in, as a new member with `role` or as the
  * administrator; without it, as a fresh install. `services` replaces individual fakes.
