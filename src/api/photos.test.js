@@ -1,10 +1,11 @@
 import { act, renderHook } from "@testing-library/react-native";
 
+import { createFakeServices } from "../../dev/fakes/createFakeServices";
 import { ServicesContext } from "../services/ServicesContext";
 import { SessionContext, createSessionStore } from "../stores/session";
 import { usePhotoSource } from "./photos";
 
-const SERVICES = { apiUrl: "https://api.example.com" };
+const SERVICES = createFakeServices({ apiUrl: "https://api.example.com" });
 
 function renderPhotoSource(url) {
   const session = createSessionStore({ credentials: { accessToken: "token-1" } });
