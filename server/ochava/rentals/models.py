@@ -121,7 +121,7 @@ class Charge(TenantRecord):
         ),
         Index(
             "ix_charges_unpaid_by_lease",
-            *("agency_id", "lease_id", "due_on"),
+            *("agency_id", "lease_id", "due_on", "balance"),
             sqlite_where=text("balance > 0"),
         ),
         Index(

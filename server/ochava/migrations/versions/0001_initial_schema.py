@@ -2198,7 +2198,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_charges_unpaid_by_lease",
         "charges",
-        ["agency_id", "lease_id", "due_on"],
+        ["agency_id", "lease_id", "due_on", "balance"],
         unique=False,
         sqlite_where=sa.text("balance > 0"),
     )
