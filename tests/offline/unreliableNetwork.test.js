@@ -62,6 +62,8 @@ test("200 queued writes arrive once and in order through faults and restarts", a
   while (runtime.getEntries().some((entry) => entry.status === "queued")) {
     if (isStopped) {
       isStopped = false;
+      // A restart injected while this runtime was starting has stopped only its predecessor.
+      runtime.stop();
       runtime = await startRuntime(services);
     }
     // Skips the backoff, as returning to the app does.
